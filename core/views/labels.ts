@@ -1,0 +1,25 @@
+import type { FilterDimension } from '../schemas/filters';
+import type { Period, WidgetType } from '../schemas/widgets';
+
+export const WIDGET_LABELS: Record<WidgetType, string> = {
+  net_worth: 'Net worth',
+  market_value: 'Market value',
+  performance: 'Performance',
+  cash: 'Cash',
+  income: 'Income',
+  expenses: 'Expenses',
+};
+
+export const PERIOD_LABELS: Record<Period, string> = { month: 'Month', quarter: 'Quarter', year: 'Year' };
+
+/** Of filters, and so of group-bys too. */
+export const DIMENSION_LABELS: Record<FilterDimension, string> = {
+  account: 'Account',
+  holding: 'Holding',
+  custom: 'Grouping',
+  asset_class: 'Asset class',
+  strategy: 'Strategy',
+  advisor: 'Advisor',
+  currency: 'Currency',
+  category: 'Category',
+};

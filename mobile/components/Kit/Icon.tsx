@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { colors } from '@/lib/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** Decorative: the control around an icon carries the label. */
+export function Icon({ name, size = 20, color = colors.text }: IconProps): ReactElement {
+  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+}
