@@ -20,8 +20,11 @@ interface DecimalRule {
 const PLAIN_DECIMAL = /^-?(\d+)(?:\.(\d+))?$/;
 const DIGITS_IN_A_DOUBLE = 15;
 
-// String() would write the smallest numbers with an exponent.
-const numberAsText = (value: number): string => (Math.abs(value) < 1e-6 ? value.toFixed(20) : String(value));
+// String() writes the smallest numbers with an exponent.
+function numberAsText(value: number): string {
+  const [, sign, first, rest = '', exponent] = /^(-?)(\d)(?:\.(\d+))?e-(\d+)$/.exec(String(value)) ?? [];
+  return first ? `${sign}0.${'0'.repeat(Number(exponent) - 1)}${first}${rest}` : String(value);
+}
 
 function problemWith(text: string, wasNumber: boolean, rule: DecimalRule): string | null {
   const [, whole, fraction = ''] = (text.length <= 64 && PLAIN_DECIMAL.exec(text)) || [];
