@@ -1,0 +1,39 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export interface PickedFile {
+  name: string;
+  size: number;
+  /** Bytes, not text: the server tells the user when a file is not UTF-8. */
+  read: () => Promise<ArrayBuffer>;
+  /** Removes the app's copy. */
+  discard: () => void;
+}
+
+/** Null when the user picks none. Any type is offered, because phones label CSV files in many ways. */
+export async function pickFile(): Promise<PickedFile | null> {
+  const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+  if (!asset) return null;
+  const copy = new File(asset.uri);
+  return {
+    name: asset.name,
+    size: asset.size ?? copy.size,
+    read: () => copy.arrayBuffer(),
+    discard: () => {
+      if (copy.exists) copy.delete();
+    },
+  };
+}
+
+/** Hands a CSV file to the share sheet, which offers Files, mail and the rest. */
+export async function saveTextFile(name: string, text: string): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, {
+    mimeType: 'text/csv',
+    UTI: 'public.comma-separated-values-text',
+    dialogTitle: name,
+  });
+}

@@ -1,0 +1,22 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { PickedFile } from './files';
+
+export async function pickFile(): Promise<PickedFile | null> {
+  const asset = (await getDocumentAsync({ type: ['.csv', '.tsv', '.txt'], base64: false })).assets?.[0];
+  const file = asset?.file;
+  if (!file) return null;
+  return {
+    name: file.name,
+    size: file.size,
+    read: () => file.arrayBuffer(),
+    discard: () => URL.revokeObjectURL(asset.uri),
+  };
+}
+
+export async function saveTextFile(name: string, text: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));
+  link.download = name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
