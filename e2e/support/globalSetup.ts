@@ -1,0 +1,1 @@
+export { startStandIn as default } from './standIn';
