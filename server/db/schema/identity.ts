@@ -1,9 +1,12 @@
+import { MEMBERSHIP_STATUSES } from '@family-office/core/schemas/members';
+import { ROLES } from '@family-office/core/schemas/portfolios';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
   char,
   check,
+  date,
   index,
   integer,
   pgEnum,
@@ -14,8 +17,8 @@ import {
 } from 'drizzle-orm/pg-core';
 import { createdAtColumn, isCurrencyCode, recordColumns } from './columns';
 
-export const roleEnum = pgEnum('role', ['owner', 'editor', 'viewer']);
-export const membershipStatusEnum = pgEnum('membership_status', ['invited', 'active', 'removed']);
+export const roleEnum = pgEnum('role', ROLES);
+export const membershipStatusEnum = pgEnum('membership_status', MEMBERSHIP_STATUSES);
 
 export const users = pgTable(
   'users',
@@ -25,9 +28,13 @@ export const users = pgTable(
     email: text('email').notNull().unique(),
     displayName: text('display_name').notNull(),
     biometricEnabled: boolean('biometric_enabled').notNull().default(false),
-    lockTimeoutMin: integer('lock_timeout_min').notNull().default(5),
+    lockTimeoutMin: integer('lock_timeout_min').$type<1 | 5 | 15>().notNull().default(5),
     stealthDefault: boolean('stealth_default').notNull().default(false),
     timezone: text('timezone').notNull().default('UTC'),
+    passwordHash: text('password_hash'),
+    licenceSuspended: boolean('licence_suspended').notNull().default(false),
+    /** The last day on which the licence holds. */
+    licenceExpiresOn: date('licence_expires_on'),
     ...createdAtColumn,
   },
   (table) => [check('users_lock_timeout', sql`${table.lockTimeoutMin} in (1, 5, 15)`)],
@@ -69,5 +76,6 @@ export const memberships = pgTable(
   (table) => [
     unique('memberships_one_per_address').on(table.portfolioId, table.email),
     index('memberships_by_user').on(table.userId, table.portfolioId),
+    index('memberships_by_address').on(table.email),
   ],
 );

@@ -1,0 +1,17 @@
+import type { Assume } from 'drizzle-orm';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+
+/** What both drivers answer to `execute`. Use `returning()` to count rows: they name that count differently. */
+interface RowsResult extends PgQueryResultHKT {
+  type: { rows: Assume<this['row'], object>[] };
+}
+
+/** The database or a transaction in it, on either driver. Raw bigint, numeric and date values are strings. */
+export type Db = PgDatabase<RowsResult>;
+
+export interface Database {
+  db: Db;
+  /** Plain SQL, for libraries that bring their own. Text without values may hold several statements. */
+  query<Row = Record<string, unknown>>(text: string, values?: unknown[]): Promise<{ rows: Row[]; rowCount: number }>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,45 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { migrationsFolder } from '@/lib/paths';
+import type { Database, Db } from './client';
+
+const MIGRATION_LOCK = 4600;
+
+async function withConnection<Result>(pool: pg.Pool, work: (client: pg.PoolClient) => Promise<Result>): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    return await work(client);
+  } finally {
+    client.release();
+  }
+}
+
+/** Connects to PostgreSQL and migrates it. Instances that start together take turns. */
+export async function openPostgres(connectionString: string): Promise<Database> {
+  const pool = new pg.Pool({ connectionString, max: 20, connectionTimeoutMillis: 10_000, options: '-c timezone=UTC' });
+  // A dropped connection fails the query that uses it. Left unheard, its event would also end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  await withConnection(pool, async (client) => {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle({ client }), { migrationsFolder });
+    await client.query('select pg_advisory_unlock($1)', [MIGRATION_LOCK]);
+  });
+
+  const db = drizzle({ client: pool });
+  // Drizzle's own version never returns the connection when `begin` fails, as it does while PostgreSQL restarts.
+  db.transaction = (work, config) =>
+    withConnection(pool, (client) => drizzle({ client }).transaction(work, config));
+
+  return {
+    db: db as unknown as Db,
+    async query<Row>(text: string, values?: unknown[]) {
+      const results = [await pool.query(text, values)].flat();
+      const rows = results.flatMap((result) => result.rows as Row[]);
+      return { rows, rowCount: rows.length || (results.at(-1)?.rowCount ?? 0) };
+    },
+    close: () => pool.end(),
+  };
+}

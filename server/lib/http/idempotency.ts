@@ -1,0 +1,34 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Db } from '@/db/client';
+import { portfolios } from '@/db/schema/identity';
+import { idempotencyKeys } from '@/db/schema/sessions';
+import { hashToken } from '@/lib/auth/tokens';
+import { invalid } from './errors';
+
+const MAX_KEY_LENGTH = 255;
+
+/** The Idempotency-Key joined with the method and address that it was sent to, or undefined without one. */
+export function requestKey(request: Request, url: URL): string | undefined {
+  const key = request.headers.get('idempotency-key');
+  if (!key || url.pathname.startsWith('/auth/')) return undefined;
+  if (key.length > MAX_KEY_LENGTH) throw invalid(`Idempotency-Key has more than ${MAX_KEY_LENGTH} characters.`);
+  return hashToken(`${request.method} ${url.pathname}${url.search} ${key}`);
+}
+
+/** The stored JSON of the first answer, which is empty for a 204. */
+export async function firstAnswer(db: Db, userId: string, key: string): Promise<string | undefined> {
+  const [record] = await db
+    .select({ answer: idempotencyKeys.answer })
+    .from(idempotencyKeys)
+    .where(and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key)));
+  return record?.answer;
+}
+
+export async function storeAnswer(
+  db: Db,
+  { portfolioId, ...record }: { userId: string; key: string; portfolioId: string | undefined; answer: string },
+): Promise<void> {
+  // Looked up, because the write may have deleted the portfolio.
+  const survivingPortfolio = portfolioId && sql`(select id from ${portfolios} where id = ${portfolioId})`;
+  await db.insert(idempotencyKeys).values({ ...record, portfolioId: survivingPortfolio || null }).onConflictDoNothing();
+}

@@ -1,0 +1,66 @@
+import type { z } from 'zod';
+import { invalid, tooLarge, type FieldErrors } from './errors';
+
+const MEGABYTE = 1024 * 1024;
+export const JSON_BODY_LIMIT = MEGABYTE;
+export const RAW_BODY_LIMIT = 50 * MEGABYTE;
+const MAX_DEPTH = 16;
+const MAX_FIELD_ERRORS = 20;
+/** NUL and unpaired surrogates, which PostgreSQL cannot store. */
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+export async function readBytes(request: Request, limit: number): Promise<Buffer> {
+  const refusal = `The request is larger than ${limit / MEGABYTE} MB.`;
+  if (Number(request.headers.get('content-length')) > limit) throw tooLarge(refusal);
+
+  const chunks: Uint8Array[] = [];
+  let size = 0;
+  try {
+    // Cancelling the stream would close the connection before the refusal is sent.
+    for await (const chunk of request.body?.values({ preventCancel: true }) ?? []) {
+      size += chunk.length;
+      if (size > limit) break;
+      chunks.push(chunk);
+    }
+  } catch {
+    throw invalid('The request ended before its body was complete.');
+  }
+  if (size > limit) throw tooLarge(refusal);
+  return Buffer.concat(chunks);
+}
+
+function assertStorable(value: unknown, depth = 0): void {
+  if (typeof value === 'string' && UNSTORABLE.test(value)) {
+    throw invalid('The request holds a NUL or a broken Unicode character.');
+  }
+  if (typeof value !== 'object' || value === null) return;
+  if (depth >= MAX_DEPTH) throw invalid(`The request is nested more than ${MAX_DEPTH} levels deep.`);
+  for (const [key, item] of Object.entries(value)) {
+    assertStorable(key);
+    assertStorable(item, depth + 1);
+  }
+}
+
+/** An empty body reads as `{}`. */
+export async function readJson(request: Request): Promise<unknown> {
+  const bytes = await readBytes(request, JSON_BODY_LIMIT);
+  if (bytes.length === 0) return {};
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch {
+    throw invalid('The body is not valid JSON in UTF-8.');
+  }
+}
+
+/** Parses input, or refuses with 400 and a message for each field. */
+export function validate<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  assertStorable(input);
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+
+  const problems = result.error.issues.slice(0, MAX_FIELD_ERRORS).map(({ path, message }) => [path.join('.'), message] as const);
+  // Reversed, so that a field keeps its first message.
+  const fields: FieldErrors = Object.fromEntries(problems.filter(([field]) => field).reverse());
+  const summary = problems[0]!.filter(Boolean).join(': ');
+  throw invalid(summary, Object.keys(fields).length > 0 ? fields : undefined);
+}

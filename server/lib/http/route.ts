@@ -1,0 +1,143 @@
+import type { z } from 'zod';
+import type { Db } from '@/db/client';
+import { lockPortfolio, lockUser } from '@/db/locks';
+import { runtime } from '@/lib/runtime';
+import { authorise, bearerToken, type Grant } from './access';
+import {
+  JsonText,
+  successStatus,
+  type Access,
+  type RouteDefinition,
+  type RouteDescription,
+  type RouteHandler,
+} from './definition';
+import { ApiError, asApiError, errorResponse } from './errors';
+import { firstAnswer, requestKey, storeAnswer } from './idempotency';
+import { RAW_BODY_LIMIT, readBytes, readJson, validate } from './input';
+import { findTarget, type Place, type PortfolioTarget } from './portfolioSource';
+
+type AnyDefinition = RouteDescription & { handler(context: object): unknown };
+
+interface Admission {
+  input: Record<Place, unknown>;
+  key?: string;
+  grant?: Grant;
+  /** Checks the session, licence and role again. */
+  recheck(db: Db): Promise<Grant>;
+}
+
+const NO_BYTES = Buffer.alloc(0);
+
+/** Reads the request and checks who is calling. A missing session is reported ahead of bad input. */
+async function admit(definition: AnyDefinition, request: Request, params: unknown): Promise<Admission> {
+  const { db } = runtime();
+  const isPublic = definition.role === 'anyone';
+  const token = bearerToken(request) ?? '';
+  const url = new URL(request.url);
+  const input: Admission['input'] = { params, query: Object.fromEntries(url.searchParams), body: undefined };
+  let key: string | undefined;
+  let target: PortfolioTarget | undefined;
+  const recheck = (connection: Db): Promise<Grant> => authorise(connection, definition, { token, target, key });
+
+  try {
+    if (definition.body) input.body = await readJson(request);
+    if (request.method !== 'GET') key = requestKey(request, url);
+    if (definition.portfolio) target = findTarget([definition.portfolio].flat(), input);
+  } catch (error) {
+    if (!isPublic) await recheck(db);
+    throw error;
+  }
+  return { input, key, recheck, grant: isPublic ? undefined : await recheck(db) };
+}
+
+function serialise(answer: unknown): string {
+  return answer instanceof JsonText ? answer.text : (JSON.stringify(answer) ?? '');
+}
+
+/** Runs a signed-in user's write once for its Idempotency-Key, holding the lock of its portfolio or else its user. */
+async function write(definition: AnyDefinition, { key, recheck }: Admission, grant: Grant, context: object): Promise<unknown> {
+  const { db } = runtime();
+  const { user, portfolioId } = grant;
+  let finished = false;
+
+  async function repeatedAnswer(connection: Db): Promise<JsonText | undefined> {
+    const text = key && (await firstAnswer(connection, user.id, key));
+    return text === undefined ? undefined : new JsonText(text);
+  }
+
+  async function remember(connection: Db, answer: unknown): Promise<unknown> {
+    if (key && !(answer instanceof Response)) {
+      await storeAnswer(connection, { userId: user.id, key, portfolioId, answer: serialise(answer) });
+    }
+    return answer;
+  }
+
+  function finish(step: (tx: Db, current: Grant) => unknown): Promise<unknown> {
+    finished = true;
+    return db.transaction(async (tx) => {
+      await (portfolioId ? lockPortfolio(tx, portfolioId) : lockUser(tx, user.id));
+      // The role, the record and the revision may all have changed while this waited for the lock.
+      const current = await recheck(tx);
+      return (await repeatedAnswer(tx)) ?? remember(tx, await step(tx, current));
+    });
+  }
+
+  if (!definition.ownTransactions) return finish((tx, current) => definition.handler({ ...context, ...current, db: tx }));
+
+  const answer = (await repeatedAnswer(db)) ?? (await definition.handler({ ...context, finish }));
+  return finished ? answer : remember(db, answer);
+}
+
+async function respond(definition: AnyDefinition, request: Request, params: unknown): Promise<Response> {
+  const { db, log } = runtime();
+  const admission = await admit(definition, request, params);
+  const { input, grant } = admission;
+  const tasks: (() => unknown)[] = [];
+  const context = {
+    ...grant,
+    db,
+    request,
+    params: definition.params && validate(definition.params, input.params),
+    query: definition.query && validate(definition.query, input.query),
+    body: definition.body && validate(definition.body, input.body),
+    bytes: definition.rawBody ? await readBytes(request, RAW_BODY_LIMIT) : NO_BYTES,
+    afterCommit: (task: () => unknown) => tasks.push(task),
+  };
+
+  const isWrite = request.method !== 'GET' && request.method !== 'HEAD';
+  const answer = await (grant && isWrite ? write(definition, admission, grant, context) : definition.handler(context));
+  for (const task of tasks) {
+    // The write stands, so its answer must too.
+    await Promise.resolve().then(task).catch((err: unknown) => log.error({ err }, 'A task after a write failed'));
+  }
+
+  if (answer instanceof Response) return answer;
+  const status = successStatus(definition, request.method);
+  if (status === 204) return new Response(null, { status });
+  return new Response(serialise(answer), { status, headers: { 'content-type': 'application/json' } });
+}
+
+/** The one way to make a route: it does the session, licence, role, validation, transaction, repeats and errors. */
+export function route<
+  A extends Access,
+  P extends z.ZodType | undefined = undefined,
+  Q extends z.ZodType | undefined = undefined,
+  B extends z.ZodType | undefined = undefined,
+  R extends z.ZodType | undefined = undefined,
+>(definition: RouteDefinition<A, P, Q, B, R>): RouteHandler {
+  const needsPortfolio = definition.role !== 'anyone' && definition.role !== 'user';
+  if (needsPortfolio !== Boolean(definition.portfolio)) {
+    throw new Error(`"${definition.summary}" must declare a portfolio role and a portfolio together.`);
+  }
+
+  const handle = async (request: Request, segment: { params: Promise<unknown> }): Promise<Response> => {
+    try {
+      return await respond(definition as AnyDefinition, request, (await segment.params) ?? {});
+    } catch (err) {
+      const refusal = asApiError(err) ?? new ApiError(500, 'internal', 'Something went wrong on the server.');
+      if (refusal.status >= 500) runtime().log.error({ err, route: definition.summary }, 'A request failed');
+      return errorResponse(refusal);
+    }
+  };
+  return Object.assign(handle, { description: definition });
+}

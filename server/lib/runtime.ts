@@ -1,0 +1,31 @@
+import type { Logger } from 'pino';
+import type { Database, Db } from '@/db/client';
+import type { Jobs } from './jobs/queue';
+import type { Mailer } from './mail/mailer';
+import type { Secrets } from './secrets';
+import type { Settings } from './settings';
+
+/** What one running server shares among its requests and jobs. */
+export interface Runtime {
+  settings: Settings;
+  database: Database;
+  db: Db;
+  log: Logger;
+  secrets: Secrets;
+  mailer: Mailer;
+  jobs: Jobs;
+  /** The SimpleFIN server's root address: the operator's, or the bundled sandbox's once it has started. */
+  aggregator: { url: string | undefined; isSandbox: boolean };
+}
+
+// On globalThis, because the server's entry and Next's bundle each load their own copy of this module.
+const shared = globalThis as { familyOfficeRuntime?: Runtime };
+
+export function runtime(): Runtime {
+  if (!shared.familyOfficeRuntime) throw new Error('The server has not been started.');
+  return shared.familyOfficeRuntime;
+}
+
+export function installRuntime(started: Runtime): void {
+  shared.familyOfficeRuntime = started;
+}

@@ -1,0 +1,23 @@
+import type { Database } from '@/db/client';
+import { createJobs } from './jobs/queue';
+import { createLog } from './log';
+import { createMailer } from './mail/mailer';
+import { installRuntime, type Runtime } from './runtime';
+import { createSecrets } from './secrets';
+import type { Settings } from './settings';
+
+export function startRuntime(settings: Settings, database: Database, secretKey: string): Runtime {
+  const log = createLog(settings.LOG_LEVEL);
+  const started: Runtime = {
+    settings,
+    database,
+    db: database.db,
+    log,
+    secrets: createSecrets(secretKey),
+    mailer: createMailer(settings),
+    jobs: createJobs(database, log),
+    aggregator: { url: settings.AGGREGATOR_URL, isSandbox: !settings.AGGREGATOR_URL },
+  };
+  installRuntime(started);
+  return started;
+}

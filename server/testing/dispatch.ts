@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { matchPath } from '@/lib/http/matchPath';
+import { routeFiles, type Method } from '@/lib/http/routeTable';
+
+/** Calls the route file that Next would, and fails the test when a successful answer breaks the route's own schema. */
+export async function dispatch(request: Request): Promise<Response> {
+  const { pathname } = new URL(request.url);
+  const file = routeFiles.find(({ path }) => matchPath(path, pathname));
+  const handler = (await file?.load())?.[request.method as Method];
+  if (!file || !handler) throw new Error(`There is no route for ${request.method} ${pathname}.`);
+
+  const response = await handler(request, { params: Promise.resolve(matchPath(file.path, pathname)) });
+  const schema = handler.description.response;
+  if (schema && response.ok && response.headers.get('content-type')?.includes('json')) {
+    const { error } = schema.safeParse(await response.clone().json());
+    if (error) throw new Error(`${request.method} ${file.path} broke its schema:\n${z.prettifyError(error)}`);
+  }
+  return response;
+}
