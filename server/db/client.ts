@@ -1,9 +1,8 @@
-import type { Assume } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 /** What both drivers answer to `execute`. Use `returning()` to count rows: they name that count differently. */
 interface RowsResult extends PgQueryResultHKT {
-  type: { rows: Assume<this['row'], object>[] };
+  type: Record<'rows', this['row'][]>;
 }
 
 /** The database or a transaction in it, on either driver. Raw bigint, numeric and date values are strings. */
@@ -12,6 +11,9 @@ export type Db = PgDatabase<RowsResult>;
 export interface Database {
   db: Db;
   /** Plain SQL, for libraries that bring their own. Text without values may hold several statements. */
-  query<Row = Record<string, unknown>>(text: string, values?: unknown[]): Promise<{ rows: Row[]; rowCount: number }>;
+  query<Row = Record<string, unknown>>(
+    text: string,
+    values?: unknown[],
+  ): Promise<{ rows: Row[]; rowCount: number }>;
   close(): Promise<void>;
 }
