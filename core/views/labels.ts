@@ -23,3 +23,13 @@ export const DIMENSION_LABELS: Record<FilterDimension, string> = {
   currency: 'Currency',
   category: 'Category',
 };
+
+export const PERIOD_ADJECTIVES: Record<Period, string> = {
+  month: 'Monthly',
+  quarter: 'Quarterly',
+  year: 'Yearly',
+};
+
+/** As it reads within a sentence: "by asset class". */
+export const dimensionNoun = (dimension: FilterDimension): string =>
+  DIMENSION_LABELS[dimension].toLowerCase();

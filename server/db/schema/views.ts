@@ -1,6 +1,8 @@
 import type { Filters } from '@family-office/core/schemas/filters';
+import type { ViewSettings } from '@family-office/core/schemas/views';
 import { GROUP_BYS, PERIODS, WIDGET_TYPES } from '@family-office/core/schemas/widgets';
 import { boolean, char, index, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { createdAtColumn } from './columns';
 import { users } from './identity';
 import { portfolioRecordColumns } from './owned';
 
@@ -26,4 +28,20 @@ export const views = pgTable(
     sortOrder: integer('sort_order').notNull(),
   },
   (table) => [index('views_in_order').on(table.portfolioId, table.userId, table.sortOrder)],
+);
+
+/** A member's last few deleted views, kept for Undo. Apart from `views`, so that no reader has to skip them. */
+export const deletedViews = pgTable(
+  'deleted_views',
+  {
+    ...portfolioRecordColumns,
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    settings: jsonb('settings').$type<ViewSettings>().notNull(),
+    bookmarked: boolean('bookmarked').notNull(),
+    position: integer('position').notNull(),
+    ...createdAtColumn,
+  },
+  (table) => [index('deleted_views_by_member').on(table.portfolioId, table.userId)],
 );
