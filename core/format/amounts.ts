@@ -1,3 +1,4 @@
+import { QUANTITY_SCALE, trimZeros } from '../money/decimal';
 import { digitsOf, groupThousands, signOf } from './digits';
 
 /** What Stealth shows for every amount and quantity, whatever its size or sign. */
@@ -5,7 +6,7 @@ export const STEALTH_MASK = '•••••';
 /** What a period before any data shows. */
 export const BLANK = '–';
 
-/** `exact` is $1,234.50, `whole` is $1,235 and `compact` is $1.2K. */
+/** `exact` is $1,234.50, `whole` is $1,235 and `compact` is $1.23K. */
 export type AmountForm = 'exact' | 'whole' | 'compact';
 
 export interface AmountOptions {
@@ -35,11 +36,15 @@ const CURRENCY_SIGNS: Record<string, string> = {
 };
 const NO_BREAK_SPACE = '\u00a0';
 const COMPACT_SUFFIXES = ['', 'K', 'M', 'B', 'T'];
-const QUANTITY_DECIMALS = 8;
 
 function exactFigure(value: string): string {
   const { whole, fraction } = digitsOf(value, 2);
   return `${groupThousands(whole)}.${fraction}`;
+}
+
+function trimmedFigure(value: string, decimals: number, shift = 0): string {
+  const { whole, fraction } = digitsOf(value, decimals, shift);
+  return trimZeros(`${groupThousands(whole)}.${fraction}`);
 }
 
 /** Under 100 the cents stay, since dropping them would misstate the amount by a visible share. */
@@ -49,15 +54,13 @@ function wholeFigure(value: string): string {
   return groupThousands(digitsOf(value, 0).whole);
 }
 
+/** Three significant digits. */
 function compactFigure(value: string): string {
-  if (digitsOf(value, 0).whole.length <= 3) return wholeFigure(value);
-  for (let step = 1; ; step += 1) {
-    const tenths = digitsOf(value, 1, -3 * step);
-    const { whole, fraction } = tenths.whole.length <= 2 ? tenths : digitsOf(value, 0, -3 * step);
-    if (whole.length <= 3 || step === COMPACT_SUFFIXES.length - 1) {
-      return `${groupThousands(whole)}${Number(fraction) ? `.${fraction}` : ''}${COMPACT_SUFFIXES[step]}`;
-    }
-  }
+  const length = digitsOf(value, 0).whole.length;
+  if (length <= 3) return wholeFigure(value);
+  const rounded = digitsOf(value, 0, 3 - length).whole + '0'.repeat(length - 3);
+  const step = Math.min(Math.floor((rounded.length - 1) / 3), COMPACT_SUFFIXES.length - 1);
+  return `${trimmedFigure(rounded, 2, -3 * step)}${COMPACT_SUFFIXES[step]}`;
 }
 
 const FIGURES: Record<AmountForm, (value: string) => string> = {
@@ -77,14 +80,13 @@ export function formatAmount(value: string | null, currency: string, options: Am
 
 /** Writes a number without trailing zeros: 1,250.5. */
 export function formatNumber(value: string, decimals: number): string {
-  const { whole, fraction } = digitsOf(value, decimals);
-  const figure = `${groupThousands(whole)}.${fraction}`.replace(/\.?0*$/, '');
+  const figure = trimmedFigure(value, decimals);
   return `${signOf(value, figure)}${figure}`;
 }
 
 export function formatQuantity(value: string | null, options: { masked?: boolean } = {}): string {
   if (value === null) return BLANK;
-  return options.masked ? STEALTH_MASK : formatNumber(value, QUANTITY_DECIMALS);
+  return options.masked ? STEALTH_MASK : formatNumber(value, QUANTITY_SCALE);
 }
 
 /** "1 holding", "2,000 holdings". */

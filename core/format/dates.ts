@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
-
-type PeriodKind = 'month' | 'quarter' | 'year';
+import type { Period } from '../schemas/widgets';
 
 const DAY_PATTERNS = { long: 'D MMMM YYYY', short: 'D MMM YYYY', withoutYear: 'D MMMM' };
 
@@ -20,19 +19,19 @@ function quarterOf(day: string): string {
 }
 
 /** Names the period that holds `day`: "December 2026", "Q4 2026" or "2026". */
-export function formatPeriod(day: string, kind: PeriodKind): string {
+export function formatPeriod(day: string, kind: Period): string {
   if (kind === 'month') return dayjs(day).format('MMMM YYYY');
   return kind === 'quarter' ? `${quarterOf(day)} ${day.slice(0, 4)}` : day.slice(0, 4);
 }
 
 /** The same name within a recent year: "December", "Q4" or "2026". */
-export function formatPeriodBriefly(day: string, kind: PeriodKind): string {
+export function formatPeriodBriefly(day: string, kind: Period): string {
   if (kind === 'month') return dayjs(day).format('MMMM');
   return kind === 'quarter' ? quarterOf(day) : day.slice(0, 4);
 }
 
 /** The name under a chart: "Dec", "Q4 ’26" or "2026". */
-export function formatPeriodTick(day: string, kind: PeriodKind): string {
+export function formatPeriodTick(day: string, kind: Period): string {
   if (kind === 'month') return dayjs(day).format('MMM');
   return kind === 'quarter' ? `${quarterOf(day)} ’${day.slice(2, 4)}` : day.slice(0, 4);
 }

@@ -1,20 +1,13 @@
-const MINUS = '−';
-const DECIMAL = /^[+-]?(\d+)(?:\.(\d+))?$/;
+import { absolute, divideRounded, formatScaled, parseScaled, powerOfTen, RATE_SCALE } from '../money/decimal';
 
-/**
- * The digits of |value| × 10^shift, rounded half away from zero. It works on the text, because a float
- * loses cents on large amounts and Hermes lacks parts of Intl.
- */
+const MINUS = '−';
+
+/** The rounded digits of |value| × 10^shift. A float would lose cents, and Hermes lacks parts of Intl. */
 export function digitsOf(value: string, decimals: number, shift = 0): { whole: string; fraction: string } {
-  const match = DECIMAL.exec(value);
-  if (!match) throw new RangeError('Only a decimal string can be formatted');
-  const [, whole = '', fraction = ''] = match;
-  const keptLength = whole.length + shift + decimals;
-  const all = (whole + fraction).padEnd(keptLength, '0');
-  const roundsUp = (all[keptLength] ?? '0') >= '5';
-  const kept = BigInt(all.slice(0, Math.max(keptLength, 0)) || '0') + BigInt(roundsUp);
-  const text = kept.toString().padStart(decimals + 1, '0');
-  return { whole: text.slice(0, text.length - decimals), fraction: text.slice(text.length - decimals) };
+  const size = absolute(parseScaled(value, RATE_SCALE));
+  const rounded = divideRounded(size, powerOfTen(RATE_SCALE - decimals - shift));
+  const [whole = '', fraction = ''] = formatScaled(rounded, decimals).split('.');
+  return { whole, fraction };
 }
 
 export function groupThousands(digits: string): string {

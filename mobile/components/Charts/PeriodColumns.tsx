@@ -1,0 +1,52 @@
+import { useMemo, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+/** Less than a page swipe needs, so a finger that slides along the chart keeps to the chart. */
+const SLIDE_START = 6;
+const SCROLL_START = 12;
+
+interface PeriodColumnsProps {
+  /** What a screen reader says of each period. */
+  descriptions: string[];
+  columnWidth: number;
+  selected: number | undefined;
+  onSelect: (index: number) => void;
+}
+
+/** Lies over a chart: a tap or a sliding finger selects the period under it. */
+export function PeriodColumns(props: PeriodColumnsProps): ReactElement {
+  const { descriptions, columnWidth, selected, onSelect } = props;
+  const last = descriptions.length - 1;
+  const slide = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX([-SLIDE_START, SLIDE_START])
+        .failOffsetY([-SCROLL_START, SCROLL_START])
+        .onUpdate(({ x }) => onSelect(Math.min(Math.max(Math.floor(x / columnWidth), 0), last))),
+    [columnWidth, last, onSelect],
+  );
+
+  return (
+    <GestureDetector gesture={slide} touchAction="pan-y">
+      <View role="radiogroup" accessibilityLabel="Chart" collapsable={false} style={styles.columns}>
+        {descriptions.map((description, index) => (
+          <Pressable
+            key={index}
+            role="radio"
+            aria-checked={index === selected}
+            accessibilityLabel={description}
+            onPress={() => onSelect(index)}
+            style={styles.column}
+          />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { ...StyleSheet.absoluteFillObject, flexDirection: 'row' },
+  column: { flex: 1 },
+});
