@@ -17,8 +17,8 @@ export interface PeriodChartProps {
   /** The finest difference that a value label can state. */
   smallestStep: number;
   height: number;
-  /** What a screen reader says of each period. */
-  descriptions: string[];
+  /** What a screen reader says of each period that can be selected. */
+  descriptions?: string[];
   gridLines?: boolean;
   labels?: { periods: string[]; value: (value: number, ticks: number[]) => string };
   selected?: number;
@@ -42,7 +42,7 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
   const valueLabels = labels && axis.ticks.map((value) => ({ value, text: labels.value(value, axis.ticks) }));
   const width = measuredWidth - (valueLabels ? widthOfLabels(valueLabels.map(({ text }) => text)) : 0);
   const plotHeight = height - (labels ? PERIOD_LABELS_HEIGHT : 0);
-  const columns = descriptions.length;
+  const columns = series[0]?.values.length ?? 0;
   const plot = useMemo(() => plotOf(axis, columns, width, plotHeight), [axis, columns, width, plotHeight]);
 
   const marked = selected ?? columns - 1;
@@ -82,7 +82,7 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
           </Svg>
         </View>
         {labels && <PeriodLabels plot={plot} labels={labels.periods} />}
-        {onSelect && (
+        {onSelect && descriptions && (
           <PeriodColumns
             descriptions={descriptions}
             columnWidth={plot.columnWidth}

@@ -1,0 +1,80 @@
+import type { Page } from '@family-office/core/schemas/common';
+import type {
+  HoldingsDrill,
+  TransactionsDrill,
+  ValuationsDrill,
+} from '@family-office/core/schemas/drillDowns';
+import type { Home } from '@family-office/core/schemas/home';
+import type { Report } from '@family-office/core/schemas/reports';
+import type { ReportRequest } from '@/lib/reports/request';
+import { api } from '@/store/api';
+
+export interface RowRequest extends ReportRequest {
+  periodIndex: number;
+  /** A group's key, or empty for "Unassigned". Left out for the total. */
+  group?: string;
+}
+
+export interface HoldingRequest extends ReportRequest {
+  periodIndex: number;
+  holdingId: string;
+}
+
+type Cursor = string | null;
+
+const DRILL_PAGE_SIZE = 50;
+
+function drillDown<Request extends ReportRequest>(list: string) {
+  return {
+    infiniteQueryOptions: {
+      initialPageParam: null,
+      getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+    },
+    query: ({
+      queryArg: { widgetType, ...params },
+      pageParam,
+    }: {
+      queryArg: Request;
+      pageParam: Cursor;
+    }) => ({
+      path: `/reports/${widgetType}/${list}`,
+      params: { ...params, limit: DRILL_PAGE_SIZE, cursor: pageParam ?? undefined },
+    }),
+    providesTags: ['reports' as const],
+    keepUnusedDataFor: 60,
+  };
+}
+
+export const reportsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getHome: build.query<Home, string>({
+      query: (portfolioId) => ({ path: '/home', params: { portfolioId } }),
+      providesTags: ['views', 'reports'],
+    }),
+    getReport: build.query<Report, ReportRequest>({
+      query: ({ widgetType, ...params }) => ({ path: `/reports/${widgetType}`, params }),
+      providesTags: ['reports'],
+    }),
+    getRowHoldings: build.infiniteQuery<HoldingsDrill, RowRequest, Cursor>(drillDown('holdings')),
+    getRowTransactions: build.infiniteQuery<TransactionsDrill, RowRequest, Cursor>(drillDown('transactions')),
+    getHoldingValuations: build.infiniteQuery<ValuationsDrill, HoldingRequest, Cursor>(
+      drillDown('valuations'),
+    ),
+    exportReport: build.mutation<string, ReportRequest>({
+      query: ({ widgetType, ...params }) => ({
+        path: `/reports/${widgetType}/table`,
+        params,
+        responseType: 'text',
+      }),
+    }),
+  }),
+});
+
+export const {
+  useGetHomeQuery,
+  useGetReportQuery,
+  useGetRowHoldingsInfiniteQuery,
+  useGetRowTransactionsInfiniteQuery,
+  useGetHoldingValuationsInfiniteQuery,
+  useExportReportMutation,
+} = reportsApi;
