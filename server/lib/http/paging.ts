@@ -1,0 +1,55 @@
+import type { Page } from '@family-office/core/schemas/common';
+import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { invalidField } from './errors';
+
+export interface PageRequest {
+  cursor?: string;
+  limit: number;
+}
+
+export interface Keyset {
+  /** Select this as `position`. */
+  position: SQL<string>;
+  afterCursor: SQL | undefined;
+  order: SQL[];
+  /** One more than the page holds, to learn whether another follows. */
+  limit: number;
+  page<Row extends { position: string }>(rows: Row[]): Page<Omit<Row, 'position'>>;
+}
+
+const commaSeparated = (parts: SQLWrapper[]): SQL => sql.join(parts, sql`, `);
+
+function cursorValues(cursor: string, count: number): SQL[] {
+  try {
+    const values: unknown = JSON.parse(Buffer.from(cursor, 'base64url').toString());
+    return z
+      .array(z.string())
+      .length(count)
+      .parse(values)
+      .map((value) => sql`${value}`);
+  } catch {
+    throw invalidField('cursor', 'The cursor is not one that this list gave out.');
+  }
+}
+
+/** Pages by the last row's sort keys, which together must be unique, so a deep page costs the same as the first. */
+export function keyset(
+  keys: SQLWrapper[],
+  direction: 'asc' | 'desc',
+  { cursor, limit }: PageRequest,
+): Keyset {
+  const beyond = direction === 'asc' ? sql`>` : sql`<`;
+  return {
+    position: sql<string>`json_build_array(${commaSeparated(keys)})::text`,
+    afterCursor: cursor
+      ? sql`(${commaSeparated(keys)}) ${beyond} (${commaSeparated(cursorValues(cursor, keys.length))})`
+      : undefined,
+    order: keys.map((key) => sql`${key} ${sql.raw(direction)}`),
+    limit: limit + 1,
+    page: (rows) => ({
+      items: rows.slice(0, limit).map(({ position, ...item }) => item),
+      nextCursor: rows.length > limit ? Buffer.from(rows[limit - 1]!.position).toString('base64url') : null,
+    }),
+  };
+}
