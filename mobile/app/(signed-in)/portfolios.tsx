@@ -1,0 +1,1 @@
+export { PortfoliosScreen as default } from '@/components/PortfoliosScreen';

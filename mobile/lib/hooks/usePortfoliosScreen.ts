@@ -1,0 +1,56 @@
+import type { Invitation } from '@family-office/core/schemas/members';
+import type { Portfolio } from '@family-office/core/schemas/portfolios';
+import { useState } from 'react';
+import { errorMessage } from '@/lib/api/errors';
+import { newId } from '@/lib/device/ids';
+import { showToast } from '@/lib/toast';
+import {
+  useAcceptInvitationMutation,
+  useCreateSampleMutation,
+  useDeclineInvitationMutation,
+  useGetInvitationsQuery,
+  useGetPortfoliosQuery,
+} from '@/store/endpoints/portfolios';
+import { useAppSelector } from '@/store/hooks';
+import { useEnterPortfolio } from './useEnterPortfolio';
+
+interface PortfoliosController {
+  /** The last used first. Undefined until loaded. */
+  portfolios: Portfolio[] | undefined;
+  lastUsedId: string | null;
+  invitations: Invitation[];
+  error: unknown;
+  enter: (portfolio: Portfolio) => void;
+  answering: boolean;
+  accept: (invitation: Invitation) => void;
+  decline: (invitation: Invitation) => void;
+  makingSample: boolean;
+  trySample: () => void;
+}
+
+const showFailure = (error: unknown): void => showToast({ message: errorMessage(error), tone: 'error' });
+
+export function usePortfoliosScreen(): PortfoliosController {
+  const enter = useEnterPortfolio();
+  const lastUsedId = useAppSelector((state) => state.session.habits.lastPortfolioId);
+  const { currentData, error } = useGetPortfoliosQuery();
+  const { currentData: invitations = [] } = useGetInvitationsQuery();
+  const [acceptInvitation, accepting] = useAcceptInvitationMutation();
+  const [declineInvitation, declining] = useDeclineInvitationMutation();
+  const [createSample, sampling] = useCreateSampleMutation();
+  // One key for the visit, so that trying again after a lost answer does not make a second sample.
+  const [idempotencyKey] = useState(newId);
+
+  return {
+    portfolios: currentData && [...currentData].sort((a, b) => Number(b.id === lastUsedId) - Number(a.id === lastUsedId)),
+    lastUsedId,
+    invitations,
+    error,
+    enter,
+    answering: accepting.isLoading || declining.isLoading,
+    accept: ({ id }) => void acceptInvitation(id).unwrap().then(enter, showFailure),
+    decline: ({ id }) => void declineInvitation(id).unwrap().catch(showFailure),
+    makingSample: sampling.isLoading,
+    trySample: () => void createSample({ idempotencyKey }).unwrap().then(enter, showFailure),
+  };
+}

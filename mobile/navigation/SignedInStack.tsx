@@ -1,0 +1,38 @@
+import { Redirect, Stack } from 'expo-router';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { ScreenNoticeContext } from '@/components/Kit/Screen';
+import { OfflineBanner } from '@/components/Session/OfflineBanner';
+import { useBiometricsOffer } from '@/lib/hooks/useBiometricsOffer';
+import { useOpenPortfolio } from '@/lib/hooks/usePortfolio';
+import { useSync } from '@/lib/hooks/useSync';
+
+const OPEN_WITHOUT_PORTFOLIO = ['portfolios', 'settings', 'settings/index'];
+
+const offlineBanner = <OfflineBanner />;
+
+export function SignedInStack(): ReactElement {
+  return (
+    <ScreenNoticeContext value={offlineBanner}>
+      <Services />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) =>
+          OPEN_WITHOUT_PORTFOLIO.includes(route.name) ? children : <InPortfolio>{children}</InPortfolio>
+        }
+      />
+    </ScreenNoticeContext>
+  );
+}
+
+/** What runs for as long as the app is unlocked. Apart from the stack, so that it never redraws the screens. */
+function Services(): null {
+  useSync();
+  useBiometricsOffer();
+  return null;
+}
+
+function InPortfolio({ children }: { children: ReactNode }): ReactElement {
+  const portfolio = useOpenPortfolio();
+  // The key keeps one portfolio's figures and typed text from carrying over to the next.
+  return portfolio ? <Fragment key={portfolio.id}>{children}</Fragment> : <Redirect href="/portfolios" />;
+}

@@ -1,0 +1,34 @@
+import { createAction, type Dispatch } from '@reduxjs/toolkit';
+import { NO_SESSION, toApiError, UNREACHABLE, type ApiError } from '@/lib/api/errors';
+import type { ApiRequest } from '@/lib/api/http';
+import { sendAsUser } from '@/lib/api/sendAsUser';
+import type { RootState } from '@/store';
+import { connectionLost, connectionRestored } from './connection';
+import { selectUserId } from './session/selectors';
+
+/** The server said no in a way that may mean the session, a membership or the licence has ended. */
+export const requestRefused = createAction<{ error: ApiError; path: string }>('connection/requestRefused');
+
+export type ApiResult = { data: unknown; error?: undefined } | { error: ApiError; data?: undefined };
+
+/** Every signed-in request passes here, so each one tells the app whether it is online and still allowed in. */
+export async function baseQuery(
+  request: ApiRequest,
+  { dispatch, getState }: { dispatch: Dispatch; getState: () => unknown },
+): Promise<ApiResult> {
+  const state = getState as () => RootState;
+  const userId = selectUserId(state());
+  if (!userId) return { error: NO_SESSION };
+
+  const result: ApiResult = await sendAsUser(state().connection.serverUrl, userId, request).then(
+    (data) => ({ data }),
+    (error: unknown) => ({ error: toApiError(error) }),
+  );
+  if (selectUserId(state()) !== userId) return { error: NO_SESSION };
+
+  const { error } = result;
+  const answered = error?.message !== UNREACHABLE.message;
+  if (answered !== state().connection.online) dispatch(answered ? connectionRestored() : connectionLost());
+  if (error && [401, 403, 404].includes(error.status)) dispatch(requestRefused({ error, path: request.path }));
+  return result;
+}

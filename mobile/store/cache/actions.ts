@@ -1,0 +1,11 @@
+import { createAction } from '@reduxjs/toolkit';
+
+/** One answer of the server, as stored on the device. */
+export interface CachedAnswer {
+  cacheKey: string;
+  /** RTK Query's own entry: endpoint, arguments, data and the time that it arrived. */
+  entry: { requestId: string; fulfilledTimeStamp: number; data: unknown };
+  tags: { type: string; id?: string | number }[];
+}
+
+export const cacheRestored = createAction<CachedAnswer[]>('cache/restored');

@@ -1,0 +1,6 @@
+import { createListenerMiddleware } from '@reduxjs/toolkit';
+import type { AppDispatch, RootState } from '@/store';
+
+export const listeners = createListenerMiddleware();
+
+export const startListening = listeners.startListening.withTypes<RootState, AppDispatch>();
