@@ -4,7 +4,7 @@ import { createAction } from '@reduxjs/toolkit';
 export interface CachedAnswer {
   cacheKey: string;
   /** RTK Query's own entry: endpoint, arguments, data and the time that it arrived. */
-  entry: { requestId: string; fulfilledTimeStamp: number; data: unknown };
+  entry: { status: 'fulfilled'; requestId: string; fulfilledTimeStamp: number; data: unknown };
   tags: { type: string; id?: string | number }[];
 }
 

@@ -19,9 +19,8 @@ export const outboxSlice = createSlice({
     /** Adds edits, or replaces those with the same key. */
     editsPut(state, { payload }: PayloadAction<QueuedEdit[]>) {
       const keys = new Set(payload.map(({ key }) => key));
-      state.edits = [...state.edits.filter(({ key }) => !keys.has(key)), ...payload].sort(
-        (a, b) => a.position - b.position,
-      );
+      const edits = [...state.edits.filter(({ key }) => !keys.has(key)), ...payload];
+      return { ...state, edits: edits.sort((a, b) => a.position - b.position) };
     },
     editsDropped(state, { payload }: PayloadAction<string[]>) {
       state.edits = state.edits.filter(({ key }) => !payload.includes(key));
@@ -35,4 +34,5 @@ export const outboxSlice = createSlice({
 
 export const { editsPut, editsDropped, sendingStarted, attemptEnded, sendingStopped } = outboxSlice.actions;
 
-export const selectUnsentCount = (state: RootState): number => state.outbox.edits.filter(({ sent }) => !sent).length;
+export const selectUnsentCount = (state: RootState): number =>
+  state.outbox.edits.filter(({ sent }) => !sent).length;
