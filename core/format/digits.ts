@@ -16,7 +16,9 @@ export function groupThousands(digits: string): string {
 
 /** The sign for `figure`, the rounded text of `value`. What rounds to zero has none. */
 export function signOf(value: string, figure: string, signed = false): string {
-  if (!/[1-9]/.test(figure)) return '';
+  if (!isNonZero(figure)) return '';
   if (value.startsWith('-')) return MINUS;
   return signed ? '+' : '';
 }
+
+export const isNonZero = (figure: string | null | undefined): figure is string => /[1-9]/.test(figure ?? '');
