@@ -45,6 +45,8 @@ export const viewOrderSchema = z.object({ viewIds: z.array(idSchema) });
 export const orderViewsSchema = z.object({
   portfolioId: idSchema,
   viewIds: z.array(z.string().toLowerCase()).max(2 * MAX_VIEWS),
+  /** The views left out stay where they are, and the named ones share out their own places. */
+  keepPlaces: z.boolean().optional(),
 });
 
 export const viewsQuerySchema = listQuerySchema.extend({
@@ -78,4 +80,5 @@ export type ViewSettings = z.infer<typeof viewSettingsSchema>;
 export type ViewDraft = z.infer<typeof viewDraftSchema>;
 export type CreateView = z.infer<typeof createViewSchema>;
 export type UpdateView = z.infer<typeof updateViewSchema>;
+export type OrderViews = z.infer<typeof orderViewsSchema>;
 export type ViewsQuery = z.infer<typeof viewsQuerySchema>;

@@ -1,5 +1,5 @@
-import { MAX_VIEWS, VIEW_LIMIT_MESSAGE, type View } from '@family-office/core/schemas/views';
-import { applyOrder, insertAt } from '@family-office/core/views/ordering';
+import { MAX_VIEWS, VIEW_LIMIT_MESSAGE, type OrderViews, type View } from '@family-office/core/schemas/views';
+import { applyOrder, insertAt, reorderAmong } from '@family-office/core/views/ordering';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '@/db/client';
 import { views } from '@/db/schema/views';
@@ -30,8 +30,12 @@ async function writeOrder(db: Db, order: Placed[]): Promise<void> {
     where ${views.id} = place.id::uuid and ${views.sortOrder} <> place.number - 1`);
 }
 
-export async function reorderViews(db: Db, member: Member, viewIds: string[]): Promise<string[]> {
-  const order = applyOrder(await readOrder(db, member), viewIds);
+export async function reorderViews(
+  db: Db,
+  member: Member,
+  { viewIds, keepPlaces }: OrderViews,
+): Promise<string[]> {
+  const order = (keepPlaces ? reorderAmong : applyOrder)(await readOrder(db, member), viewIds);
   await writeOrder(db, order);
   return order.map(({ id }) => id);
 }

@@ -94,15 +94,13 @@ describe('settings', () => {
     const { portfolioId, owner, viewer, add, list } = await office();
     const [kept, deleted] = [await add('Kept'), await add('Deleted')];
     await owner.delete(`/views/${deleted.id}`);
-    await api.db
-      .insert(views)
-      .values(
-        Array.from({ length: MAX_VIEWS - 1 }, (_, index) => ({
-          ...kept,
-          id: randomUUID(),
-          sortOrder: index + 1,
-        })),
-      );
+    await api.db.insert(views).values(
+      Array.from({ length: MAX_VIEWS - 1 }, (_, index) => ({
+        ...kept,
+        id: randomUUID(),
+        sortOrder: index + 1,
+      })),
+    );
 
     for (const path of ['/views', `/views/${kept.id}/copy`, `/views/${deleted.id}/restore`]) {
       const { status, body } = await owner.post(path, { portfolioId, name: 'More', widgetType: 'cash' });
@@ -143,6 +141,13 @@ describe('order', () => {
 
     expect(await names()).toEqual(['C', 'A', 'B']);
     expect(await names(viewer)).toEqual(['X', 'Y']);
+  });
+
+  test("reordering Home's cards leaves the other views in their places", async () => {
+    const { portfolioId, owner, add, names } = await office();
+    const [a, , c] = [await add('A'), await add('B'), await add('C'), await add('D')];
+    await owner.put('/views/order', { portfolioId, viewIds: [c.id, a.id], keepPlaces: true });
+    expect(await names()).toEqual(['C', 'B', 'A', 'D']);
   });
 
   test('two devices reordering, adding and deleting at once lose and double nothing', async () => {

@@ -10,6 +10,6 @@ export const PUT = route({
   body: orderViewsSchema,
   response: viewOrderSchema,
   handler: async ({ db, portfolioId, user, body }) => ({
-    viewIds: await reorderViews(db, { portfolioId, userId: user.id }, body.viewIds),
+    viewIds: await reorderViews(db, { portfolioId, userId: user.id }, body),
   }),
 });

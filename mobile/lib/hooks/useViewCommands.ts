@@ -1,0 +1,89 @@
+import type { View } from '@family-office/core/schemas/views';
+import { move } from '@family-office/core/views/ordering';
+import { router } from 'expo-router';
+import { useEffect, useMemo, useRef } from 'react';
+import type { MenuAction } from '@/components/Kit/useActionMenu';
+import { feelImpact } from '@/lib/device/haptics';
+import { editorHref } from '@/lib/editorHref';
+import { showToast } from '@/lib/toast';
+import { useViewActions } from './useViewActions';
+
+/** A view's place in the user's order. */
+export interface Place {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export interface ViewCommands {
+  open(view: View): void;
+  copy(view: View): void;
+  remove(view: View): void;
+  toggleBookmark(view: View): void;
+  /** Everything that the gestures do, for the row's menu and for screen readers. */
+  menuOf(view: View, place: Place): MenuAction[];
+}
+
+/** What a row of the Views list can do. It keeps its identity, so that a change redraws only its own row. */
+export function useViewCommands(views: readonly View[]): ViewCommands {
+  const actions = useViewActions();
+  const order = useRef(views);
+  useEffect(() => {
+    order.current = views;
+  });
+
+  return useMemo(() => {
+    function moveTo(view: View, destination: (from: number) => number): void {
+      const ids = order.current.map(({ id }) => id);
+      const from = ids.indexOf(view.id);
+      actions.reorder(move(ids, from, destination(from)));
+    }
+
+    function copy(view: View): void {
+      const viewId = actions.copy(view);
+      showToast({
+        message: 'Copied to the end of your views',
+        tone: 'success',
+        action: { label: 'Edit', onPress: () => router.push(editorHref({ viewId })) },
+      });
+    }
+
+    function toggleBookmark(view: View): void {
+      feelImpact();
+      actions.toggleBookmark(view);
+    }
+
+    function menuOf(view: View, { isFirst, isLast }: Place): MenuAction[] {
+      const upward: MenuAction[] = [
+        { label: 'Move to top', icon: 'arrow-up-circle-outline', onPress: () => moveTo(view, () => 0) },
+        { label: 'Move up', icon: 'arrow-up', onPress: () => moveTo(view, (from) => from - 1) },
+      ];
+      const downward: MenuAction[] = [
+        { label: 'Move down', icon: 'arrow-down', onPress: () => moveTo(view, (from) => from + 1) },
+      ];
+      return [
+        {
+          label: 'Edit',
+          icon: 'options-outline',
+          onPress: () => router.push(editorHref({ viewId: view.id })),
+        },
+        {
+          label: view.bookmarked ? 'Remove bookmark' : 'Bookmark',
+          icon: 'bookmark-outline',
+          onPress: () => toggleBookmark(view),
+        },
+        { label: 'Copy', icon: 'copy-outline', onPress: () => copy(view) },
+        ...(isFirst ? [] : upward),
+        ...(isLast ? [] : downward),
+        { label: 'Delete', icon: 'trash-outline', destructive: true, onPress: () => actions.remove(view) },
+      ];
+    }
+
+    return {
+      open: ({ id }) => router.push(`/widget/${id}`),
+      remove: actions.remove,
+      copy,
+      toggleBookmark,
+      menuOf,
+    };
+  }, [actions]);
+}
