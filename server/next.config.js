@@ -5,7 +5,7 @@ process.env.NEXT_TELEMETRY_DISABLED = '1';
 /** @type {import('next').NextConfig} */
 export default {
   poweredByHeader: false,
-  skipTrailingSlashRedirect: true,
+  compress: false,
   // `npm test` checks the types, so a build need not.
   typescript: { ignoreBuildErrors: true },
   transpilePackages: ['@family-office/core'],

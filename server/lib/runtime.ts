@@ -5,7 +5,10 @@ import type { Mailer } from './mail/mailer';
 import type { Secrets } from './secrets';
 import type { Settings } from './settings';
 
-/** What one running server shares among its requests and jobs. */
+/**
+ * What one running server shares among its requests and jobs. Routes reach native and WebAssembly packages only
+ * through it, which keeps Next's build free of links into node_modules, so that it can be packed.
+ */
 export interface Runtime {
   settings: Settings;
   database: Database;

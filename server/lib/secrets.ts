@@ -1,4 +1,5 @@
 import { createCipheriv, createDecipheriv, createHmac, randomBytes } from 'node:crypto';
+import { hash, verify } from '@node-rs/argon2';
 
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
@@ -10,6 +11,10 @@ export interface Secrets {
   decrypt(sealed: string): string;
   /** A keyed hash, for values so short that a plain hash could be searched. */
   sign(text: string): string;
+  /** Argon2id. */
+  hashPassword(password: string): Promise<string>;
+  /** Takes as long without a stored hash as with one, so that its time does not show who has an account. */
+  verifyPassword(storedHash: string | null | undefined, password: string): Promise<boolean>;
 }
 
 export function createSecrets(secretKey: string): Secrets {
@@ -30,5 +35,8 @@ export function createSecrets(secretKey: string): Secrets {
       return Buffer.concat([decipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()]).toString();
     },
     sign: (text) => createHmac('sha256', signingKey).update(text).digest('base64url'),
+    hashPassword: (password) => hash(password.normalize()),
+    verifyPassword: (storedHash, password) =>
+      storedHash ? verify(storedHash, password.normalize()) : hash(password).then(() => false),
   };
 }

@@ -1,19 +1,18 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
 import type { Database } from '@/db/client';
 import { openEmbedded } from '@/db/embedded';
+import { schemaFingerprint } from '@/db/fingerprint';
 import { openPostgres } from '@/db/postgres';
-import { migrationsFolder, serverFolder } from '@/lib/paths';
+import { serverFolder } from '@/lib/paths';
 
 /** Creating a database takes seconds, so the first test to need one leaves a migrated copy for the rest. */
 async function openFromTemplate(): Promise<Database> {
-  const fingerprint = createHash('sha256').update(JSON.stringify(readMigrationFiles({ migrationsFolder })));
   const folder = join(serverFolder, '.cache');
-  const template = join(folder, `template-${fingerprint.digest('hex').slice(0, 12)}.tar`);
+  const template = join(folder, `template-${schemaFingerprint()}.tar`);
   if (existsSync(template)) return openEmbedded({ loadDataDir: new Blob([await readFile(template)]) });
 
   const database = await openEmbedded();

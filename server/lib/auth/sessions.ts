@@ -1,5 +1,5 @@
 import type { Session } from '@family-office/core/schemas/auth';
-import { and, eq, gt, ne, or } from 'drizzle-orm';
+import { and, eq, gt, or } from 'drizzle-orm';
 import type { Db } from '@/db/client';
 import { sessions } from '@/db/schema/sessions';
 import { unauthenticated } from '@/lib/http/errors';
@@ -9,7 +9,7 @@ import { hashToken, newToken } from './tokens';
 
 const HOUR_MS = 3_600_000;
 const TOKEN_LIFE_MS = HOUR_MS;
-const REFRESH_LIFE_MS = 90 * 24 * HOUR_MS;
+export const REFRESH_LIFE_MS = 90 * 24 * HOUR_MS;
 
 type Tokens = Omit<Session, 'user'>;
 
@@ -55,8 +55,4 @@ export async function endSession(db: Db, { token = '', refreshToken = '' }: Part
     .where(
       or(eq(sessions.tokenHash, hashToken(token)), eq(sessions.refreshHash, presented), eq(sessions.previousRefreshHash, presented)),
     );
-}
-
-export async function endOtherSessions(db: Db, userId: string, sessionId: string): Promise<void> {
-  await db.delete(sessions).where(and(eq(sessions.userId, userId), ne(sessions.id, sessionId)));
 }

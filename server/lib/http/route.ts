@@ -11,7 +11,7 @@ import {
   type RouteDescription,
   type RouteHandler,
 } from './definition';
-import { ApiError, asApiError, errorResponse } from './errors';
+import { asApiError, errorResponse, SERVER_FAULT } from './errors';
 import { firstAnswer, requestKey, storeAnswer } from './idempotency';
 import { RAW_BODY_LIMIT, readBytes, readJson, validate } from './input';
 import { findTarget, type Place, type PortfolioTarget } from './portfolioSource';
@@ -134,7 +134,7 @@ export function route<
     try {
       return await respond(definition as AnyDefinition, request, (await segment.params) ?? {});
     } catch (err) {
-      const refusal = asApiError(err) ?? new ApiError(500, 'internal', 'Something went wrong on the server.');
+      const refusal = asApiError(err) ?? SERVER_FAULT;
       if (refusal.status >= 500) runtime().log.error({ err, route: definition.summary }, 'A request failed');
       return errorResponse(refusal);
     }
