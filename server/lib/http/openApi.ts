@@ -26,9 +26,9 @@ function describeOperation(method: string, path: string, route: RouteDescription
     tags: [path.split('/')[1]!],
     security: isPublic ? [] : [{ session: [] }],
     requestParams: {
-      path: (route.params as z.ZodObject | undefined) ?? (path.includes('{id}') ? z.object({ id: idSchema }) : undefined),
-      query: route.query as z.ZodObject | undefined,
-      header: isPublic || method === 'GET' ? undefined : idempotencyHeader,
+      path: (route.params ?? z.object(path.includes('{id}') ? { id: idSchema } : {})) as z.ZodObject,
+      query: (route.query ?? z.object()) as z.ZodObject,
+      header: isPublic || method === 'GET' ? z.object() : idempotencyHeader,
     },
     requestBody: body && { content: body },
     responses: {
@@ -51,6 +51,6 @@ export async function describeApi(): Promise<object> {
       paths,
     },
     // An answer's fields often share a schema with a request's, and a transform has no JSON Schema for its output.
-    { allowEmptySchema: { transform: true, pipe: true } },
+    { allowEmptySchema: { transform: true, pipe: true, custom: true } },
   );
 }
