@@ -19,13 +19,9 @@ export const api = createApi({
 });
 
 function apiStateOf(answers: CachedAnswer[]): ApiState {
-  const tags: Record<string, Record<string, string[]>> = {};
-  for (const answer of answers) {
-    for (const { type, id = '__internal_without_id' } of answer.tags) ((tags[type] ??= {})[id] ??= []).push(answer.cacheKey);
-  }
   return {
     queries: Object.fromEntries(answers.map(({ cacheKey, entry }) => [cacheKey, entry])),
     mutations: {},
-    provided: { tags, keys: Object.fromEntries(answers.map((answer) => [answer.cacheKey, answer.tags])) },
+    provided: { keys: Object.fromEntries(answers.map((answer) => [answer.cacheKey, answer.tags])) },
   } as unknown as ApiState;
 }

@@ -65,9 +65,9 @@ startListening({
 function answersIn({ api: { queries, provided } }: RootState): CachedAnswer[] {
   return Object.entries(queries).flatMap(([cacheKey, entry]) => {
     if (entry?.data === undefined || !entry.fulfilledTimeStamp) return [];
-    const { error, ...answered } = entry;
+    const { endpointName, originalArgs, requestId, fulfilledTimeStamp, data } = entry;
     const tags = (provided.keys as Record<string, CachedAnswer['tags']>)[cacheKey] ?? [];
-    return [{ cacheKey, entry: { ...answered, status: 'fulfilled' }, tags } as CachedAnswer];
+    return [{ cacheKey, entry: { status: 'fulfilled', endpointName, originalArgs, requestId, fulfilledTimeStamp, data }, tags }];
   });
 }
 

@@ -1,0 +1,28 @@
+import type { AppStateStatus } from 'react-native';
+
+type PromptAnswer = 'match' | 'authentication_failed' | 'lockout' | 'user_cancel';
+
+const factorySettings = () => ({
+  /** AsyncStorage. */
+  storage: new Map<string, string>(),
+  storageFull: false,
+  secureStore: new Map<string, string>(),
+  /** What the owner has set up. With the default, the app offers no lock. */
+  security: 'none' as 'none' | 'passcode' | 'biometrics',
+  /** The answers to the next prompts. A prompt beyond them is cancelled. */
+  promptAnswers: [] as PromptAnswer[],
+  prompts: 0,
+  hiddenFromSwitcher: false,
+  appState: 'active' as AppStateStatus,
+});
+
+/** The phone behind the faked modules. It lasts through relaunches, and is new for each test. */
+export const device = {
+  ...factorySettings(),
+  appStateListeners: new Set<(state: AppStateStatus) => void>(),
+  networkListeners: new Set<(state: { isConnected: boolean }) => void>(),
+};
+
+export function resetDevice(): void {
+  Object.assign(device, factorySettings());
+}

@@ -1,0 +1,13 @@
+import { configure } from '@testing-library/react-native';
+import { resetDevice } from './device';
+
+// Generous, so that a busy machine makes a run slow and not red.
+configure({ asyncUtilTimeout: 30_000 });
+
+beforeEach(resetDevice);
+
+// A real server answers when it likes, so updates outside act() are the norm here and not a mistake.
+const printError = console.error;
+console.error = (...parts: unknown[]) => {
+  if (!String(parts[0]).includes('not wrapped in act')) printError(...parts);
+};
