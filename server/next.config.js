@@ -1,11 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
-process.env.NEXT_TELEMETRY_DISABLED = '1';
-
 /** @type {import('next').NextConfig} */
 export default {
-  poweredByHeader: false,
-  compress: false,
   // `npm test` checks the types, so a build need not.
   typescript: { ignoreBuildErrors: true },
   transpilePackages: ['@family-office/core'],

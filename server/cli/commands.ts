@@ -4,6 +4,7 @@ import { emailSchema } from '@family-office/core/schemas/auth';
 import { daySchema } from '@family-office/core/schemas/common';
 import { runOperatorTask } from '@/host/operator';
 import { restoreBackup } from '@/host/restore';
+import { serve } from '@/host/serve';
 import { defaultDataFolder, openStorage, secretKeyFile } from '@/host/storage';
 import { IN_MEMORY, readSettings, type Settings } from '@/lib/settings';
 
@@ -37,8 +38,6 @@ async function serveUntilStopped(settings: Settings, args: string[]): Promise<st
   if (args.length > 0) throw misuse('"serve" takes no arguments: its settings are environment variables.');
   // Heard for good, because npm passes on a Ctrl-C that the terminal has already sent here.
   const stopSignal = new Promise((heard) => process.on('SIGINT', heard).on('SIGTERM', heard));
-  // Loaded late, so that the other commands do not wait for Next.
-  const { serve } = await import('@/host/serve');
   const server = await serve(settings);
 
   if (!settings.SMTP_URL) console.log('No mail server is set, so sign-in codes appear here.');
@@ -67,7 +66,8 @@ function licence(settings: Settings, args: string[]): Promise<string> {
   const email = emailSchema.safeParse(onlyArgument(positionals, 'e-mail address')).data;
   if (!email) throw misuse(`"${positionals[0]}" is not an e-mail address.`);
   if (suspend && activate) throw misuse('Choose --suspend or --activate, not both.');
-  if (!daySchema.optional().safeParse(until).success) throw misuse('--until takes a date, written YYYY-MM-DD.');
+  if (!daySchema.optional().safeParse(until).success)
+    throw misuse('--until takes a date, written YYYY-MM-DD.');
 
   const change = activate
     ? { email, licenceSuspended: false, licenceExpiresOn: until ?? null }
@@ -89,5 +89,8 @@ export async function runCommand([name = 'serve', ...args]: string[]): Promise<s
   if (!command) throw misuse(`There is no command "${name}".`);
 
   const folder = process.env.DATA_DIR || defaultDataFolder();
-  return command(readSettings({ ...process.env, DATA_DIR: folder === IN_MEMORY ? folder : resolve(folder) }), args);
+  return command(
+    readSettings({ ...process.env, DATA_DIR: folder === IN_MEMORY ? folder : resolve(folder) }),
+    args,
+  );
 }

@@ -1,3 +1,4 @@
+import type { SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 /** What both drivers answer to `execute`. Use `returning()` to count rows: they name that count differently. */
@@ -15,5 +16,7 @@ export interface Database {
     text: string,
     values?: unknown[],
   ): Promise<{ rows: Row[]; rowCount: number }>;
+  /** For the few queries that run on every request: each distinct text is planned only once. Values must be strings. */
+  queryPrepared<Row>(query: SQL): Promise<Row[]>;
   close(): Promise<void>;
 }

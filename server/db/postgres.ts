@@ -3,10 +3,14 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { migrationsFolder } from '@/lib/paths';
 import type { Database, Db } from './client';
+import { toStatement } from './prepared';
 
 const MIGRATION_LOCK = 4600;
 
-async function withConnection<Result>(pool: pg.Pool, work: (client: pg.PoolClient) => Promise<Result>): Promise<Result> {
+async function withConnection<Result>(
+  pool: pg.Pool,
+  work: (client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
   const client = await pool.connect();
   try {
     return await work(client);
@@ -17,7 +21,12 @@ async function withConnection<Result>(pool: pg.Pool, work: (client: pg.PoolClien
 
 /** Connects to PostgreSQL and migrates it. Instances that start together take turns. */
 export async function openPostgres(connectionString: string): Promise<Database> {
-  const pool = new pg.Pool({ connectionString, max: 20, connectionTimeoutMillis: 10_000, options: '-c timezone=UTC' });
+  const pool = new pg.Pool({
+    connectionString,
+    max: 20,
+    connectionTimeoutMillis: 10_000,
+    options: '-c timezone=UTC',
+  });
   // A dropped connection fails the query that uses it. Left unheard, its event would also end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -40,6 +49,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
       const rows = results.flatMap((result) => result.rows as Row[]);
       return { rows, rowCount: rows.length || (results.at(-1)?.rowCount ?? 0) };
     },
+    queryPrepared: async (query) => (await pool.query(toStatement(query))).rows,
     close: () => pool.end(),
   };
 }

@@ -1,34 +1,46 @@
-import next from 'next';
+import type { IncomingMessage, ServerResponse } from 'node:http';
+import { createRequire } from 'node:module';
+import { join, relative } from 'node:path';
 import { invalid, methodNotAllowed, notFound } from '@/lib/http/errors';
-import { matchPath } from '@/lib/http/matchPath';
+import { findRoute, routePath } from '@/lib/http/routePaths';
 import { serverFolder } from '@/lib/paths';
 import type { Listener } from './respond';
 
-export const OPEN_API_PATH = '/openapi.json';
-
-export async function startNext(): Promise<Listener> {
-  const app = next({ dir: serverFolder, dev: false, quiet: true });
-  await app.prepare();
-  const handle = app.getRequestHandler();
-  return (request, response) => handle(request, response);
+/** A route as Next builds it. See "Invoking Entrypoints" in Next's guide to adapters. */
+interface Entrypoint {
+  handler(request: IncomingMessage, response: ServerResponse, context: object): Promise<void>;
+  routeModule: { ensureUserland(): Promise<void>; userland: object };
 }
 
-/** Lets through only what the API describes, and refuses the rest in JSON where Next would answer with a page. */
-export async function guardApi(origin: string, api: Listener): Promise<Listener> {
-  const answer = await fetch(origin + OPEN_API_PATH);
-  if (!answer.ok) throw new Error('The routes could not be loaded.');
-  const { paths } = (await answer.json()) as { paths: Record<string, object> };
-  const routes = Object.entries(paths).map(([path, operations]) => ({
-    path,
-    methods: Object.keys(operations).map((method) => method.toUpperCase()),
-  }));
+/** Every parameter is an id or a plain word. */
+const PLAIN_PATH = /^[\w/-]+(\.json)?$/;
+
+const load = createRequire(join(serverFolder, '.next', 'server', 'index.js'));
+
+async function loadRoute([page, file]: [string, string]): Promise<
+  Entrypoint & { path: string; methods: string[] }
+> {
+  const { handler, routeModule } = (await load(`./${file}`)) as Entrypoint;
+  await routeModule.ensureUserland();
+  return { handler, routeModule, path: routePath(page), methods: Object.keys(routeModule.userland) };
+}
+
+/**
+ * Serves the routes that Next has built. Next's own server is left out: it adds a millisecond to every request,
+ * loads each route only when it is first called, and refuses unknown addresses with a page instead of JSON.
+ */
+export async function serveApi(): Promise<Listener> {
+  load('next/dist/build/adapter/setup-node-env.external');
+  const manifest = Object.entries(load('./app-paths-manifest.json') as Record<string, string>);
+  const routes = await Promise.all(manifest.filter(([page]) => page.endsWith('/route')).map(loadRoute));
+  const relativeProjectDir = relative(process.cwd(), serverFolder);
 
   return (request, response, pathname) => {
-    const route = routes.find(({ path }) => path === pathname) ?? routes.find(({ path }) => matchPath(path, pathname));
+    const route = findRoute(routes, pathname)?.route;
     if (!route) throw notFound('Route');
-    if (!route.methods.includes(request.method === 'HEAD' ? 'GET' : request.method!)) throw methodNotAllowed(route.methods);
-    // Every parameter is an id or a plain word.
-    if (!/^[\w/-]+(\.json)?$/.test(pathname)) throw invalid('The path holds a character that no route takes.');
-    return api(request, response, pathname);
+    if (!route.methods.includes(request.method === 'HEAD' ? 'GET' : request.method!))
+      throw methodNotAllowed(route.methods);
+    if (!PLAIN_PATH.test(pathname)) throw invalid('The path holds a character that no route takes.');
+    return route.handler(request, response, { requestMeta: { relativeProjectDir } });
   };
 }

@@ -10,7 +10,7 @@ import { allJobs } from '@/lib/jobs/allJobs';
 import { runtime } from '@/lib/runtime';
 import { IN_MEMORY, type Settings } from '@/lib/settings';
 import { startRuntime } from '@/lib/startRuntime';
-import { guardApi, OPEN_API_PATH, startNext } from './api';
+import { serveApi } from './api';
 import { answerOperators } from './operator';
 import { sendError, type Listener } from './respond';
 import { proxySandboxPages, SANDBOX_PATH } from './sandboxPages';
@@ -57,7 +57,8 @@ function routeByPath(api: Listener, sandbox: Sandbox | undefined): Listener {
   return (request, response, pathname) => {
     if (pathname === '/') return response.writeHead(302, { location: WEB_APP_PATH }).end();
     if (`${pathname}/`.startsWith(`${WEB_APP_PATH}/`)) return webApp(request, response, pathname);
-    if (sandboxPages && pathname.startsWith(`${SANDBOX_PATH}/`)) return sandboxPages(request, response, pathname);
+    if (sandboxPages && pathname.startsWith(`${SANDBOX_PATH}/`))
+      return sandboxPages(request, response, pathname);
     return api(request, response, pathname);
   };
 }
@@ -88,22 +89,23 @@ export async function serve(settings: Settings): Promise<RunningServer> {
   const storage = await openStorage(settings);
   const { jobs, log, aggregator } = startRuntime(settings, storage.database, storage.secretKey);
   answerOperators(storage);
-  const api = await startNext();
+  const api = await serveApi();
 
-  let listener: Listener = (request, response, pathname) => {
-    if (pathname !== OPEN_API_PATH) throw unavailable('The server is starting.');
-    return api(request, response, pathname);
+  let listener: Listener = () => {
+    throw unavailable('The server is starting.');
   };
-  const server = createServer({ maxHeaderSize: MAX_HEADER_BYTES, keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) =>
-    answer(request, response, listener),
+  const server = createServer(
+    { maxHeaderSize: MAX_HEADER_BYTES, keepAliveTimeout: KEEP_ALIVE_MS },
+    (request, response) => answer(request, response, listener),
   );
   const origin = await listen(server, settings);
   const sandbox = aggregator.isSandbox ? await launchSandbox(settings) : undefined;
   aggregator.url ??= sandbox?.url;
   await jobs.start(allJobs);
-  listener = routeByPath(await guardApi(origin, api), sandbox);
+  listener = routeByPath(api, sandbox);
 
-  const tidy = (): unknown => tidyEmbedded(storage.database).catch((err: unknown) => log.error({ err }, 'Database upkeep failed'));
+  const tidy = (): unknown =>
+    tidyEmbedded(storage.database).catch((err: unknown) => log.error({ err }, 'Database upkeep failed'));
   const upkeep = settings.DATABASE_URL ? undefined : setInterval(tidy, TIDY_EVERY_MS);
 
   return {

@@ -1,15 +1,15 @@
 import { z } from 'zod';
-import { matchPath } from '@/lib/http/matchPath';
+import { findRoute } from '@/lib/http/routePaths';
 import { routeFiles, type Method } from '@/lib/http/routeTable';
 
 /** Calls the route file that Next would, and fails the test when a successful answer breaks the route's own schema. */
 export async function dispatch(request: Request): Promise<Response> {
   const { pathname } = new URL(request.url);
-  const file = routeFiles.find(({ path }) => matchPath(path, pathname));
+  const { route: file, params } = findRoute(routeFiles, pathname) ?? {};
   const handler = (await file?.load())?.[request.method as Method];
   if (!file || !handler) throw new Error(`There is no route for ${request.method} ${pathname}.`);
 
-  const response = await handler(request, { params: Promise.resolve(matchPath(file.path, pathname)) });
+  const response = await handler(request, { params: Promise.resolve(params) });
   const schema = handler.description.response;
   if (schema && response.ok && response.headers.get('content-type')?.includes('json')) {
     const { error } = schema.safeParse(await response.clone().json());

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '@/db/client';
 import { hashToken } from '@/lib/auth/tokens';
 import { assertLicenceActive, licenceOn } from '@/lib/licence/status';
+import { runtime } from '@/lib/runtime';
 import type { RouteDescription } from './definition';
 import { forbidden, notFound, unauthenticated } from './errors';
 import type { PortfolioTarget } from './portfolioSource';
@@ -52,17 +53,22 @@ async function readGrant(db: Db, { token, target, key }: Credentials): Promise<G
   const portfolioId = key
     ? sql`coalesce(${named}, (select portfolio_id from idempotency_keys where user_id = u.id and key = ${key}))`
     : named;
-  const { rows } = await db.execute<GrantRow>(sql`
+  const query = sql`
     select s.id as "sessionId", s.previous_refresh_hash is not null as "isFirstUse",
       u.id, u.email, u.display_name as "displayName", u.timezone, u.stealth_default as "stealthDefault",
-      u.licence_suspended as "licenceSuspended", u.licence_expires_on as "licenceExpiresOn",
+      u.licence_suspended as "licenceSuspended", u.licence_expires_on::text as "licenceExpiresOn",
       m.role, p.id as "portfolioId", p.revision, p.base_currency as "baseCurrency"
     from sessions s
     join users u on u.id = s.user_id
     left join memberships m on m.user_id = u.id and m.status = 'active' and m.portfolio_id = ${portfolioId}
     left join portfolios p on p.id = m.portfolio_id
-    where s.token_hash = ${hashToken(token)} and s.token_expires_at > ${new Date().toISOString()}`);
-  return rows[0];
+    where s.token_hash = ${hashToken(token)} and s.token_expires_at > ${new Date().toISOString()}`;
+  const { database } = runtime();
+  const isTransaction = db !== database.db;
+  const [row] = isTransaction
+    ? (await db.execute<GrantRow>(query)).rows
+    : await database.queryPrepared<GrantRow>(query);
+  return row;
 }
 
 /** Checks the session, the licence and the role, in that order and in one query. */
@@ -72,7 +78,9 @@ export async function authorise(db: Db, route: RouteDescription, credentials: Cr
   const { id, email, displayName, timezone, stealthDefault, sessionId, portfolioId, role } = row;
   // The refreshed tokens have arrived, so the refresh token before them is no longer needed.
   if (row.isFirstUse) {
-    await db.execute(sql`update sessions set previous_refresh_hash = null where token_hash = ${hashToken(credentials.token)}`);
+    await db.execute(
+      sql`update sessions set previous_refresh_hash = null where token_hash = ${hashToken(credentials.token)}`,
+    );
   }
 
   const today = dayInZone(new Date(), timezone);
@@ -82,7 +90,9 @@ export async function authorise(db: Db, route: RouteDescription, credentials: Cr
 
   if (!portfolioId) throw notFound(credentials.target.thing);
   if (ROLES.indexOf(role) > ROLES.indexOf(route.role as Role)) {
-    throw forbidden(route.role === 'owner' ? 'Only an owner can do this.' : 'Viewers cannot change this portfolio.');
+    throw forbidden(
+      route.role === 'owner' ? 'Only an owner can do this.' : 'Viewers cannot change this portfolio.',
+    );
   }
   return { ...caller, portfolioId, role, revision: Number(row.revision), baseCurrency: row.baseCurrency };
 }
