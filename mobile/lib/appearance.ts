@@ -4,7 +4,7 @@ import { WIDGET_LABELS } from '@family-office/core/views/labels';
 import type { IconName } from '@/components/Kit/Icon';
 import { palette } from './theme';
 
-interface Appearance {
+export interface Appearance {
   label: string;
   icon: IconName;
   color: string;

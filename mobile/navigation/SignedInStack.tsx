@@ -4,9 +4,10 @@ import { ScreenNoticeContext } from '@/components/Kit/Screen';
 import { OfflineBanner } from '@/components/Session/OfflineBanner';
 import { useBiometricsOffer } from '@/lib/hooks/useBiometricsOffer';
 import { useOpenPortfolio } from '@/lib/hooks/usePortfolio';
+import { useReportTaps } from '@/lib/hooks/useReportTaps';
 import { useSync } from '@/lib/hooks/useSync';
 
-const OPEN_WITHOUT_PORTFOLIO = ['portfolios', 'settings', 'settings/index'];
+const OPEN_WITHOUT_PORTFOLIO = ['portfolios', 'settings', 'settings/index', 'settings/profile', 'settings/password'];
 
 const offlineBanner = <OfflineBanner />;
 
@@ -28,6 +29,7 @@ export function SignedInStack(): ReactElement {
 function Services(): null {
   useSync();
   useBiometricsOffer();
+  useReportTaps();
   return null;
 }
 

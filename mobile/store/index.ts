@@ -4,6 +4,7 @@ import './cache/persistence';
 import { connectionSlice } from './connection';
 import { listeners } from './listeners';
 import { lockSlice } from './lock/slice';
+import './notifications/refreshing';
 import './outbox/settling';
 import { outboxSlice } from './outbox/slice';
 import './session/access';

@@ -2,6 +2,14 @@ import type { AppStateStatus } from 'react-native';
 
 type PromptAnswer = 'match' | 'authentication_failed' | 'lockout' | 'user_cancel';
 
+type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+
+export interface NotificationRequest {
+  identifier: string;
+  content: { title: string; body: string };
+  trigger: { type: string; date: number };
+}
+
 const factorySettings = () => ({
   /** AsyncStorage. */
   storage: new Map<string, string>(),
@@ -13,6 +21,15 @@ const factorySettings = () => ({
   promptAnswers: [] as PromptAnswer[],
   prompts: 0,
   hiddenFromSwitcher: false,
+  /** `answer` is what the user says when asked for permission. */
+  notifications: {
+    status: 'undetermined' as PermissionStatus,
+    answer: 'granted' as PermissionStatus,
+    scheduled: new Map<string, NotificationRequest>(),
+    lastTapped: null as NotificationRequest | null,
+    dismissals: 0,
+  },
+  registeredTasks: new Set<string>(),
   appState: 'active' as AppStateStatus,
 });
 

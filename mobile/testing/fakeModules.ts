@@ -76,3 +76,18 @@ jest.mock('expo-linking', () => ({
   createURL: (path: string) => `familyoffice://${path}`,
   addEventListener: () => ({ remove() {} }),
 }));
+
+jest.mock('expo-notifications', () => require('./fakeNotifications'));
+
+jest.mock('expo-task-manager', () => ({
+  defineTask: jest.fn(),
+  isTaskRegisteredAsync: async (name: string) => mockDevice.registeredTasks.has(name),
+}));
+
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: async (name: string) => void mockDevice.registeredTasks.add(name),
+  unregisterTaskAsync: async (name: string) => void mockDevice.registeredTasks.delete(name),
+}));
+
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

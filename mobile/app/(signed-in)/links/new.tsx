@@ -1,0 +1,1 @@
+export { LinkFlowScreen as default } from '@/components/LinkFlowScreen';

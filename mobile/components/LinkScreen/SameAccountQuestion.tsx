@@ -1,0 +1,28 @@
+import type { LinkedAccount } from '@family-office/core/schemas/links';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Kit/Button';
+import { Card } from '@/components/Kit/Card';
+import { Text } from '@/components/Kit/Text';
+import { useAccountCorrection } from '@/lib/hooks/useAccountCorrection';
+import { styles } from './style';
+
+export function SameAccountQuestion({ account }: { account: LinkedAccount }): ReactElement {
+  const { correct, disabled } = useAccountCorrection(account.id);
+  return (
+    <Card style={styles.stack}>
+      <Text variant="heading" role="heading">
+        Is {account.name} already here?
+      </Text>
+      <Text variant="caption">It stays out of your totals until you answer, so nothing is counted twice.</Text>
+      {account.candidates.map(({ id, name, institution, keptByHand }) => (
+        <Button
+          key={id}
+          label={`Same as ${name} (${keptByHand ? 'kept by hand' : institution})`}
+          disabled={disabled}
+          onPress={() => correct({ sameAs: id })}
+        />
+      ))}
+      <Button variant="secondary" label="It is a different account" disabled={disabled} onPress={() => correct({ sameAs: null })} />
+    </Card>
+  );
+}

@@ -1,0 +1,1 @@
+export const zoneLabel = (zone: string): string => zone.replaceAll('_', ' ');
