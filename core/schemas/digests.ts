@@ -5,7 +5,7 @@ export const DIGEST_KINDS = ['daily', 'weekly'] as const;
 export type DigestKind = (typeof DIGEST_KINDS)[number];
 
 export const digestQuerySchema = portfolioQuerySchema.extend({
-  /** The day that it will be shown: today by default, and at most a week ahead. */
+  /** The day that it will be shown: today by default. */
   sendOn: daySchema.optional(),
 });
 

@@ -6,6 +6,7 @@ import { filtersSchema } from './filters';
 import { assetClassSchema } from './holdings';
 import { figuresSchema, ratesUsedSchema, reportQuerySchema } from './reports';
 import { warningSchema } from './warnings';
+import { widgetTypeSchema } from './widgets';
 
 /** A report's query, and the period of it to open: 0 is the oldest. */
 const periodQuerySchema = reportQuerySchema.extend({
@@ -25,6 +26,13 @@ const periodQuerySchema = reportQuerySchema.extend({
 export const drillQuerySchema = periodQuerySchema.extend({
   /** A group's key, or empty for "Unassigned". Leave it out to open the total. */
   group: textSchema(MAX_NAME_LENGTH).optional(),
+});
+
+export const holdingsDrillParamsSchema = z.object({
+  widgetType: widgetTypeSchema.exclude(['income', 'expenses']),
+});
+export const transactionsDrillParamsSchema = z.object({
+  widgetType: widgetTypeSchema.extract(['income', 'expenses']),
 });
 
 export const valuationsDrillQuerySchema = periodQuerySchema.extend({ holdingId: idSchema });
@@ -55,7 +63,8 @@ const originalFields = {
   rateDate: daySchema.nullable(),
 };
 
-export const drillHoldingSchema = figuresSchema.extend({
+/** `return` and `since` are the holding's own. Its opening balance is placed as the row's is. */
+export const drillHoldingSchema = figuresSchema.omit({ assets: true, liabilities: true }).extend({
   id: idSchema,
   name: z.string(),
   accountId: idSchema,

@@ -49,14 +49,14 @@ export const figuresSchema = z.object({
   value: figure,
   /** The holdings behind `value` (a closed one stops counting), or its transactions. */
   count: z.int(),
-  /** `value` over the total's. Null unless the total is positive. */
+  /** `value` over the total's assets, or over its income or expenses. Null unless those are positive. */
   share: figure,
 
   /** All but performance: `value` less the previous period's, and that over the previous period's. */
   change: figure.optional(),
   changeRatio: figure.optional(),
 
-  /** Net worth, market value and cash. `liabilities` is zero or negative, so the two add up to `value`. */
+  /** Net worth, market value and cash. `liabilities` is zero or negative. */
   assets: figure.optional(),
   liabilities: figure.optional(),
 

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Database, Db } from '@/db/client';
 import type { Jobs } from './jobs/queue';
 import type { Mailer } from './mail/mailer';
+import type { Shelf } from './reports/book/shelf';
 import type { Secrets } from './secrets';
 import type { Settings } from './settings';
 
@@ -17,6 +18,8 @@ export interface Runtime {
   secrets: Secrets;
   mailer: Mailer;
   jobs: Jobs;
+  /** The portfolios in use, held in memory for reports. */
+  shelf: Shelf;
   /** The SimpleFIN server's root address: the operator's, or the bundled sandbox's once it has started. */
   aggregator: { url: string | undefined; isSandbox: boolean };
 }

@@ -2,6 +2,7 @@ import type { Database } from '@/db/client';
 import { createJobs } from './jobs/queue';
 import { createLog } from './log';
 import { createMailer } from './mail/mailer';
+import { createShelf } from './reports/book/shelf';
 import { installRuntime, type Runtime } from './runtime';
 import { createSecrets } from './secrets';
 import type { Settings } from './settings';
@@ -16,6 +17,7 @@ export function startRuntime(settings: Settings, database: Database, secretKey: 
     secrets: createSecrets(secretKey),
     mailer: createMailer(settings),
     jobs: createJobs(database, log),
+    shelf: createShelf(database.db),
     aggregator: { url: settings.AGGREGATOR_URL, isSandbox: !settings.AGGREGATOR_URL },
   };
   installRuntime(started);

@@ -41,6 +41,14 @@ export async function listViews(
   return { items: rows.slice(0, limit), nextCursor: rows.length > limit ? String(offset + limit) : null };
 }
 
+export function bookmarkedViews(db: Db, { portfolioId, userId }: Member): Promise<View[]> {
+  return db
+    .select()
+    .from(views)
+    .where(and(eq(views.portfolioId, portfolioId), eq(views.userId, userId), eq(views.bookmarked, true)))
+    .orderBy(views.sortOrder, views.id);
+}
+
 export async function readView(db: Db, caller: Member, id: string): Promise<View> {
   const [view] = await selectViews(db, caller, eq(views.id, id), 1);
   return found(view, 'View');

@@ -1,0 +1,13 @@
+import { digestQuerySchema, digestSchema } from '@family-office/core/schemas/digests';
+import { portfolioIn } from '@/lib/http/portfolioSource';
+import { route } from '@/lib/http/route';
+import { readDigest } from '@/lib/reports/digests';
+
+export const GET = route({
+  summary: "Write the previous day's report, for a notification",
+  role: 'viewer',
+  portfolio: portfolioIn('query'),
+  query: digestQuerySchema,
+  response: digestSchema,
+  handler: (context) => readDigest(context.db, context, 'daily', context.query.sendOn),
+});

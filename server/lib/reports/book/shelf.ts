@@ -1,0 +1,105 @@
+import type { Book, Remember } from '@family-office/core/engine/book';
+import { NO_RATES } from '@family-office/core/engine/rates';
+import { LRUCache } from 'lru-cache';
+import type { Db } from '@/db/client';
+import { applyChanges } from './applyChanges';
+import { KEPT_REVISIONS, readChanges } from './changes';
+
+const MEGABYTE = 2 ** 20;
+
+/** Measured on the benchmark's large office, with what the engine derives from each. */
+const BYTES = { book: 10_000, holding: 1_500, valuation: 12, transaction: 400, rate: 36, row: 250 };
+const NOT_LOADED = -1;
+const TRIES_WITHOUT_A_SNAPSHOT = 2;
+
+interface Edition {
+  book: Book;
+  revision: number;
+}
+
+export interface Shelf {
+  /** The portfolio's book at `revision` or later. */
+  open(portfolioId: string, revision: number): Promise<Book>;
+  /** The estimated size of the books held. */
+  bytes(): number;
+}
+
+function sizeOf({ accounts, benchmarks, rates }: Book): number {
+  let bytes = BYTES.book;
+  for (const { holdings, transactions } of accounts) {
+    bytes += BYTES.holding * (holdings.length + 1) + BYTES.transaction * transactions.length;
+    for (const { valuations } of holdings) bytes += BYTES.valuation * valuations.days.length;
+  }
+  for (const { days } of [...rates.pairs.values(), ...benchmarks.map(({ closes }) => closes)]) {
+    bytes += BYTES.rate * days.length;
+  }
+  return bytes;
+}
+
+/**
+ * Reads outside a transaction first, which leaves the embedded database free for others. That is consistent if
+ * the revision has not moved meanwhile. Under steady writing, the last few changes are read from one snapshot.
+ */
+async function catchUp(db: Db, portfolioId: string, from: Edition): Promise<Edition> {
+  let current = from;
+  async function step(connection: Db): Promise<boolean> {
+    const { revision, changes } = await readChanges(connection, portfolioId, current.revision);
+    if (revision === current.revision) return false;
+    current = { revision, book: await applyChanges(connection, portfolioId, current.book, changes) };
+    return true;
+  }
+  for (let tries = 0; tries < TRIES_WITHOUT_A_SNAPSHOT; tries += 1) if (!(await step(db))) return current;
+  await db.transaction(step, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+  return current;
+}
+
+/** Revisions start at random, so only a near one is a later one of the same portfolio. */
+const covers = (edition: Edition, revision: number): boolean =>
+  edition.revision >= revision && edition.revision - revision <= KEPT_REVISIONS;
+
+/** Holds the books of the portfolios in use, and the engine's converted rows, each within a number of bytes. */
+export function createShelf(db: Db, limits = { books: 256 * MEGABYTE, rows: 128 * MEGABYTE }): Shelf {
+  // A book larger than the limit is held alone, since reading it for every report would be worse.
+  const editions = new LRUCache<string, Edition>({
+    maxSize: limits.books,
+    sizeCalculation: ({ book }) => Math.min(sizeOf(book), limits.books),
+  });
+  const rows = new LRUCache<string, object>({ maxSize: limits.rows });
+  const loading = new Map<string, Promise<Edition>>();
+
+  function emptyEdition(portfolioId: string): Edition {
+    const remember: Remember = (key, count, make) => {
+      const kept = rows.get(portfolioId + key) as ReturnType<typeof make> | undefined;
+      if (kept) return kept;
+      const value = make();
+      rows.set(portfolioId + key, value, { size: BYTES.row * (count + 2) });
+      return value;
+    };
+    return {
+      revision: NOT_LOADED,
+      book: { accounts: [], groupings: [], benchmarks: [], rates: NO_RATES, remember },
+    };
+  }
+
+  async function load(portfolioId: string): Promise<Edition> {
+    try {
+      const edition = await catchUp(db, portfolioId, editions.get(portfolioId) ?? emptyEdition(portfolioId));
+      editions.set(portfolioId, edition);
+      return edition;
+    } finally {
+      loading.delete(portfolioId);
+    }
+  }
+
+  async function open(portfolioId: string, revision: number): Promise<Book> {
+    const held = editions.get(portfolioId);
+    if (held && covers(held, revision)) return held.book;
+    // A load that was under way may have begun before this revision. The next one cannot have.
+    const underWay = await loading.get(portfolioId);
+    if (underWay && covers(underWay, revision)) return underWay.book;
+    if (!loading.has(portfolioId)) loading.set(portfolioId, load(portfolioId));
+    return (await loading.get(portfolioId)!).book;
+  }
+
+  return { open, bytes: () => editions.calculatedSize };
+}
