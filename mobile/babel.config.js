@@ -1,4 +1,5 @@
 module.exports = (api) => {
   api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  // Paper's plugin imports only the components in use.
+  return { presets: ['babel-preset-expo'], plugins: ['react-native-paper/babel'] };
 };

@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
+import { prepareOfflineLaunch } from '@/lib/device/offlineLaunch';
 import { fontAssets } from '@/lib/fonts';
 import { colors } from '@/lib/theme';
 import { createStore } from '@/store';
@@ -16,6 +17,7 @@ export function AppRoot(): ReactElement {
   const [restored, setRestored] = useState(false);
   const [fontsLoaded, fontError] = useFonts(fontAssets);
 
+  useEffect(prepareOfflineLaunch, []);
   useEffect(() => {
     void store.dispatch(restoreSession()).then(() => setRestored(true));
   }, [store]);

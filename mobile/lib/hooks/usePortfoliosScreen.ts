@@ -1,5 +1,6 @@
 import type { Invitation } from '@family-office/core/schemas/members';
 import type { Portfolio } from '@family-office/core/schemas/portfolios';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { errorMessage } from '@/lib/api/errors';
 import { newId } from '@/lib/device/ids';
@@ -11,6 +12,7 @@ import {
   useGetInvitationsQuery,
   useGetPortfoliosQuery,
 } from '@/store/endpoints/portfolios';
+import { useGetHomeQuery } from '@/store/endpoints/reports';
 import { useAppSelector } from '@/store/hooks';
 import { useEnterPortfolio } from './useEnterPortfolio';
 
@@ -41,8 +43,12 @@ export function usePortfoliosScreen(): PortfoliosController {
   // One key for the visit, so that trying again after a lost answer does not make a second sample.
   const [idempotencyKey] = useState(newId);
 
+  const portfolios = currentData && [...currentData].sort((a, b) => Number(b.id === lastUsedId) - Number(a.id === lastUsedId));
+  // The likeliest choice's Home loads while the user is still choosing.
+  useGetHomeQuery(portfolios?.[0]?.id ?? skipToken);
+
   return {
-    portfolios: currentData && [...currentData].sort((a, b) => Number(b.id === lastUsedId) - Number(a.id === lastUsedId)),
+    portfolios,
     lastUsedId,
     invitations,
     error,
