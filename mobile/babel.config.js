@@ -1,5 +1,7 @@
 module.exports = (api) => {
   api.cache(true);
-  // Paper's plugin imports only the components in use.
-  return { presets: ['babel-preset-expo'], plugins: ['react-native-paper/babel'] };
+  return {
+    presets: ['babel-preset-expo'],
+    plugins: [['react-native-paper/babel', { mappings: require.resolve('./paperImports') }]],
+  };
 };

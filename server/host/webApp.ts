@@ -24,7 +24,11 @@ const HAS_CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 /** Serves the app's web build, compressed, with its one page for every address that is not a file. */
 export function serveWebApp(): Listener {
   if (!existsSync(webBuildFolder)) {
-    return (_request, response) => sendError(response, new ApiError(404, 'not_found', 'The web app has not been built. Run "npm run build".'));
+    return (_request, response) =>
+      sendError(
+        response,
+        new ApiError(404, 'not_found', 'The web app has not been built. Run "npm run build".'),
+      );
   }
   const serveFile = sirv(webBuildFolder, {
     single: true,
@@ -32,15 +36,21 @@ export function serveWebApp(): Listener {
     brotli: true,
     gzip: true,
     setHeaders(response, pathname) {
-      response.setHeader('cache-control', HAS_CONTENT_HASH.test(pathname) ? 'public, max-age=31536000, immutable' : 'no-cache');
+      response.setHeader(
+        'cache-control',
+        HAS_CONTENT_HASH.test(pathname) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      );
     },
   });
 
   return (request, response, pathname) => {
     if (request.method !== 'GET' && request.method !== 'HEAD') throw methodNotAllowed(['GET']);
-    // The service worker's scope ends in a slash.
-    if (pathname === WEB_APP_PATH) return response.writeHead(302, { location: request.url!.replace(WEB_APP_PATH, '$&/') }).end();
+    // The build's base address ends in a slash.
+    if (pathname === WEB_APP_PATH)
+      return response.writeHead(302, { location: request.url!.replace(WEB_APP_PATH, '$&/') }).end();
     response.setHeader('content-security-policy', PAGE_POLICY);
+    // Lets the service worker also answer for / and /app when the server is out of reach.
+    response.setHeader('service-worker-allowed', '/');
     request.url = pathname.slice(WEB_APP_PATH.length);
     return serveFile(request, response, () => sendError(response, notFound('File')));
   };
