@@ -7,6 +7,7 @@ import { assertLicenceActive, licenceOn } from '@/lib/licence/status';
 import { runtime } from '@/lib/runtime';
 import type { RouteDescription } from './definition';
 import { forbidden, notFound, unauthenticated } from './errors';
+import { outlivedPortfolio } from './idempotency';
 import type { PortfolioTarget } from './portfolioSource';
 
 export interface Caller {
@@ -88,7 +89,10 @@ export async function authorise(db: Db, route: RouteDescription, credentials: Cr
   const caller = { user: { id, email, displayName, timezone, stealthDefault }, sessionId, today };
   if (!credentials.target) return caller;
 
-  if (!portfolioId) throw notFound(credentials.target.thing);
+  if (!portfolioId) {
+    if (credentials.key && (await outlivedPortfolio(db, id, credentials.key))) return caller;
+    throw notFound(credentials.target.thing);
+  }
   if (ROLES.indexOf(role) > ROLES.indexOf(route.role as Role)) {
     throw forbidden(
       route.role === 'owner' ? 'Only an owner can do this.' : 'Viewers cannot change this portfolio.',

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '@/db/client';
 import { portfolios } from '@/db/schema/identity';
 import { idempotencyKeys } from '@/db/schema/sessions';
@@ -11,8 +11,18 @@ const MAX_KEY_LENGTH = 255;
 export function requestKey(request: Request, url: URL): string | undefined {
   const key = request.headers.get('idempotency-key');
   if (!key || url.pathname.startsWith('/auth/')) return undefined;
-  if (key.length > MAX_KEY_LENGTH) throw invalid(`Idempotency-Key has more than ${MAX_KEY_LENGTH} characters.`);
+  if (key.length > MAX_KEY_LENGTH)
+    throw invalid(`Idempotency-Key has more than ${MAX_KEY_LENGTH} characters.`);
   return hashToken(`${request.method} ${url.pathname}${url.search} ${key}`);
+}
+
+function isKey(userId: string, key: string): SQL | undefined {
+  return and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key));
+}
+
+/** Whether the first request deleted its own portfolio, which leaves no role to check a repeat against. */
+export async function outlivedPortfolio(db: Db, userId: string, key: string): Promise<boolean> {
+  return (await db.$count(idempotencyKeys, and(isKey(userId, key), isNull(idempotencyKeys.portfolioId)))) > 0;
 }
 
 /** The stored JSON of the first answer, which is empty for a 204. */
@@ -20,15 +30,21 @@ export async function firstAnswer(db: Db, userId: string, key: string): Promise<
   const [record] = await db
     .select({ answer: idempotencyKeys.answer })
     .from(idempotencyKeys)
-    .where(and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key)));
+    .where(isKey(userId, key));
   return record?.answer;
 }
 
 export async function storeAnswer(
   db: Db,
-  { portfolioId, ...record }: { userId: string; key: string; portfolioId: string | undefined; answer: string },
+  {
+    portfolioId,
+    ...record
+  }: { userId: string; key: string; portfolioId: string | undefined; answer: string },
 ): Promise<void> {
   // Looked up, because the write may have deleted the portfolio.
   const survivingPortfolio = portfolioId && sql`(select id from ${portfolios} where id = ${portfolioId})`;
-  await db.insert(idempotencyKeys).values({ ...record, portfolioId: survivingPortfolio || null }).onConflictDoNothing();
+  await db
+    .insert(idempotencyKeys)
+    .values({ ...record, portfolioId: survivingPortfolio || null })
+    .onConflictDoNothing();
 }
