@@ -19,8 +19,8 @@ function quarterOf(day: string): string {
 }
 
 /** Names the period that holds `day`: "December 2026", "Q4 2026" or "2026". */
-export function formatPeriod(day: string, kind: Period): string {
-  if (kind === 'month') return dayjs(day).format('MMMM YYYY');
+export function formatPeriod(day: string, kind: Period, form: 'long' | 'short' = 'long'): string {
+  if (kind === 'month') return dayjs(day).format(form === 'long' ? 'MMMM YYYY' : 'MMM YYYY');
   return kind === 'quarter' ? `${quarterOf(day)} ${day.slice(0, 4)}` : day.slice(0, 4);
 }
 

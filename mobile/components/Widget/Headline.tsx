@@ -4,21 +4,21 @@ import { Amount } from '@/components/Figures/Amount';
 import { Percent } from '@/components/Figures/Percent';
 import type { TextProps } from '@/components/Kit/Text';
 
-interface HeadlineProps extends Pick<TextProps, 'variant'> {
+interface HeadlineProps extends Pick<TextProps, 'variant' | 'medium' | 'testID'> {
   report: Pick<Report, 'widgetType' | 'currency'>;
   figures: Figures;
   exact?: boolean;
 }
 
 /** The one figure that a widget is about: a return for performance, else an amount. */
-export function Headline({ report, figures, exact, variant }: HeadlineProps): ReactElement {
+export function Headline({ report, figures, exact, ...text }: HeadlineProps): ReactElement {
   if (report.widgetType === 'performance' && figures.value !== null) {
-    return <Percent testID="headline" variant={variant} signed value={figures.return ?? null} />;
+    return <Percent {...text} signed value={figures.return ?? null} />;
   }
   return (
     <Amount
-      testID="headline"
-      variant={variant}
+      tone="primary"
+      {...text}
       form={exact ? 'exact' : 'whole'}
       value={figures.value}
       currency={report.currency}

@@ -47,7 +47,7 @@ function NetWorthSummary({ report, brief }: SummaryProps): ReactElement {
   const { groupBy, currency } = report;
   return (
     <>
-      <Headline variant="hero" report={report} figures={total} />
+      <Headline testID="headline" variant="hero" report={report} figures={total} />
       <FactLine>
         {total.change && <Change report={report} index={index} />}
         {isNonZero(total.liabilities) &&
@@ -68,7 +68,7 @@ function PerformanceSummary({ report }: SummaryProps): ReactElement {
   return (
     <>
       <View style={styles.beside}>
-        <Headline variant="figure" report={report} figures={period.total} />
+        <Headline testID="headline" variant="figure" report={report} figures={period.total} />
         <FactLine>
           {report.benchmark && period.benchmarkReturn && benchmarkText(report.benchmark, period)}
           {briefPeriodTitle(period, report.period)}
@@ -84,7 +84,7 @@ function MarketValueSummary({ report }: SummaryProps): ReactElement {
   const { total } = periodAt(report, index);
   return (
     <>
-      <Headline variant="figure" report={report} figures={total} />
+      <Headline testID="headline" variant="figure" report={report} figures={total} />
       <FactLine>
         {total.change && <Change report={report} index={index} withPercent />}
         {formatCount(total.count, 'holding')}
@@ -100,7 +100,7 @@ function CashSummary({ report }: SummaryProps): ReactElement {
   const { accounts, currencies } = report.coverage;
   return (
     <>
-      <Headline variant="figure" report={report} figures={total} />
+      <Headline testID="headline" variant="figure" report={report} figures={total} />
       <FactLine>
         {total.change && <Change report={report} index={index} />}
         {formatCount(accounts, 'account')}
@@ -118,7 +118,7 @@ function TransactionsSummary({ report }: SummaryProps): ReactElement {
   return (
     <>
       <View style={styles.beside}>
-        <Headline variant="figure" report={report} figures={period.total} />
+        <Headline testID="headline" variant="figure" report={report} figures={period.total} />
         <FactLine>{briefPeriodTitle(period, report.period)}</FactLine>
       </View>
       <FactLine>

@@ -1,5 +1,5 @@
 import { assetClassSchema } from '@family-office/core/schemas/holdings';
-import type { Figures, ReportGroup } from '@family-office/core/schemas/reports';
+import type { Report, ReportGroup, ReportPeriod } from '@family-office/core/schemas/reports';
 import type { GroupBy } from '@family-office/core/schemas/widgets';
 import type { IconName } from '@/components/Kit/Icon';
 import { assetClassAppearance } from '@/lib/appearance';
@@ -20,8 +20,9 @@ export function groupAppearance(group: ReportGroup, groupBy: GroupBy): { icon: I
   return { icon: ICONS[groupBy], color: seriesColors[group.colour] ?? palette.slate };
 }
 
-/** Best return first, and those without one last. */
-export function rankedByReturn<Row extends Figures>(rows: Row[]): Row[] {
-  const rank = (row: Row): number => (row.return == null ? -Number.MAX_VALUE : Number(row.return));
-  return [...rows].sort((one, other) => rank(other) - rank(one));
+/** Largest first, but performance ranks its groups: best return first, and those without one last. */
+export function groupsInOrder({ widgetType }: Report, { groups }: ReportPeriod): ReportGroup[] {
+  if (widgetType !== 'performance') return groups;
+  const rank = (group: ReportGroup): number => (group.return == null ? -Number.MAX_VALUE : Number(group.return));
+  return [...groups].sort((one, other) => rank(other) - rank(one));
 }

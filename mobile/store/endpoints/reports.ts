@@ -48,7 +48,7 @@ function drillDown<Request extends ReportRequest>(list: string) {
 export const reportsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getHome: build.query<Home, string>({
-      query: (portfolioId) => ({ path: '/home', params: { portfolioId } }),
+      query: (portfolioId) => ({ path: '/home', params: { portfolioId, compact: 1 } }),
       providesTags: ['views', 'reports'],
     }),
     getReport: build.query<Report, ReportRequest>({

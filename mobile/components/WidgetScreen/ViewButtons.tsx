@@ -1,0 +1,64 @@
+import type { View } from '@family-office/core/schemas/views';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '@/components/Kit/IconButton';
+import { useActionMenu, type MenuAction } from '@/components/Kit/useActionMenu';
+import { ShareSheet } from '@/components/Sharing/ShareSheet';
+import { editorHref } from '@/lib/editorHref';
+import type { ExploredReport } from '@/lib/hooks/useExploredReport';
+import { useTableExport } from '@/lib/hooks/useTableExport';
+import { useViewActions } from '@/lib/hooks/useViewActions';
+
+interface ViewButtonsProps {
+  view: View;
+  isOwn: boolean;
+  explored: ExploredReport;
+  onCopied: (copyId: string) => void;
+  onDelete: (view: View) => void;
+}
+
+/** The header's actions. Another member's view can be copied, shared and exported, but never changed. */
+export function ViewButtons({ view, isOwn, explored, onCopied, onDelete }: ViewButtonsProps): ReactElement {
+  const { copy, toggleBookmark } = useViewActions();
+  const exportTable = useTableExport();
+  const showMenu = useActionMenu();
+  const [sharing, setSharing] = useState(false);
+  const { report, index, settings } = explored;
+
+  function copyAndOpen(): void {
+    const copyId = copy(view);
+    if (copyId) onCopied(copyId);
+  }
+
+  const forAnyone: MenuAction[] = [
+    { label: 'Copy', icon: 'copy-outline', onPress: copyAndOpen },
+    { label: 'Export table as CSV', icon: 'download-outline', onPress: () => void exportTable(settings) },
+  ];
+  const forOwner: MenuAction[] = [
+    { label: 'Edit view and filters', icon: 'funnel-outline', onPress: () => router.push(editorHref({ viewId: view.id })) },
+    ...forAnyone,
+    { label: 'Delete', icon: 'trash-outline', destructive: true, onPress: () => onDelete(view) },
+  ];
+
+  return (
+    <>
+      {isOwn ? (
+        <IconButton
+          icon={view.bookmarked ? 'bookmark' : 'bookmark-outline'}
+          label={view.bookmarked ? 'Remove bookmark' : 'Bookmark'}
+          variant={view.bookmarked ? 'filled' : 'outline'}
+          onPress={() => toggleBookmark(view)}
+        />
+      ) : (
+        <IconButton icon="copy-outline" label="Copy to my views" onPress={copyAndOpen} />
+      )}
+      <IconButton icon="share-outline" label="Share" disabled={!report} onPress={() => setSharing(true)} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="More"
+        onPress={() => showMenu({ title: view.name, actions: isOwn ? forOwner : forAnyone })}
+      />
+      {sharing && report && <ShareSheet view={view} report={report} index={index} onClose={() => setSharing(false)} />}
+    </>
+  );
+}

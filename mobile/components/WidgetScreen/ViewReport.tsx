@@ -1,0 +1,78 @@
+import type { Report } from '@family-office/core/schemas/reports';
+import { PERIODS } from '@family-office/core/schemas/widgets';
+import { PERIOD_LABELS } from '@family-office/core/views/labels';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { FilterChips } from '@/components/Filters/FilterChips';
+import { Card } from '@/components/Kit/Card';
+import { Segments } from '@/components/Kit/Segments';
+import { PeriodHeadline } from '@/components/Widget/PeriodHeadline';
+import { ReportChart } from '@/components/Widget/ReportChart';
+import { SummaryPlaceholder } from '@/components/Widget/ReportPreview';
+import { WarningNotices } from '@/components/Widget/WarningNotices';
+import { editorHref } from '@/lib/editorHref';
+import type { ExploredReport } from '@/lib/hooks/useExploredReport';
+import { emptinessOf } from '@/lib/reports/emptiness';
+import { warningsAt } from '@/lib/reports/warnings';
+import { Breakdown } from './Breakdown';
+import { EmptyReport } from './EmptyReport';
+import { PeriodsTable } from './PeriodsTable';
+import { CHART_HEIGHT, styles } from './style';
+
+const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
+
+interface ViewReportProps {
+  explored: ExploredReport;
+  isOwn: boolean;
+}
+
+export function ViewReport({ explored, isOwn }: ViewReportProps): ReactElement {
+  const { report, settings, index, selectPeriod } = explored;
+  const onEdit = isOwn ? () => router.push(editorHref({ viewId: settings.id })) : undefined;
+
+  return (
+    <>
+      <Card testID="headline-card" style={styles.headlineCard}>
+        <Overview explored={explored} onEdit={onEdit} />
+        <Segments label="Period" options={PERIOD_OPTIONS} value={settings.period} onChange={selectPeriod} />
+      </Card>
+      <FilterChips view={settings} onPress={onEdit} wrap />
+      {report && <WarningNotices warnings={warningsAt(report, index)} onEditFilters={onEdit} />}
+      {report && !emptinessOf(report) && <Tables explored={explored} report={report} />}
+    </>
+  );
+}
+
+function Overview({ explored, onEdit }: { explored: ExploredReport; onEdit?: () => void }): ReactElement {
+  const { report, index, selectIndex } = explored;
+  if (!report) {
+    return (
+      <View style={styles.overviewPlaceholder}>
+        <SummaryPlaceholder error={explored.error} refetch={explored.refetch} />
+      </View>
+    );
+  }
+  const emptiness = emptinessOf(report);
+  if (emptiness) return <EmptyReport report={report} emptiness={emptiness} onEdit={onEdit} />;
+  return (
+    <>
+      <PeriodHeadline report={report} index={index} />
+      <ReportChart report={report} height={CHART_HEIGHT} detailed selected={index} onSelect={selectIndex} />
+    </>
+  );
+}
+
+/** Market value leads with the periods, and every other widget with the selected period's breakdown. */
+function Tables({ explored, report }: { explored: ExploredReport; report: Report }): ReactElement {
+  const { settings, index, selectIndex } = explored;
+  const periods = <PeriodsTable report={report} selected={index} onSelect={selectIndex} />;
+  const periodsLead = report.widgetType === 'market_value';
+  return (
+    <>
+      {periodsLead && periods}
+      <Breakdown key={settings.id} explored={explored} report={report} />
+      {!periodsLead && periods}
+    </>
+  );
+}

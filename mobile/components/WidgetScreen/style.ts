@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, spacing, TOUCH_TARGET } from '@/lib/theme';
+
+export const CHART_HEIGHT = 170;
+const HEADLINE_HEIGHT = 76;
+
+export const styles = StyleSheet.create({
+  page: { flexGrow: 1, gap: spacing.md },
+  headlineCard: { gap: spacing.md },
+  overviewPlaceholder: { minHeight: HEADLINE_HEIGHT + spacing.md + CHART_HEIGHT, justifyContent: 'center' },
+  table: { paddingBottom: spacing.sm },
+  total: { marginTop: spacing.xs, paddingTop: spacing.xs, borderTopWidth: 1, borderTopColor: colors.hairline },
+
+  sides: { flexDirection: 'row', gap: spacing.sm, marginVertical: spacing.xs },
+  side: {
+    flex: 1,
+    gap: 2,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.raised,
+  },
+  shares: {
+    height: 8,
+    flexDirection: 'row',
+    gap: 2,
+    marginVertical: spacing.sm,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+  },
+
+  columnNames: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.xs },
+  columnName: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 6 },
+  periodRow: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+  },
+  selectedRow: { backgroundColor: colors.accentSoft },
+  periodCell: { flex: 1 },
+  figureCell: { minWidth: 76, maxWidth: '50%', alignItems: 'flex-end' },
+  endAligned: { width: 76, textAlign: 'right' },
+  shrinking: { maxWidth: 60 },
+});

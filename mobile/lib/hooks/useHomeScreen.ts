@@ -1,0 +1,72 @@
+import type { HomeItem } from '@family-office/core/schemas/home';
+import type { View } from '@family-office/core/schemas/views';
+import { move } from '@family-office/core/views/ordering';
+import { useCallback, useMemo } from 'react';
+import type { MenuAction } from '@/components/Kit/useActionMenu';
+import { haveSameReport } from '@/lib/reports/request';
+import { showToast } from '@/lib/toast';
+import { useGetHomeQuery } from '@/store/endpoints/reports';
+import { usePortfolio } from './usePortfolio';
+import { useViewActions } from './useViewActions';
+import { useViewOverlay } from './useViews';
+
+export interface HomeEntry {
+  view: View & { pending: boolean };
+  /** Absent while the server has yet to hear of the bookmark, or of a change to the view's settings. */
+  item: HomeItem | undefined;
+}
+
+interface HomeController {
+  entries: HomeEntry[];
+  isLoaded: boolean;
+  error: unknown;
+  updatedAt: number | undefined;
+  refetch: () => Promise<unknown>;
+  moveCard: (from: number, to: number) => void;
+  actionsFor: (view: View) => MenuAction[];
+}
+
+export function useHomeScreen(): HomeController {
+  const { currentData: home, error, fulfilledTimeStamp, refetch } = useGetHomeQuery(usePortfolio().id);
+  const { reorder, toggleBookmark } = useViewActions();
+  const views = useViewOverlay(useMemo(() => home?.items.map(({ view }) => view) ?? [], [home]));
+
+  const entries = useMemo(
+    () =>
+      views
+        .filter(({ bookmarked }) => bookmarked)
+        .map((view) => ({
+          view,
+          item: home?.items.find((item) => item.view.id === view.id && haveSameReport(item.view, view)),
+        })),
+    [home, views],
+  );
+
+  const moveCard = useCallback(
+    (from: number, to: number) => reorder(move(entries, from, to).map(({ view }) => view.id)),
+    [entries, reorder],
+  );
+
+  const actionsFor = useCallback(
+    (view: View): MenuAction[] => {
+      const at = entries.findIndex((entry) => entry.view.id === view.id);
+      const unbookmark = (): void => {
+        toggleBookmark(view);
+        showToast({
+          message: `Removed “${view.name}” from Home`,
+          action: { label: 'Undo', onPress: () => toggleBookmark({ ...view, bookmarked: false }) },
+        });
+      };
+      const actions: (MenuAction | false)[] = [
+        at > 1 && { label: 'Move to top', icon: 'arrow-up-circle-outline', onPress: () => moveCard(at, 0) },
+        at > 0 && { label: 'Move up', icon: 'arrow-up', onPress: () => moveCard(at, at - 1) },
+        at < entries.length - 1 && { label: 'Move down', icon: 'arrow-down', onPress: () => moveCard(at, at + 1) },
+        { label: 'Remove from Home', icon: 'bookmark-outline', onPress: unbookmark },
+      ];
+      return actions.filter((action) => action !== false);
+    },
+    [entries, moveCard, toggleBookmark],
+  );
+
+  return { entries, isLoaded: home !== undefined, error, updatedAt: fulfilledTimeStamp, refetch, moveCard, actionsFor };
+}
