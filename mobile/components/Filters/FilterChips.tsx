@@ -11,14 +11,15 @@ interface FilterChipsProps {
   view: Pick<ViewSettings, 'filters' | 'currency'>;
   /** Opens the editor. Left out for another member's view. */
   onPress?: () => void;
+  wrap?: boolean;
 }
 
 /** What a view's figures cover, in a line. */
-export function FilterChips({ view: { filters, currency }, onPress }: FilterChipsProps): ReactElement {
+export function FilterChips({ view: { filters, currency }, onPress, wrap }: FilterChipsProps): ReactElement {
   const names = useTargetNames(filters);
   const summaries = describeFilters(filters, names);
   return (
-    <ChipRow>
+    <ChipRow wrap={wrap}>
       {summaries.length === 0 && <Chip icon="funnel-outline" label="No filters" onPress={onPress} />}
       {summaries.map(({ dimension, text }, index) => {
         const deleted = namedValues(filters, dimension).some((value) => names[value] === null);

@@ -10,12 +10,12 @@ import { colors } from '@/lib/theme';
 import { ReportSummary } from './ReportSummary';
 import { WarningBadges } from './WarningBadges';
 
-/** A brief summary with its warnings, for a view that is not saved yet. */
-export function ReportPreview({ report, ...state }: ReportState): ReactElement {
+/** A summary with its warnings, for a view that is not saved yet. */
+export function ReportPreview({ report, brief = true, ...state }: ReportState & { brief?: boolean }): ReactElement {
   if (!report) return <SummaryPlaceholder {...state} />;
   return (
     <>
-      <ReportSummary report={report} brief />
+      <ReportSummary report={report} brief={brief} />
       <WarningBadges warnings={warningsAt(report, latestIndex(report))} />
     </>
   );

@@ -8,6 +8,7 @@ import { editorHref } from '@/lib/editorHref';
 import type { ExploredReport } from '@/lib/hooks/useExploredReport';
 import { useTableExport } from '@/lib/hooks/useTableExport';
 import { useViewActions } from '@/lib/hooks/useViewActions';
+import { showToast } from '@/lib/toast';
 
 interface ViewButtonsProps {
   view: View;
@@ -26,8 +27,8 @@ export function ViewButtons({ view, isOwn, explored, onCopied, onDelete }: ViewB
   const { report, index, settings } = explored;
 
   function copyAndOpen(): void {
-    const copyId = copy(view);
-    if (copyId) onCopied(copyId);
+    onCopied(copy(view));
+    showToast({ message: 'This is your copy', tone: 'success' });
   }
 
   const forAnyone: MenuAction[] = [

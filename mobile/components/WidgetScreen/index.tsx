@@ -38,8 +38,8 @@ export function WidgetScreen(): ReactElement {
   );
 }
 
-function NoView({ error, isLoading }: ViewPager): ReactElement {
-  if (error) return <ErrorState message={errorMessage(error)} />;
+function NoView({ error, isLoading, refetch }: ViewPager): ReactElement {
+  if (error) return <ErrorState message={errorMessage(error)} onRetry={refetch} />;
   if (isLoading) return <LoadingState />;
   return (
     <EmptyState

@@ -13,10 +13,15 @@ export async function pickFile(): Promise<PickedFile | null> {
   };
 }
 
-export async function saveTextFile(name: string, text: string): Promise<void> {
+export function download(name: string, url: string): void {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));
+  link.href = url;
   link.download = name;
   link.click();
-  URL.revokeObjectURL(link.href);
+}
+
+export async function saveTextFile(name: string, text: string): Promise<void> {
+  const url = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));
+  download(name, url);
+  URL.revokeObjectURL(url);
 }

@@ -5,13 +5,14 @@ import { useCallback, useMemo } from 'react';
 import type { MenuAction } from '@/components/Kit/useActionMenu';
 import { haveSameReport } from '@/lib/reports/request';
 import { showToast } from '@/lib/toast';
+import type { ListedView } from '@/lib/views/edits';
 import { useGetHomeQuery } from '@/store/endpoints/reports';
+import { useKnownViews } from './useKnownViews';
 import { usePortfolio } from './usePortfolio';
 import { useViewActions } from './useViewActions';
-import { useViewOverlay } from './useViews';
 
 export interface HomeEntry {
-  view: View & { pending: boolean };
+  view: ListedView;
   /** Absent while the server has yet to hear of the bookmark, or of a change to the view's settings. */
   item: HomeItem | undefined;
 }
@@ -29,7 +30,7 @@ interface HomeController {
 export function useHomeScreen(): HomeController {
   const { currentData: home, error, fulfilledTimeStamp, refetch } = useGetHomeQuery(usePortfolio().id);
   const { reorder, toggleBookmark } = useViewActions();
-  const views = useViewOverlay(useMemo(() => home?.items.map(({ view }) => view) ?? [], [home]));
+  const views = useKnownViews();
 
   const entries = useMemo(
     () =>

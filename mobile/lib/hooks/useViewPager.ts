@@ -3,8 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useMemo } from 'react';
 import { reportRequestOf } from '@/lib/reports/request';
 import { reportsApi } from '@/store/endpoints/reports';
-import { usePortfolio } from './usePortfolio';
-import { useView, useViewOverlay, useViews } from './useViews';
+import { useKnownViews } from './useKnownViews';
+import { useView } from './useViews';
 
 const NEIGHBOUR_FRESH_SECONDS = 60;
 
@@ -13,6 +13,7 @@ export interface ViewPager {
   isOwn: boolean;
   isLoading: boolean;
   error: unknown;
+  refetch: () => Promise<unknown>;
   /** The user's views of the same widget, in order. None for another member's view. */
   siblings: View[];
   previous: View | undefined;
@@ -24,12 +25,7 @@ export interface ViewPager {
 export function useViewPager(): ViewPager {
   const { viewId } = useLocalSearchParams<{ viewId: string }>();
   const found = useView(viewId);
-  const list = useViews();
-  const { currentData: home } = reportsApi.endpoints.getHome.useQueryState(usePortfolio().id);
-  const bookmarks = useViewOverlay(useMemo(() => home?.items.map(({ view }) => view) ?? [], [home]));
-
-  // Home's views stand in until the list arrives, which offline may be never.
-  const own = list.isLoaded ? list.views : bookmarks;
+  const own = useKnownViews();
   const ownView = own.find(({ id }) => id === viewId);
   const widgetType = ownView?.widgetType;
   const siblings = useMemo(() => own.filter((view) => view.widgetType === widgetType), [own, widgetType]);
@@ -42,6 +38,5 @@ export function useViewPager(): ViewPager {
   }, [next, prefetch, previous]);
 
   const show = useCallback((id: string) => router.setParams({ viewId: id }), []);
-  const { isLoading, error } = found;
-  return { view: ownView ?? found.view, isOwn: ownView !== undefined, isLoading, error, siblings, previous, next, show };
+  return { ...found, view: ownView ?? found.view, isOwn: ownView !== undefined, siblings, previous, next, show };
 }

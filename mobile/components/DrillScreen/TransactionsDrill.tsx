@@ -1,0 +1,46 @@
+import { formatDay } from '@family-office/core/format/dates';
+import type { DrillTransaction } from '@family-office/core/schemas/drillDowns';
+import { UNASSIGNED_LABEL } from '@family-office/core/schemas/reports';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { FactLine } from '@/components/Widget/FactLine';
+import { FigureRow } from '@/components/Widget/FigureRow';
+import { usePortfolio } from '@/lib/hooks/usePortfolio';
+import { rowRequestOf, type DrillTarget } from '@/lib/reports/drillTarget';
+import { useGetRowTransactionsInfiniteQuery } from '@/store/endpoints/reports';
+import { ConvertedAmount, OriginalAmount } from './Converted';
+import { DrillList } from './DrillList';
+
+export function TransactionsDrill({ target }: { target: DrillTarget }): ReactElement {
+  const query = useGetRowTransactionsInfiniteQuery(rowRequestOf(target, usePortfolio().id));
+  return (
+    <DrillList<DrillTransaction>
+      target={target}
+      row={query.currentData?.pages[0]}
+      heading="Transactions"
+      query={query}
+      refetch={query.refetch}
+      keyOf={({ id }) => id}
+      renderRow={(transaction) => <TransactionRow transaction={transaction} currency={target.view.currency} />}
+    />
+  );
+}
+
+function TransactionRow({ transaction, currency }: { transaction: DrillTransaction; currency: string }): ReactElement {
+  const { canEdit } = usePortfolio();
+  const { id, date, note, holdingName, category, accountName, value } = transaction;
+  return (
+    <FigureRow
+      title={note ?? holdingName ?? category ?? UNASSIGNED_LABEL}
+      subtitle={
+        <FactLine>
+          {formatDay(date)}
+          {accountName}
+        </FactLine>
+      }
+      figure={<ConvertedAmount value={value} currency={currency} />}
+      note={<OriginalAmount item={transaction} currency={currency} />}
+      onPress={canEdit ? () => router.push({ pathname: '/data/transaction', params: { id } }) : undefined}
+    />
+  );
+}
