@@ -27,7 +27,10 @@ export const READY_MADE: Record<WidgetType, WidgetOffer> = {
     purpose: 'How the total has moved over time',
     views: [
       { label: 'Monthly', draft: { name: 'Market value', groupBy: 'asset_class' } },
-      { label: 'Quarterly', draft: { name: 'Market value by quarter', period: 'quarter', groupBy: 'account' } },
+      {
+        label: 'Quarterly',
+        draft: { name: 'Market value by quarter', period: 'quarter', groupBy: 'account' },
+      },
       { label: 'Yearly', draft: { name: 'Market value by year', period: 'year', groupBy: 'asset_class' } },
     ],
   },
@@ -35,8 +38,14 @@ export const READY_MADE: Record<WidgetType, WidgetOffer> = {
     purpose: 'Returns, beside a benchmark',
     views: [
       { label: 'By asset class', draft: { name: 'Performance', groupBy: 'asset_class' } },
-      { label: 'By advisor', draft: { name: 'Performance by advisor', period: 'quarter', groupBy: 'advisor' } },
-      { label: 'By strategy', draft: { name: 'Performance by strategy', period: 'year', groupBy: 'strategy' } },
+      {
+        label: 'By advisor',
+        draft: { name: 'Performance by advisor', period: 'quarter', groupBy: 'advisor' },
+      },
+      {
+        label: 'By strategy',
+        draft: { name: 'Performance by strategy', period: 'year', groupBy: 'strategy' },
+      },
     ],
   },
   cash: {
@@ -57,7 +66,10 @@ export const READY_MADE: Record<WidgetType, WidgetOffer> = {
     purpose: 'Where the money goes',
     views: [
       { label: 'By category', draft: { name: 'Expenses', groupBy: 'category' } },
-      { label: 'Quarterly, by grouping', draft: { name: 'Expenses by grouping', period: 'quarter', groupBy: 'custom' } },
+      {
+        label: 'Quarterly, by grouping',
+        draft: { name: 'Expenses by grouping', period: 'quarter', groupBy: 'custom' },
+      },
     ],
   },
 };

@@ -5,8 +5,15 @@ import { Text } from '@/components/Kit/Text';
 import { WARNING_TITLES } from '@/lib/reports/warnings';
 
 /** An item's amount in the view's currency, or why it has none. */
-export function ConvertedAmount({ value, currency }: { value: string | null; currency: string }): ReactElement {
-  if (value !== null) return <Amount testID="item-amount" variant="heading" value={value} currency={currency} />;
+export function ConvertedAmount({
+  value,
+  currency,
+}: {
+  value: string | null;
+  currency: string;
+}): ReactElement {
+  if (value !== null)
+    return <Amount testID="item-amount" variant="heading" value={value} currency={currency} />;
   return (
     <Text variant="label" tone="warning">
       {WARNING_TITLES.missing_fx}

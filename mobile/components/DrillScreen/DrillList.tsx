@@ -50,7 +50,9 @@ export function DrillList<Item>(props: DrillListProps<Item>): ReactElement {
       );
     }
     if (!error) return <LoadingState />;
-    return <ErrorState message={errorMessage(error)} onRetry={items.length > 0 ? query.fetchNextPage : refetch} />;
+    return (
+      <ErrorState message={errorMessage(error)} onRetry={items.length > 0 ? query.fetchNextPage : refetch} />
+    );
   }
 
   return (
@@ -62,7 +64,13 @@ export function DrillList<Item>(props: DrillListProps<Item>): ReactElement {
           data={items}
           keyExtractor={keyOf}
           renderItem={({ item, index }) => (
-            <View style={[styles.item, index === 0 && styles.firstItem, index === items.length - 1 && styles.lastItem]}>
+            <View
+              style={[
+                styles.item,
+                index === 0 && styles.firstItem,
+                index === items.length - 1 && styles.lastItem,
+              ]}
+            >
               {renderRow(item)}
             </View>
           )}

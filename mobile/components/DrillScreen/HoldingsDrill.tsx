@@ -43,7 +43,15 @@ function HoldingRow({ target, holding }: { target: DrillTarget; holding: DrillHo
           </FactLine>
         }
         figure={<Percent variant="heading" signed value={holding.return ?? null} />}
-        note={<Amount variant="caption" tone="secondary" signed value={holding.gain ?? null} currency={currency} />}
+        note={
+          <Amount
+            variant="caption"
+            tone="secondary"
+            signed
+            value={holding.gain ?? null}
+            currency={currency}
+          />
+        }
       />
     );
   }

@@ -35,7 +35,8 @@ export function RowSummary({ target, row }: { target: DrillTarget; row: OpenedRo
         <FactLine>
           {showsReturns && `Value ${amountText(total.value, currency)}`}
           {showsReturns && `gain ${amountText(total.gain ?? null, currency, { signed: true })}`}
-          {!holdingId && formatCount(total.count, sumsTransactions(view.widgetType) ? 'transaction' : 'holding')}
+          {!holdingId &&
+            formatCount(total.count, sumsTransactions(view.widgetType) ? 'transaction' : 'holding')}
         </FactLine>
         <View style={styles.links}>
           <WorkingsButton subject={label} basis={view} figures={total} window={row} rates={row.rates} />

@@ -21,12 +21,20 @@ export function TransactionsDrill({ target }: { target: DrillTarget }): ReactEle
       query={query}
       refetch={query.refetch}
       keyOf={({ id }) => id}
-      renderRow={(transaction) => <TransactionRow transaction={transaction} currency={target.view.currency} />}
+      renderRow={(transaction) => (
+        <TransactionRow transaction={transaction} currency={target.view.currency} />
+      )}
     />
   );
 }
 
-function TransactionRow({ transaction, currency }: { transaction: DrillTransaction; currency: string }): ReactElement {
+function TransactionRow({
+  transaction,
+  currency,
+}: {
+  transaction: DrillTransaction;
+  currency: string;
+}): ReactElement {
   const { canEdit } = usePortfolio();
   const { id, date, note, holdingName, category, accountName, value } = transaction;
   return (

@@ -6,11 +6,20 @@ import { IconButton } from '@/components/Kit/IconButton';
 import { FigureRow } from '@/components/Widget/FigureRow';
 import { usePortfolio } from '@/lib/hooks/usePortfolio';
 import { rowRequestOf, type DrillTarget } from '@/lib/reports/drillTarget';
-import { useGetHoldingValuationsInfiniteQuery, useGetRowHoldingsInfiniteQuery } from '@/store/endpoints/reports';
+import {
+  useGetHoldingValuationsInfiniteQuery,
+  useGetRowHoldingsInfiniteQuery,
+} from '@/store/endpoints/reports';
 import { ConvertedAmount, OriginalAmount } from './Converted';
 import { DrillList } from './DrillList';
 
-export function ValuationsDrill({ target, holdingId }: { target: DrillTarget; holdingId: string }): ReactElement {
+export function ValuationsDrill({
+  target,
+  holdingId,
+}: {
+  target: DrillTarget;
+  holdingId: string;
+}): ReactElement {
   const request = rowRequestOf(target, usePortfolio().id);
   const row = useGetRowHoldingsInfiniteQuery(request);
   const valuations = useGetHoldingValuationsInfiniteQuery({ ...request, holdingId });
@@ -36,7 +45,13 @@ function roleOf({ atStart, atEnd }: DrillValuation): string | false {
   return atEnd && 'End value';
 }
 
-function ValuationRow({ valuation, currency }: { valuation: DrillValuation; currency: string }): ReactElement {
+function ValuationRow({
+  valuation,
+  currency,
+}: {
+  valuation: DrillValuation;
+  currency: string;
+}): ReactElement {
   const { date, value, rateDate } = valuation;
   return (
     <FigureRow

@@ -13,5 +13,9 @@ export function DrillScreen(): ReactElement {
 
   if (!target) return <Redirect href="/home" />;
   if (target.holdingId) return <ValuationsDrill target={target} holdingId={target.holdingId} />;
-  return sumsTransactions(target.view.widgetType) ? <TransactionsDrill target={target} /> : <HoldingsDrill target={target} />;
+  return sumsTransactions(target.view.widgetType) ? (
+    <TransactionsDrill target={target} />
+  ) : (
+    <HoldingsDrill target={target} />
+  );
 }

@@ -47,7 +47,12 @@ export function WidgetOffers({ widgetType, offerOf }: WidgetOffersProps): ReactE
       />
       <ChipRow wrap>
         {views.map((view) => (
-          <Chip key={view.label} label={view.label} selected={view === chosen} onPress={() => setChosen(view)} />
+          <Chip
+            key={view.label}
+            label={view.label}
+            selected={view === chosen}
+            onPress={() => setChosen(view)}
+          />
         ))}
       </ChipRow>
       <View>

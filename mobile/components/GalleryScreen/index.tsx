@@ -24,7 +24,9 @@ export function GalleryScreen(): ReactElement {
       {isLoading ? (
         <LoadingState />
       ) : (
-        WIDGET_TYPES.map((widgetType) => <WidgetOffers key={widgetType} widgetType={widgetType} offerOf={offerOf} />)
+        WIDGET_TYPES.map((widgetType) => (
+          <WidgetOffers key={widgetType} widgetType={widgetType} offerOf={offerOf} />
+        ))
       )}
       <Card style={styles.ownCard}>
         <Row

@@ -10,6 +10,7 @@ import { Screen } from '@/components/Kit/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/Kit/States';
 import { Text } from '@/components/Kit/Text';
 import { Touchable } from '@/components/Kit/Touchable';
+import { LinkBanners } from '@/components/Linking/LinkBanners';
 import { errorMessage } from '@/lib/api/errors';
 import { useHomeScreen } from '@/lib/hooks/useHomeScreen';
 import { usePortfolio } from '@/lib/hooks/usePortfolio';
@@ -40,7 +41,9 @@ export function HomeScreen(): ReactElement {
       <Button variant="secondary" icon="add" {...addWidget} />
       {updatedAt !== undefined && (
         <Touchable accessibilityLabel="Refresh" onPress={refresh.onRefresh} style={styles.updated}>
-          <Text variant="caption">{refresh.refreshing ? 'Updating…' : `Updated ${formatInstant(updatedAt)}`}</Text>
+          <Text variant="caption">
+            {refresh.refreshing ? 'Updating…' : `Updated ${formatInstant(updatedAt)}`}
+          </Text>
         </Touchable>
       )}
     </View>
@@ -65,6 +68,7 @@ export function HomeScreen(): ReactElement {
           initialNumToRender={CARDS_IN_FIRST_FRAME}
           maxToRenderPerBatch={CARDS_IN_FIRST_FRAME}
           renderItem={({ item }) => <HomeCard {...item} actionsFor={actionsFor} refetch={refetch} />}
+          ListHeaderComponent={<LinkBanners style={styles.slot} />}
           ListEmptyComponent={isLoaded ? empty : waiting}
           ListFooterComponent={entries.length > 0 ? footer : null}
         />

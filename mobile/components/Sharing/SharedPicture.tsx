@@ -28,7 +28,12 @@ export interface SharedPictureProps {
 }
 
 /** A view for someone who cannot ask questions of it: it says whose, as of when, how much of it, and what is amiss. */
-export function SharedPicture({ ref, view, report, index }: SharedPictureProps & { ref: Ref<View> }): ReactElement {
+export function SharedPicture({
+  ref,
+  view,
+  report,
+  index,
+}: SharedPictureProps & { ref: Ref<View> }): ReactElement {
   const portfolio = usePortfolio();
   const { matched, available, unit } = report.coverage;
   const emptiness = emptinessOf(report);
@@ -43,7 +48,11 @@ export function SharedPicture({ ref, view, report, index }: SharedPictureProps &
           {`as of ${formatDay(report.asOf, 'long')}`}
         </FactLine>
       </View>
-      {emptiness ? <Text tone="secondary">{emptiness.message}</Text> : <Figures report={report} index={index} />}
+      {emptiness ? (
+        <Text tone="secondary">{emptiness.message}</Text>
+      ) : (
+        <Figures report={report} index={index} />
+      )}
       {warningsAt(report, index).map(({ message }) => (
         <Text key={message} variant="caption" tone="warning">
           Note: {message}
@@ -70,7 +79,9 @@ function Figures({ report, index }: Omit<SharedPictureProps, 'view'>): ReactElem
           {groups.slice(0, GROUPS_SHOWN).map((group) => (
             <GroupRow key={group.key ?? ''} report={report} groupBy={groupBy} group={group} />
           ))}
-          {groups.length > GROUPS_SHOWN && <Text variant="caption">and {groups.length - GROUPS_SHOWN} more</Text>}
+          {groups.length > GROUPS_SHOWN && (
+            <Text variant="caption">and {groups.length - GROUPS_SHOWN} more</Text>
+          )}
         </View>
       )}
     </>

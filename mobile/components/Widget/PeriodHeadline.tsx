@@ -36,7 +36,11 @@ function Comparison({ report, index }: PeriodHeadlineProps): ReactElement {
   if (report.widgetType !== 'performance') {
     return (
       <FactLine>
-        {total.change ? <Change report={report} index={index} withPercent /> : formatCount(total.count, report.coverage.unit)}
+        {total.change ? (
+          <Change report={report} index={index} withPercent />
+        ) : (
+          formatCount(total.count, report.coverage.unit)
+        )}
       </FactLine>
     );
   }
@@ -50,7 +54,8 @@ function Comparison({ report, index }: PeriodHeadlineProps): ReactElement {
   }
   return (
     <Text variant="caption">
-      Gain <Amount variant="caption" form="whole" signed value={total.gain ?? null} currency={report.currency} />
+      Gain{' '}
+      <Amount variant="caption" form="whole" signed value={total.gain ?? null} currency={report.currency} />
     </Text>
   );
 }

@@ -11,7 +11,11 @@ import { ReportSummary } from './ReportSummary';
 import { WarningBadges } from './WarningBadges';
 
 /** A summary with its warnings, for a view that is not saved yet. */
-export function ReportPreview({ report, brief = true, ...state }: ReportState & { brief?: boolean }): ReactElement {
+export function ReportPreview({
+  report,
+  brief = true,
+  ...state
+}: ReportState & { brief?: boolean }): ReactElement {
   if (!report) return <SummaryPlaceholder {...state} />;
   return (
     <>

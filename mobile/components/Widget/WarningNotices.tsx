@@ -15,7 +15,8 @@ export function WarningNotices({ warnings, onEditFilters }: WarningNoticesProps)
   const { canEdit } = usePortfolio();
 
   function actionFor(warning: Warning): { label: string; onPress: () => void } | undefined {
-    if (warning.code === 'filter_target_missing') return onEditFilters && { label: 'Edit', onPress: onEditFilters };
+    if (warning.code === 'filter_target_missing')
+      return onEditFilters && { label: 'Edit', onPress: onEditFilters };
     const remedy = canEdit ? dataRemedyOf(warning) : undefined;
     return remedy && { label: remedy.label, onPress: () => router.push(remedy.href) };
   }

@@ -11,7 +11,13 @@ import { styles } from './style';
 const SMALLEST_SHARE = 0.005;
 
 /** Assets beside liabilities, over a bar that is split between the groups. */
-export function Allocation({ report, period }: { report: Report; period: ReportPeriod }): ReactElement | null {
+export function Allocation({
+  report,
+  period,
+}: {
+  report: Report;
+  period: ReportPeriod;
+}): ReactElement | null {
   const { widgetType, groupBy, currency } = report;
   if (widgetType === 'performance') return null;
   const { assets = null, liabilities = null } = period.total;
@@ -30,7 +36,12 @@ export function Allocation({ report, period }: { report: Report; period: ReportP
           </View>
           <View style={styles.side}>
             <Text variant="caption">Liabilities</Text>
-            <Amount variant="heading" form="whole" value={liabilities?.replace('-', '') ?? null} currency={currency} />
+            <Amount
+              variant="heading"
+              form="whole"
+              value={liabilities?.replace('-', '') ?? null}
+              currency={currency}
+            />
           </View>
         </View>
       )}
@@ -39,7 +50,10 @@ export function Allocation({ report, period }: { report: Report; period: ReportP
           {parts.map((group) => (
             <View
               key={group.key ?? ''}
-              style={{ flex: Number(group.share) * 100, backgroundColor: groupAppearance(group, groupBy).color }}
+              style={{
+                flex: Number(group.share) * 100,
+                backgroundColor: groupAppearance(group, groupBy).color,
+              }}
             />
           ))}
         </View>

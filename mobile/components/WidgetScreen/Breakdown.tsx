@@ -39,14 +39,19 @@ export function Breakdown({ explored: { settings, index }, report }: BreakdownPr
   const { groupBy, widgetType, currency } = report;
   const showsReturns = widgetType === 'performance';
   const groups = groupsInOrder(report, period);
-  const open = (group?: ReportGroup): void => router.push(drillHref(rowTargetOf(settings, report, index, group)));
+  const open = (group?: ReportGroup): void =>
+    router.push(drillHref(rowTargetOf(settings, report, index, group)));
   const periodName = formatPeriod(period.start, report.period);
 
   return (
     <Card
       testID="breakdown"
       title={groupBy ? `By ${dimensionNoun(groupBy)}` : 'In total'}
-      accessory={<Text variant="caption">{showsReturns && groups.length > 1 ? `${periodName} · best first` : periodName}</Text>}
+      accessory={
+        <Text variant="caption">
+          {showsReturns && groups.length > 1 ? `${periodName} · best first` : periodName}
+        </Text>
+      }
       style={styles.table}
     >
       <Allocation report={report} period={period} />
@@ -54,7 +59,14 @@ export function Breakdown({ explored: { settings, index }, report }: BreakdownPr
         groups
           .slice(0, limit)
           .map((group) => (
-            <GroupRow key={group.key ?? ''} report={report} groupBy={groupBy} group={group} exact onPress={() => open(group)} />
+            <GroupRow
+              key={group.key ?? ''}
+              report={report}
+              groupBy={groupBy}
+              group={group}
+              exact
+              onPress={() => open(group)}
+            />
           ))}
       {groups.length > limit && (
         <Button
@@ -71,7 +83,9 @@ export function Breakdown({ explored: { settings, index }, report }: BreakdownPr
           title="Total"
           subtitle={
             <FactLine>
-              {showsReturns && <Amount variant="caption" form="whole" value={total.value} currency={currency} />}
+              {showsReturns && (
+                <Amount variant="caption" form="whole" value={total.value} currency={currency} />
+              )}
               {formatCount(total.count, report.coverage.unit)}
             </FactLine>
           }

@@ -12,7 +12,11 @@ interface EmptyReportProps {
   onEdit?: () => void;
 }
 
-export function EmptyReport({ report, emptiness: { cause, message }, onEdit }: EmptyReportProps): ReactElement {
+export function EmptyReport({
+  report,
+  emptiness: { cause, message },
+  onEdit,
+}: EmptyReportProps): ReactElement {
   const { canEdit } = usePortfolio();
   const list = report.coverage.unit === 'holding' ? '/data/holdings' : '/data/transactions';
   const actions = {

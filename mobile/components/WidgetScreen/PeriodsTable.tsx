@@ -49,7 +49,13 @@ export function PeriodsTable({ report, selected, onSelect }: PeriodsTableProps):
         )}
       </View>
       {rows.reverse().map((row) => (
-        <PeriodRow key={row.index} {...row} report={report} isSelected={row.index === selected} onSelect={onSelect} />
+        <PeriodRow
+          key={row.index}
+          {...row}
+          report={report}
+          isSelected={row.index === selected}
+          onSelect={onSelect}
+        />
       ))}
     </Card>
   );
@@ -93,7 +99,10 @@ const PeriodRow = memo(function PeriodRow({ report, period, index, isSelected, o
   );
 });
 
-function cellsOf(report: Report, { total, benchmarkReturn }: ReportPeriod): [ReactElement, ReactElement | null] {
+function cellsOf(
+  report: Report,
+  { total, benchmarkReturn }: ReportPeriod,
+): [ReactElement, ReactElement | null] {
   const headline = <Headline variant="label" medium report={report} figures={total} />;
   if (report.benchmark) {
     return [
@@ -109,8 +118,14 @@ function cellsOf(report: Report, { total, benchmarkReturn }: ReportPeriod): [Rea
   }
   if (report.widgetType === 'performance') {
     const gain = total.gain ?? null;
-    return [<Amount variant="label" tone="secondary" form="whole" signed value={gain} currency={report.currency} />, headline];
+    return [
+      <Amount variant="label" tone="secondary" form="whole" signed value={gain} currency={report.currency} />,
+      headline,
+    ];
   }
   const tone = report.coverage.unit === 'transaction' ? 'secondary' : undefined;
-  return [headline, total.changeRatio ? <Percent variant="label" tone={tone} signed value={total.changeRatio} /> : null];
+  return [
+    headline,
+    total.changeRatio ? <Percent variant="label" tone={tone} signed value={total.changeRatio} /> : null,
+  ];
 }

@@ -41,9 +41,12 @@ export function SwipeArea({ position, onPrevious, onNext, children }: SwipeAreaP
     .runOnJS(true)
     .activeOffsetX([-SWIPE_START, SWIPE_START])
     .failOffsetY([-SCROLL_START, SCROLL_START])
-    .onUpdate(({ translationX }) => offset.setValue(translationX * (turnFor(translationX) ? 1 : END_RESISTANCE)))
+    .onUpdate(({ translationX }) =>
+      offset.setValue(translationX * (turnFor(translationX) ? 1 : END_RESISTANCE)),
+    )
     .onEnd(({ translationX, velocityX }, finished) => {
-      const meant = Math.abs(translationX) > TURN_DISTANCE || velocityX * Math.sign(translationX) > FLICK_SPEED;
+      const meant =
+        Math.abs(translationX) > TURN_DISTANCE || velocityX * Math.sign(translationX) > FLICK_SPEED;
       const turn = finished && meant && turnFor(translationX);
       if (!turn) return Animated.timing(offset, SETTLE).start();
       feelTick();

@@ -36,7 +36,11 @@ export function ViewButtons({ view, isOwn, explored, onCopied, onDelete }: ViewB
     { label: 'Export table as CSV', icon: 'download-outline', onPress: () => void exportTable(settings) },
   ];
   const forOwner: MenuAction[] = [
-    { label: 'Edit view and filters', icon: 'funnel-outline', onPress: () => router.push(editorHref({ viewId: view.id })) },
+    {
+      label: 'Edit view and filters',
+      icon: 'funnel-outline',
+      onPress: () => router.push(editorHref({ viewId: view.id })),
+    },
     ...forAnyone,
     { label: 'Delete', icon: 'trash-outline', destructive: true, onPress: () => onDelete(view) },
   ];
@@ -59,7 +63,9 @@ export function ViewButtons({ view, isOwn, explored, onCopied, onDelete }: ViewB
         label="More"
         onPress={() => showMenu({ title: view.name, actions: isOwn ? forOwner : forAnyone })}
       />
-      {sharing && report && <ShareSheet view={view} report={report} index={index} onClose={() => setSharing(false)} />}
+      {sharing && report && (
+        <ShareSheet view={view} report={report} index={index} onClose={() => setSharing(false)} />
+      )}
     </>
   );
 }

@@ -62,13 +62,17 @@ function OpenView({ view, isOwn, siblings, previous, next, show, onDelete }: Ope
   useEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [view.id]);
 
   const position = siblings.findIndex(({ id }) => id === view.id);
-  const subtitle = isOwn ? `View ${position + 1} of ${siblings.length}` : view.ownerName && `Made by ${view.ownerName}`;
+  const subtitle = isOwn
+    ? `View ${position + 1} of ${siblings.length}`
+    : view.ownerName && `Made by ${view.ownerName}`;
 
   return (
     <Screen
       title={WIDGET_LABELS[view.widgetType]}
       subtitle={subtitle}
-      actions={<ViewButtons view={view} isOwn={isOwn} explored={explored} onCopied={show} onDelete={onDelete} />}
+      actions={
+        <ViewButtons view={view} isOwn={isOwn} explored={explored} onCopied={show} onDelete={onDelete} />
+      }
       {...refresh}
     >
       {({ contentContainerStyle, ...scrollProps }) => (

@@ -9,7 +9,12 @@ export const styles = StyleSheet.create({
   headlineCard: { gap: spacing.md },
   overviewPlaceholder: { minHeight: HEADLINE_HEIGHT + spacing.md + CHART_HEIGHT, justifyContent: 'center' },
   table: { paddingBottom: spacing.sm },
-  total: { marginTop: spacing.xs, paddingTop: spacing.xs, borderTopWidth: 1, borderTopColor: colors.hairline },
+  total: {
+    marginTop: spacing.xs,
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
 
   sides: { flexDirection: 'row', gap: spacing.sm, marginVertical: spacing.xs },
   side: {

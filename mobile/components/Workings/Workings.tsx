@@ -11,7 +11,8 @@ import { sumsOf, type WorkingLine } from '@/lib/reports/workings';
 import { colors, radius, spacing } from '@/lib/theme';
 
 const VALUES_RULE = 'at its latest valuation, converted at the latest rate on or before that valuation.';
-const TRANSACTIONS_RULE = 'dated in the period, less refunds, each converted at the latest rate on or before its date.';
+const TRANSACTIONS_RULE =
+  'dated in the period, less refunds, each converted at the latest rate on or before its date.';
 
 const RULES: Record<WidgetType, string> = {
   net_worth: `Each holding counts ${VALUES_RULE} Debts count against it.`,
@@ -35,7 +36,13 @@ export interface WorkingsProps {
 const daysText = (from: string, to: string): string =>
   from === to ? formatDay(to) : `${formatDay(from)} – ${formatDay(to)}`;
 
-export function Workings({ subject, basis: { widgetType, currency }, figures, window, rates }: WorkingsProps): ReactElement {
+export function Workings({
+  subject,
+  basis: { widgetType, currency },
+  figures,
+  window,
+  rates,
+}: WorkingsProps): ReactElement {
   const amountLine = ({ value, signed, ...words }: WorkingLine, isResult = false): ReactElement => (
     <Line key={words.label} {...words} isResult={isResult}>
       <Amount medium={isResult} tone="primary" signed={signed} value={value} currency={currency} />

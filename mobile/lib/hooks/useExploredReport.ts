@@ -28,7 +28,10 @@ export function useExploredReport(view: View): ExploredReport {
     ...useReport(settings),
     settings,
     index,
-    selectIndex: useCallback((to) => setChoice((last) => (last.index === to ? last : { ...last, index: to })), []),
+    selectIndex: useCallback(
+      (to) => setChoice((last) => (last.index === to ? last : { ...last, index: to })),
+      [],
+    ),
     selectPeriod: (to) => setChoice((last) => ({ ...last, period: to, index: LATEST })),
   };
 }

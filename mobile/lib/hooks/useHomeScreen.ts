@@ -61,7 +61,11 @@ export function useHomeScreen(): HomeController {
       const actions: (MenuAction | false)[] = [
         at > 1 && { label: 'Move to top', icon: 'arrow-up-circle-outline', onPress: () => moveCard(at, 0) },
         at > 0 && { label: 'Move up', icon: 'arrow-up', onPress: () => moveCard(at, at - 1) },
-        at < entries.length - 1 && { label: 'Move down', icon: 'arrow-down', onPress: () => moveCard(at, at + 1) },
+        at < entries.length - 1 && {
+          label: 'Move down',
+          icon: 'arrow-down',
+          onPress: () => moveCard(at, at + 1),
+        },
         { label: 'Remove from Home', icon: 'bookmark-outline', onPress: unbookmark },
       ];
       return actions.filter((action) => action !== false);
@@ -69,5 +73,13 @@ export function useHomeScreen(): HomeController {
     [entries, moveCard, toggleBookmark],
   );
 
-  return { entries, isLoaded: home !== undefined, error, updatedAt: fulfilledTimeStamp, refetch, moveCard, actionsFor };
+  return {
+    entries,
+    isLoaded: home !== undefined,
+    error,
+    updatedAt: fulfilledTimeStamp,
+    refetch,
+    moveCard,
+    actionsFor,
+  };
 }

@@ -26,7 +26,10 @@ export function useTableExport(): (view: View) => Promise<void> {
       }));
     if (!allowed) return;
     try {
-      await saveTextFile(fileNameOf(view.name, today, 'csv'), await fetchTable(reportRequestOf(view)).unwrap());
+      await saveTextFile(
+        fileNameOf(view.name, today, 'csv'),
+        await fetchTable(reportRequestOf(view)).unwrap(),
+      );
     } catch (error) {
       showToast({ message: `Couldn't export the table. ${errorMessage(error)}`, tone: 'error' });
     }

@@ -38,5 +38,13 @@ export function useViewPager(): ViewPager {
   }, [next, prefetch, previous]);
 
   const show = useCallback((id: string) => router.setParams({ viewId: id }), []);
-  return { ...found, view: ownView ?? found.view, isOwn: ownView !== undefined, siblings, previous, next, show };
+  return {
+    ...found,
+    view: ownView ?? found.view,
+    isOwn: ownView !== undefined,
+    siblings,
+    previous,
+    next,
+    show,
+  };
 }

@@ -22,12 +22,27 @@ const drillTargetSchema = z.object({
 /** One row of one period of a view. It travels in the address, so a reload opens the same row. */
 export type DrillTarget = z.infer<typeof drillTargetSchema>;
 
-export function rowTargetOf(view: ViewSettings, report: Report, periodIndex: number, group?: ReportGroup): DrillTarget {
-  return { view, asOf: report.asOf, periodIndex, label: group?.label ?? 'Total', group: group && (group.key ?? '') };
+export function rowTargetOf(
+  view: ViewSettings,
+  report: Report,
+  periodIndex: number,
+  group?: ReportGroup,
+): DrillTarget {
+  return {
+    view,
+    asOf: report.asOf,
+    periodIndex,
+    label: group?.label ?? 'Total',
+    group: group && (group.key ?? ''),
+  };
 }
 
 /** A holding is explained as a view of that holding alone. */
-export function holdingTargetOf({ view, asOf, periodIndex }: DrillTarget, id: string, name: string): DrillTarget {
+export function holdingTargetOf(
+  { view, asOf, periodIndex }: DrillTarget,
+  id: string,
+  name: string,
+): DrillTarget {
   const alone = { ...view, groupBy: null, filters: { holding: { in: [id] } } };
   return { view: alone, asOf, periodIndex, label: name, holdingId: id };
 }
@@ -44,7 +59,10 @@ export function parseDrillTarget(text: string | undefined): DrillTarget | undefi
   }
 }
 
-export function rowRequestOf({ view, asOf, periodIndex, group }: DrillTarget, portfolioId: string): RowRequest {
+export function rowRequestOf(
+  { view, asOf, periodIndex, group }: DrillTarget,
+  portfolioId: string,
+): RowRequest {
   return { ...reportRequestOf({ ...view, portfolioId }), asOf, periodIndex, group };
 }
 

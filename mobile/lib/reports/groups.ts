@@ -23,6 +23,7 @@ export function groupAppearance(group: ReportGroup, groupBy: GroupBy): { icon: I
 /** Largest first, but performance ranks its groups: best return first, and those without one last. */
 export function groupsInOrder({ widgetType }: Report, { groups }: ReportPeriod): ReportGroup[] {
   if (widgetType !== 'performance') return groups;
-  const rank = (group: ReportGroup): number => (group.return == null ? -Number.MAX_VALUE : Number(group.return));
+  const rank = (group: ReportGroup): number =>
+    group.return == null ? -Number.MAX_VALUE : Number(group.return);
   return [...groups].sort((one, other) => rank(other) - rank(one));
 }

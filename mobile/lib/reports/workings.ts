@@ -33,7 +33,16 @@ function returnSum(figures: Figures): Sum {
         value: netFlows ? less(netFlows, openingsAsFlows) : null,
         signed: true,
       },
-      ...(since ? [] : [{ label: 'Opening balances', note: 'Holdings first valued in this period', value: openings, signed: true }]),
+      ...(since
+        ? []
+        : [
+            {
+              label: 'Opening balances',
+              note: 'Holdings first valued in this period',
+              value: openings,
+              signed: true,
+            },
+          ]),
       { label: 'Gain', value: gain, signed: true },
     ],
     result: { label: 'End value', value },
