@@ -46,7 +46,8 @@ function passOn(request: IncomingMessage, response: ServerResponse, loseAnswer =
   const options = { method: request.method, path: request.url, headers, agent: false };
   const upstream = forward(standInUrl(), options, (answer) => {
     if (loseAnswer) answer.resume().on('end', () => response.destroy());
-    else answer.pipe(response.writeHead(answer.statusCode ?? 502, answer.headers));
+    else
+      answer.pipe(response.writeHead(answer.statusCode ?? 502, { ...answer.headers, connection: 'close' }));
   });
   upstream.on('error', () => response.destroy());
   response.on('close', () => upstream.destroy());
