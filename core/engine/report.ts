@@ -28,11 +28,12 @@ export interface ReportRequest extends Subject {
   benchmark: string | null;
   asOf: Day;
   today: Day;
-  /** Leaves out the groups and rates of all periods but the last. */
+  /** A report of many groups then has them for its last period only. */
   compact?: boolean;
 }
 
 const LAST = PERIOD_COUNT - 1;
+const MAX_COMPACT_GROUPS = 12;
 const NOTHING: Tally = emptyRow();
 
 /** The report's periods, after the one that the first is compared with. */
@@ -82,6 +83,7 @@ export function buildReport(book: Book, request: ReportRequest): Report {
   const coverage = coverageOf(book, widgetType, selection, dayNumber(asOf));
   const symbol = widgetType === 'performance' ? request.benchmark : null;
   const benchmark = book.benchmarks.find((series) => series.symbol === symbol);
+  const trimmed = request.compact && new Set(selection.cells.flat()).size > MAX_COMPACT_GROUPS;
   const findings: Findings = new Map();
   const unavailable: number[] = [];
 
@@ -93,7 +95,7 @@ export function buildReport(book: Book, request: ReportRequest): Report {
     const now = measure(gauge, selection, windowOf(range));
     const reading = readingOf(gauge, now, coverage.matched);
     const total = figuresOf(now.total, previous?.total ?? NOTHING, reading);
-    const detailed = index === LAST || !request.compact;
+    const detailed = index === LAST || !trimmed;
     const groups = groupBy && detailed ? groupsOf(book, groupBy, now, previous, reading) : [];
     if (comparesPeriods) previous = now;
     findInMeasurement(findings, gauge, now, index);
@@ -116,7 +118,7 @@ export function buildReport(book: Book, request: ReportRequest): Report {
       excessReturn: indexReturn && ownReturn && ratioText(subtract(ownReturn, indexReturn)),
       total,
       groups,
-      rates: detailed ? ratesUsed(now.rates) : [],
+      rates: ratesUsed(now.rates),
     };
   });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daySchema, portfolioQuerySchema, timestampSchema } from './common';
+import { daySchema, flagSchema, portfolioQuerySchema, timestampSchema } from './common';
 
 export const DIGEST_KINDS = ['daily', 'weekly'] as const;
 export type DigestKind = (typeof DIGEST_KINDS)[number];
@@ -7,6 +7,8 @@ export type DigestKind = (typeof DIGEST_KINDS)[number];
 export const digestQuerySchema = portfolioQuerySchema.extend({
   /** The day that it will be shown: today by default. */
   sendOn: daySchema.optional(),
+  /** Masks the amounts even if Stealth is off by default. */
+  stealth: flagSchema.optional(),
 });
 
 export const digestSchema = z.object({

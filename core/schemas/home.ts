@@ -4,7 +4,7 @@ import { reportSchema } from './reports';
 import { viewSchema } from './views';
 
 export const homeQuerySchema = portfolioQuerySchema.extend({
-  /** Gives `groups` and `rates` for the last period only, which is all that a card shows. */
+  /** A report of over 12 groups then has them for its last period only, which is all that a card shows. */
   compact: flagSchema.optional(),
 });
 

@@ -1,5 +1,5 @@
 import { buildDigest } from '@family-office/core/engine/digest';
-import type { Digest, DigestKind } from '@family-office/core/schemas/digests';
+import type { Digest, DigestKind, DigestQuery } from '@family-office/core/schemas/digests';
 import { eq } from 'drizzle-orm';
 import type { Db } from '@/db/client';
 import { portfolios } from '@/db/schema/identity';
@@ -10,7 +10,7 @@ export async function readDigest(
   db: Db,
   reader: Reader,
   kind: DigestKind,
-  sendOn = reader.today,
+  { sendOn = reader.today, stealth = false }: DigestQuery,
 ): Promise<Digest> {
   const { user, today, portfolioId, baseCurrency } = reader;
   const now = new Date();
@@ -22,7 +22,7 @@ export async function readDigest(
     kind,
     portfolioName: found(portfolio, 'Portfolio').name,
     currency: baseCurrency,
-    masked: user.stealthDefault,
+    masked: user.stealthDefault || stealth,
     today,
     sendOn,
     time: now.toLocaleTimeString('en-GB', { timeZone: user.timezone, timeStyle: 'short' }),

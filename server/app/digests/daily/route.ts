@@ -9,5 +9,5 @@ export const GET = route({
   portfolio: portfolioIn('query'),
   query: digestQuerySchema,
   response: digestSchema,
-  handler: (context) => readDigest(context.db, context, 'daily', context.query.sendOn),
+  handler: (context) => readDigest(context.db, context, 'daily', context.query),
 });
