@@ -5,7 +5,7 @@ import { rootCause } from './http/errors';
  * Keeps an error's kind and where it arose. Messages are left out, because database and parser errors
  * quote the values that they were given.
  */
-function describeError(error: unknown): object {
+export function describeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const { name, code, constraint, routine } = rootCause(error);
   const frames = error.stack?.split(error.message).at(-1)?.match(/(?<=^\s+at ).*/gm);

@@ -1,0 +1,96 @@
+// Two instances on one PostgreSQL, which starts with data moved from the embedded database.
+import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
+import pg from 'pg';
+import { afterAll, expect, test, vi } from 'vitest';
+import { expiryJob } from '@/lib/auth/expiry';
+import { PATIENTLY, runCommand, scratchFolder, startServer } from '@/testing/builtServer';
+import { portfolioState } from '@/testing/portfolioState';
+import { startPostgres } from '@/testing/postgresCluster';
+
+const EMAIL = 'owner@example.com';
+const scratch = scratchFolder();
+const postgres = await startPostgres();
+const inspector = new pg.Pool({ connectionString: postgres.url }).on('error', () => {});
+afterAll(() => inspector.end());
+
+const embeddedSettings = { DATA_DIR: join(scratch, 'data') };
+const embedded = await startServer(embeddedSettings);
+const token = await embedded.signIn(EMAIL);
+const sample = await embedded.withToken(token).create('/portfolios/sample');
+const asOf = sample.createdAt.slice(0, 10);
+const stateBeforeMove = await portfolioState(embedded.withToken(token), sample.id, asOf);
+await embedded.stop('SIGTERM');
+
+const SECRET_KEY = readFileSync(join(embeddedSettings.DATA_DIR, 'secret.key'), 'utf8');
+const settings = { DATA_DIR: join(scratch, 'instances'), DATABASE_URL: postgres.url, SECRET_KEY };
+// Together, so that both try to migrate the empty database.
+const [first, second] = await Promise.all([startServer(settings), startServer(settings)]);
+const [here, there] = [first.withToken(token), second.withToken(token)];
+
+test('a backup moves the embedded database to PostgreSQL', async () => {
+  const file = join(scratch, 'move.backup');
+  await runCommand(['backup', file], embeddedSettings);
+  expect((await runCommand(['restore', file], settings)).output).toBe(`Restored ${file}.`);
+  expect(await portfolioState(here, sample.id, asOf)).toEqual(stateBeforeMove);
+  expect((await runCommand(['restore', file], settings)).output).toContain('already has users');
+  expect((await runCommand(['backup', `${file}2`], settings)).succeeded).toBe(true);
+});
+
+test("a write through one instance shows in the other's next report, and a repeat there does nothing", async () => {
+  const { id: portfolioId } = await here.create('/portfolios', { name: 'Shared', baseCurrency: 'USD' });
+  const { id: accountId } = await here.create('/accounts', { portfolioId, name: 'Bank', currency: 'USD' });
+  const holding = { accountId, name: 'Cash', assetClass: 'cash', currency: 'USD' };
+  const [one, other] = await Promise.all([here, there].map((client) => client.create('/holdings', holding, { idempotencyKey: 'key' })));
+  expect(other).toEqual(one);
+
+  for (const [day, writer, reader] of [[1, here, there], [2, there, here], [3, here, there]] as const) {
+    await writer.create('/valuations', { holdingId: one.id, asOf: `2024-01-0${day}`, marketValue: `${day}00.00` });
+    expect((await reader.read('/reports/net_worth', { portfolioId })).periods[11].total.value).toBe(`${day}00.00`);
+  }
+});
+
+test('the instances share rate limits and licences', async () => {
+  const guess = async (turn: number) => (await (turn % 2 ? here : there).post('/auth/sign-in', { email: EMAIL, password: 'guess' })).status;
+  for (let turn = 0; turn < 10; turn++) await guess(turn);
+  expect([await guess(0), await guess(1)]).toEqual([429, 429]);
+
+  await runCommand(['licence', EMAIL, '--suspend'], settings);
+  for (const client of [here, there]) expect((await client.get('/portfolios')).status).toBe(403);
+  await runCommand(['licence', EMAIL, '--activate'], settings);
+});
+
+test('a job runs once', async () => {
+  await inspector.query(`
+    create table job_runs (at timestamptz);
+    create function count_run() returns trigger language plpgsql as 'begin insert into job_runs values (now()); return null; end';
+    create trigger count_run after delete on rate_limits execute function count_run()`);
+  await inspector.query('insert into pgboss.job (name) select $1 from generate_series(1, 4)', [expiryJob.name]);
+
+  // Any that the clock has added are counted too.
+  const tally = async () =>
+    (await inspector.query(`select count(*)::int as jobs, count(*) filter (where state = 'completed')::int as done,
+      (select count(*)::int from job_runs) as runs,
+      count(*) filter (where completed_on < (select min(at) from job_runs))::int as earlier from pgboss.job where name = $1`, [expiryJob.name])).rows[0];
+  const { jobs, runs, earlier } = await vi.waitUntil(async () => {
+    const counts = await tally();
+    return counts.done === counts.jobs && counts;
+  }, PATIENTLY);
+  expect(runs).toBe(jobs - earlier);
+});
+
+test('while PostgreSQL is down every request gets 503, and afterwards all is as it was', async () => {
+  const rename = () => here.put(`/portfolios/${sample.id}`, { name: 'Renamed' });
+  const inFlight = Array.from({ length: 30 }, rename);
+  await Promise.race(inFlight);
+  postgres.crash();
+  for (const { status } of await Promise.all(inFlight)) expect([200, 503]).toContain(status);
+
+  const refusals = [await rename(), await there.get('/health'), await there.get('/home', { portfolioId: sample.id }), await here.post('/auth/code', { email: EMAIL })];
+  for (const reply of refusals) expect(reply).toMatchObject({ status: 503, body: { error: { code: 'unavailable' } } });
+
+  postgres.start();
+  for (const { status } of await Promise.all(Array.from({ length: 30 }, rename))) expect(status).toBe(200);
+  expect(await portfolioState(there, sample.id, asOf)).toEqual(stateBeforeMove);
+  expect(await Promise.all([first.stop('SIGTERM'), second.stop('SIGTERM')])).toEqual([0, 0]);
+});
