@@ -1,12 +1,21 @@
 // npm runs `prepare` after every install in a checkout, but only a package needs building: the one that `npm pack`
 // makes, or the one that npm makes from a git URL. _PACOTE_NO_PREPARE_ is npm's only sign of the second.
-const isPacking = process.env.npm_command === 'pack' || '_PACOTE_NO_PREPARE_' in process.env;
+import { exitWith } from './lib/commands.mjs';
 
-if (isPacking) {
-  // The build's own install must not come back here, nor inherit the -g or --prefix of the one that fetched this.
-  for (const name of Object.keys(process.env)) {
-    if (/^(_PACOTE_NO_PREPARE_|npm_config_(global|location|(global_|local_)?prefix))$/i.test(name))
-      delete process.env[name];
-  }
+const isFromGit = '_PACOTE_NO_PREPARE_' in process.env;
+
+// npm hands its -g on to the install that it runs in the clone, which then overwrites the one being made.
+if (isFromGit && process.env.npm_config_global === 'true') {
+  exitWith(
+    new Error(
+      'npm cannot build a git URL under -g. Run "npm pack <url>", then "npm install -g" on that tarball.',
+    ),
+  );
+}
+
+if (isFromGit || process.env.npm_command === 'pack') {
+  // The build's own install must neither come back here nor go to the folder that this is being installed in.
+  delete process.env._PACOTE_NO_PREPARE_;
+  delete process.env.npm_config_prefix;
   await import('./build.mjs');
 }

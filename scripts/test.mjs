@@ -19,7 +19,8 @@ const CHECKS = {
   format: check('prettier', '--check', '.'),
 };
 const SUITES = {
-  'core and API': () => tool(['vitest', 'run', '--project=core', '--project=api', `--maxWorkers=${cores}`]),
+  'core and API': () =>
+    tool(['vitest', 'run', '--project=core', '--project=api', '--project=built', `--maxWorkers=${cores}`]),
   'iOS and Android': () => npm(['test', '--workspace', 'mobile', '--', `--maxWorkers=${cores}`]),
   Chromium: () => tool(['playwright', 'test', `--workers=${cores}`]),
 };

@@ -5,6 +5,7 @@ import type { Database } from './client';
  * are never reclaimed, and the write-ahead log grows until the server stops.
  */
 export async function tidyEmbedded(database: Database): Promise<void> {
+  await database.query('select pg_stat_force_next_flush()');
   const { rows } = await database.query<{ name: string }>(`
     select relid::regclass::text as name from pg_stat_user_tables join pg_class on oid = relid
     where n_mod_since_analyze > 500 + reltuples / 10`);

@@ -2,9 +2,9 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { JSON_BODY_LIMIT } from '@/lib/http/input';
-import { PATIENTLY, runCommand, scratchFolder, startServer } from '@/testing/builtServer';
+import { runCommand, scratchFolder, startServer } from '@/testing/builtServer';
 import { portfolioState } from '@/testing/portfolioState';
 
 const EMAIL = 'owner@example.com';
@@ -22,7 +22,8 @@ async function crashAndRestart(): Promise<void> {
   server = await startServer(settings);
 }
 
-const newPortfolio = async (): Promise<string> => (await owner().create('/portfolios', { name: 'Smith Family', baseCurrency: 'USD' })).id;
+const newPortfolio = async (): Promise<string> =>
+  (await owner().create('/portfolios', { name: 'Smith Family', baseCurrency: 'USD' })).id;
 
 describe('over HTTP', () => {
   test('the app is served compressed, at any of its addresses, with security headers', async () => {
@@ -37,7 +38,9 @@ describe('over HTTP', () => {
     });
     expect((await owner().get('/app/data/accounts')).body).toBe(html);
 
-    const script = await fetch(server.origin + /src="([^"]+\.js)"/.exec(html)![1], { headers: { 'accept-encoding': 'br' } });
+    const script = await fetch(server.origin + /src="([^"]+\.js)"/.exec(html)![1], {
+      headers: { 'accept-encoding': 'br' },
+    });
     await script.arrayBuffer();
     expect(script.headers.get('content-encoding')).toBe('br');
     expect(script.headers.get('cache-control')).toContain('immutable');
@@ -47,7 +50,11 @@ describe('over HTTP', () => {
   test("the sandbox's pages are at the main address, and its protocol is not", async () => {
     expect((await owner().get('/sandbox/create')).body).toContain('<form');
     expect((await owner().post('/sandbox/claim/anything')).status).toBe(404);
-    expect(await owner().read('/auth/options')).toEqual({ codeDelivery: 'console', signUp: 'open', linking: 'sandbox' });
+    expect(await owner().read('/auth/options')).toEqual({
+      codeDelivery: 'console',
+      signUp: 'open',
+      linking: 'sandbox',
+    });
   });
 
   test.each([
@@ -65,14 +72,21 @@ describe('over HTTP', () => {
   test('an oversized body is refused, whether or not it states its length', async () => {
     const bytes = new Uint8Array(JSON_BODY_LIMIT + 1);
     for (const body of [bytes, new Blob([bytes]).stream()]) {
-      const reply = await fetch(`${server.origin}/auth/code`, { method: 'POST', body, duplex: 'half' } as RequestInit);
+      const reply = await fetch(`${server.origin}/auth/code`, {
+        method: 'POST',
+        body,
+        duplex: 'half',
+      } as RequestInit);
       expect([reply.status, (await reply.json()).error.code]).toEqual([413, 'too_large']);
     }
   });
 });
 
 test('a second server on the same folder is refused', async () => {
-  expect(await runCommand([], settings)).toEqual({ succeeded: false, output: expect.stringContaining('Another process is already using') });
+  expect(await runCommand([], settings)).toEqual({
+    succeeded: false,
+    output: expect.stringContaining('Another process is already using'),
+  });
   expect((await owner().get('/health')).status).toBe(200);
 });
 
@@ -80,8 +94,13 @@ test('the licence command works while the server runs', async () => {
   const licence = (...args: string[]) => runCommand(['licence', ...args], settings);
   expect((await licence(EMAIL, '--suspend')).output).toBe(`${EMAIL}: suspended, no end date`);
   expect((await owner().get('/portfolios')).status).toBe(403);
-  expect((await licence(EMAIL, '--activate', '--until', '2001-01-31')).output).toBe(`${EMAIL}: expired, last day 2001-01-31`);
-  expect(await licence('nobody@example.com', '--suspend')).toEqual({ succeeded: false, output: 'No user has the address nobody@example.com.' });
+  expect((await licence(EMAIL, '--activate', '--until', '2001-01-31')).output).toBe(
+    `${EMAIL}: expired, last day 2001-01-31`,
+  );
+  expect(await licence('nobody@example.com', '--suspend')).toEqual({
+    succeeded: false,
+    output: 'No user has the address nobody@example.com.',
+  });
   expect((await licence(EMAIL, '--until', '2001-02-30')).succeeded).toBe(false);
   await licence(EMAIL, '--activate');
   expect((await owner().get('/portfolios')).status).toBe(200);
@@ -93,8 +112,20 @@ describe('kill -9', () => {
     const account = await owner().create('/accounts', { portfolioId, name: 'Bank', currency: 'USD' });
     // Money from outside makes each of these two rows, so a half-done write would show.
     const buy = (key: string) =>
-      owner().create('/transactions', { accountId: account.id, date: '2024-01-15', kind: 'buy', amount: AMOUNT, note: key, counterpart: { type: 'outside' } }, { idempotencyKey: key });
-    const stored = async (): Promise<{ id: string; kind: string }[]> => (await owner().read('/transactions', { portfolioId, limit: 500 })).items;
+      owner().create(
+        '/transactions',
+        {
+          accountId: account.id,
+          date: '2024-01-15',
+          kind: 'buy',
+          amount: AMOUNT,
+          note: key,
+          counterpart: { type: 'outside' },
+        },
+        { idempotencyKey: key },
+      );
+    const stored = async (): Promise<{ id: string; kind: string }[]> =>
+      (await owner().read('/transactions', { portfolioId, limit: 500 })).items;
 
     const sent: string[] = [];
     const acknowledged: string[] = [];
@@ -133,7 +164,9 @@ test('a backup of the running server restores to the same figures, whole or not 
   expect((await runCommand(['restore', file], elsewhere)).output).toBe(`Restored ${file}.`);
 
   const restored = await startServer(elsewhere);
-  expect(await portfolioState(restored.withToken(token), id, asOf)).toEqual(await portfolioState(owner(), id, asOf));
+  expect(await portfolioState(restored.withToken(token), id, asOf)).toEqual(
+    await portfolioState(owner(), id, asOf),
+  );
   const keyIn = ({ DATA_DIR }: typeof elsewhere) => readFileSync(join(DATA_DIR, 'secret.key'), 'utf8');
   expect(keyIn(elsewhere)).toBe(keyIn(settings));
 });

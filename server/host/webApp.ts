@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { extname } from 'node:path';
 import sirv from 'sirv';
 import { ApiError, methodNotAllowed, notFound } from '@/lib/http/errors';
 import { webBuildFolder } from '@/lib/paths';
@@ -31,7 +32,6 @@ export function serveWebApp(): Listener {
       );
   }
   const serveFile = sirv(webBuildFolder, {
-    single: true,
     etag: true,
     brotli: true,
     gzip: true,
@@ -51,7 +51,8 @@ export function serveWebApp(): Listener {
     response.setHeader('content-security-policy', PAGE_POLICY);
     // Lets the service worker also answer for / and /app when the server is out of reach.
     response.setHeader('service-worker-allowed', '/');
-    request.url = pathname.slice(WEB_APP_PATH.length);
+    // Not sirv's `single` option, whose pattern for file names takes exponential time on some paths.
+    request.url = extname(pathname) ? pathname.slice(WEB_APP_PATH.length) : '/';
     return serveFile(request, response, () => sendError(response, notFound('File')));
   };
 }
