@@ -58,7 +58,8 @@ export const pagingFields = {
 
 export const listQuerySchema = portfolioQuerySchema.extend(pagingFields);
 
-export const searchField = { search: textSchema(100).optional() };
+export const MAX_SEARCH_LENGTH = 100;
+export const searchField = { search: textSchema(MAX_SEARCH_LENGTH).optional() };
 
 export interface Page<Item> {
   items: Item[];

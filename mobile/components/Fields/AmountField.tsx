@@ -25,11 +25,12 @@ interface AmountFieldProps<Values extends FieldValues> extends FieldProps<Values
   kind?: NumberKind;
   currency?: string;
   allowNegative?: boolean;
+  placeholder?: string;
 }
 
 /** The form holds the number as a plain decimal, however it was typed. */
 export function AmountField<Values extends FieldValues>(props: AmountFieldProps<Values>): ReactElement {
-  const { control, name, label, hint, kind = 'amount', currency, allowNegative } = props;
+  const { control, name, label, hint, kind = 'amount', currency, allowNegative, placeholder } = props;
   const { field, fieldState } = useController({ control, name });
   const amountText = useAmountText();
   const masked = useStealth().stealth && kind !== 'rate';
@@ -64,7 +65,7 @@ export function AmountField<Values extends FieldValues>(props: AmountFieldProps<
         ref={field.ref}
         accessibilityLabel={label}
         value={text}
-        placeholder={masked && value !== '' ? STEALTH_MASK : undefined}
+        placeholder={masked && value !== '' ? STEALTH_MASK : placeholder}
         secureTextEntry={masked}
         keyboardType={allowNegative ? SIGNED_KEYPAD : 'decimal-pad'}
         autoComplete="off"

@@ -16,23 +16,29 @@ import { styles } from './style';
 export type SaveOutcome =
   { status: 'saved' | 'queued' | 'cancelled' } | { status: 'refused'; error: Refusal };
 
-interface FormScreenProps<Values extends FieldValues, Parsed> {
-  title: string;
-  subtitle?: string;
+/** The part of a form that its controller hook supplies. */
+export interface FormController<Values extends FieldValues, Parsed> {
   form: SchemaForm<Values, Parsed>;
   onSave: (values: Parsed) => Promise<SaveOutcome>;
   /** Where to go once it is saved, in place of back. */
   onSaved?: () => void;
-  backTo?: Href;
   /** `remove` answers whether the record was deleted. */
-  removal?: { label: string; remove: () => Promise<boolean>; onRemoved?: () => void };
+  removal?: { label: string; remove: () => Promise<boolean> };
+}
+
+interface FormScreenProps<Values extends FieldValues, Parsed> extends FormController<Values, Parsed> {
+  title: string;
+  subtitle?: string;
+  backTo?: Href;
+  /** A second way to save, which leads on to `next`. */
+  saveAnd?: { label: string; next: () => void };
   children: ReactNode;
 }
 
 export function FormScreen<Values extends FieldValues, Parsed>(
   props: FormScreenProps<Values, Parsed>,
 ): ReactElement {
-  const { title, subtitle, form, onSave, onSaved, backTo, removal, children } = props;
+  const { title, subtitle, form, onSave, onSaved, backTo, removal, saveAnd, children } = props;
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const allowLeaving = useDiscardGuard(isDirty);
   // A second tap can land before the button is drawn disabled, or while the screen slides away.
@@ -43,14 +49,15 @@ export function FormScreen<Values extends FieldValues, Parsed>(
     next();
   }
 
-  const save = form.handleSubmit(async (values) => {
-    if (busy.current) return;
-    busy.current = true;
-    const outcome = await onSave(values);
-    if (outcome.status === 'saved' || outcome.status === 'queued') return leave(onSaved);
-    busy.current = false;
-    if (outcome.status === 'refused') showRefusal(form, outcome.error);
-  });
+  const saveThen = (next?: () => void): (() => void) =>
+    form.handleSubmit(async (values) => {
+      if (busy.current) return;
+      busy.current = true;
+      const outcome = await onSave(values);
+      if (outcome.status === 'saved' || outcome.status === 'queued') return leave(next);
+      busy.current = false;
+      if (outcome.status === 'refused') showRefusal(form, outcome.error);
+    });
 
   function problem(): ReactNode {
     if (errors.root) return <Banner tone="loss" title="Not saved" message={errors.root.message} />;
@@ -68,18 +75,20 @@ export function FormScreen<Values extends FieldValues, Parsed>(
       subtitle={subtitle}
       leading="close"
       backTo={backTo}
-      actions={<Button compact label="Save" loading={isSubmitting} onPress={save} />}
+      actions={<Button compact label="Save" loading={isSubmitting} onPress={saveThen(onSaved)} />}
       footer={problem()}
     >
       {children}
+      {saveAnd && (
+<View style={styles.lastButton}><Button variant="secondary" label={saveAnd.label} disabled={isSubmitting} onPress={saveThen(saveAnd.next)} /></View>)}
       {removal && (
-        <View style={styles.removal}>
+        <View style={styles.lastButton}>
           <Button
             variant="secondary"
             icon="trash-outline"
             label={removal.label}
             onPress={async () => {
-              if (await removal.remove()) leave(removal.onRemoved);
+              if (await removal.remove()) leave();
             }}
           />
         </View>

@@ -17,7 +17,7 @@ export interface Option<Value = string | null> {
 /** For options that the server searches and pages. */
 export interface RemoteOptions {
   setSearch: (text: string) => void;
-  loadMore: () => void;
+  loadMore?: () => void;
   loading: boolean;
   error?: string;
   retry: () => void;

@@ -33,5 +33,5 @@ export const styles = StyleSheet.create({
   options: { height: 380, flexGrow: 0, flexShrink: 1 },
   fewOptions: { flexGrow: 0, flexShrink: 1 },
   note: { paddingVertical: spacing.lg, textAlign: 'center' },
-  removal: { paddingTop: spacing.md },
+  lastButton: { paddingTop: spacing.md },
 });

@@ -1,0 +1,1 @@
+export { DataTabs as default } from '@/navigation/DataTabs';

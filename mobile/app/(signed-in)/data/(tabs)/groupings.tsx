@@ -1,0 +1,1 @@
+export { GroupingsScreen as default } from '@/components/GroupingsScreen';

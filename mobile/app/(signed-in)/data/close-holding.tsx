@@ -1,0 +1,1 @@
+export { CloseHoldingScreen as default } from '@/components/CloseHoldingScreen';

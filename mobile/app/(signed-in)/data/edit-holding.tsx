@@ -1,0 +1,1 @@
+export { HoldingFormScreen as default } from '@/components/HoldingFormScreen';

@@ -1,0 +1,1 @@
+export { GroupingScreen as default } from '@/components/GroupingScreen';

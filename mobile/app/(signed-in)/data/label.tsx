@@ -1,0 +1,1 @@
+export { LabelFormScreen as default } from '@/components/LabelFormScreen';

@@ -1,0 +1,1 @@
+export { RateFormScreen as default } from '@/components/RateFormScreen';

@@ -1,0 +1,1 @@
+export { ValuationFormScreen as default } from '@/components/ValuationFormScreen';

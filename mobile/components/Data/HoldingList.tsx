@@ -1,0 +1,51 @@
+import { isClosed } from '@family-office/core/entry/closingDraft';
+import { formatDay } from '@family-office/core/format/dates';
+import type { Holding } from '@family-office/core/schemas/holdings';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Amount } from '@/components/Figures/Amount';
+import { Row } from '@/components/Kit/Row';
+import { Text } from '@/components/Kit/Text';
+import { assetClassAppearance } from '@/lib/appearance';
+import { useRecords } from '@/lib/hooks/useRecords';
+import { openData } from '@/lib/ledger/routes';
+import type { Pending } from '@/store/outbox/overlay';
+import { PagedList, type ListFrame } from './PagedList';
+import { styles } from './style';
+
+function HoldingRow({ holding, withAccount }: { holding: Pending<Holding>; withAccount: boolean }): ReactElement {
+  const { label, icon, color } = assetClassAppearance[holding.assetClass];
+  return (
+    <Row
+      icon={icon}
+      color={color}
+      title={holding.name}
+      subtitle={withAccount ? `${label} · ${holding.accountName}` : label}
+      pending={holding.pending}
+      onPress={() => openData('holding', { id: holding.id })}
+      trailing={
+        <View style={styles.figure}>
+          {isClosed(holding) ? <Text tone="secondary">Closed</Text> : <Amount medium form="whole" value={holding.latestValue} currency={holding.currency} />}
+          <Text variant="caption">{holding.lastValuedOn ? formatDay(holding.lastValuedOn) : 'No value yet'}</Text>
+        </View>
+      }
+    />
+  );
+}
+
+export function HoldingList({ scope = {}, ...frame }: ListFrame & { scope?: { accountId?: string; groupingId?: string } }): ReactElement {
+  return (
+    <PagedList
+      {...frame}
+      list={useRecords('holdings', scope)}
+      searchLabel="Search holdings"
+      renderRow={(holding) => <HoldingRow holding={holding} withAccount={!scope.accountId} />}
+      empty={{
+        icon: 'pie-chart-outline',
+        title: 'No holdings yet',
+        message: 'A holding is anything with a value: cash, shares, a fund, a house or a loan.',
+        action: { label: 'Add a holding', onPress: () => openData('holding', { accountId: scope.accountId }) },
+      }}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { formatDay, formatPeriod } from '@family-office/core/format/dates';
+import { isTrade } from '@family-office/core/ledger/transactionRules';
+import type { Transaction } from '@family-office/core/schemas/transactions';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Amount } from '@/components/Figures/Amount';
+import { Row } from '@/components/Kit/Row';
+import { Text } from '@/components/Kit/Text';
+import { useProviderWords } from '@/lib/hooks/useProviderWords';
+import { useRecords } from '@/lib/hooks/useRecords';
+import { openData } from '@/lib/ledger/routes';
+import { kindAppearance, signedAmount } from '@/lib/ledger/transactionLook';
+import type { Pending } from '@/store/outbox/overlay';
+import { PagedList, type ListFrame } from './PagedList';
+import { styles } from './style';
+
+export function TransactionRow({ transaction }: { transaction: Pending<Transaction> }): ReactElement {
+  const { id, kind, note, category, holdingName, accountName, inferred, pending } = transaction;
+  const { label, icon, color } = kindAppearance[kind];
+  const { payee } = useProviderWords();
+  const title = (note && payee(note)) || holdingName || category || label;
+  const details = [inferred ? `${label}, inferred` : (category ?? label), accountName].filter((detail) => detail !== title);
+  return (
+    <Row
+      icon={icon}
+      color={color}
+      title={title}
+      subtitle={details.join(' · ')}
+      pending={pending}
+      onPress={() => openData('transaction', { id })}
+      trailing={
+        <View style={styles.figure}>
+          <Amount medium tone="primary" signed={!isTrade(kind)} value={signedAmount(transaction)} currency={transaction.currency} />
+          <Text variant="caption">{formatDay(transaction.date, 'withoutYear')}</Text>
+        </View>
+      }
+    />
+  );
+}
+
+export function TransactionList({ scope = {}, ...frame }: ListFrame & { scope?: { accountId?: string; holdingId?: string } }): ReactElement {
+  return (
+    <PagedList
+      {...frame}
+      list={useRecords('transactions', scope)}
+      searchLabel="Search transactions"
+      sectionOf={({ date }) => formatPeriod(date, 'month')}
+      renderRow={(transaction) => <TransactionRow transaction={transaction} />}
+      empty={{
+        icon: 'swap-vertical-outline',
+        title: 'No transactions yet',
+        message: 'Record income, expenses, trades and money moved, so that returns show only what was earned.',
+        action: { label: 'Add a transaction', onPress: () => openData('transaction', scope) },
+      }}
+    />
+  );
+}
