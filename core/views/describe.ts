@@ -55,11 +55,10 @@ export function describeFilters(filters: Filters, names: TargetNames): FilterSum
 }
 
 /** The line under a view's name: "Yearly · by strategy · 1 filter · USD". */
-export function describeView({ widgetType, period, groupBy, filters, currency }: ViewSettings): string {
-  const leadsWithToday = widgetType === 'net_worth' || widgetType === 'cash';
+export function describeView({ period, groupBy, filters, currency }: ViewSettings): string {
   const filterCount = FILTER_DIMENSIONS.filter((dimension) => filters[dimension]).length;
   const line = [
-    !(leadsWithToday && period === 'month') && PERIOD_ADJECTIVES[period],
+    (period !== 'month' || !groupBy) && PERIOD_ADJECTIVES[period],
     groupBy && `by ${dimensionNoun(groupBy)}`,
     filterCount > 0 && formatCount(filterCount, 'filter'),
     currency,

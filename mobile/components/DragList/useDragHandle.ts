@@ -6,16 +6,17 @@ export const PAN_AFTER_MS = 520;
 const LIFT_AFTER_MS = 450;
 
 interface DragHandle {
-  /** For the Pressable that picks the row up. */
-  dragProps: { onLongPress: () => void; delayLongPress: number };
+  /** For the Touchable that picks the row up. */
+  dragProps: { onLongPress: () => void; delayLongPress: number; undimmed: boolean };
   isDragging: boolean;
 }
 
 /** For a row of a DragList. */
 export function useDragHandle(): DragHandle {
   const lift = useReorderableDrag();
+  const isDragging = useIsActive();
   return {
-    dragProps: { onLongPress: () => lift(), delayLongPress: LIFT_AFTER_MS },
-    isDragging: useIsActive(),
+    dragProps: { onLongPress: () => lift(), delayLongPress: LIFT_AFTER_MS, undimmed: isDragging },
+    isDragging,
   };
 }

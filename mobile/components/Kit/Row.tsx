@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type PressableProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, opacity, spacing } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
 import { RoundIcon } from './RoundIcon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface RowProps extends Omit<PressableProps, 'style' | 'children'> {
+interface RowProps extends Omit<TouchableProps, 'style' | 'children'> {
   title: ReactNode;
   subtitle?: ReactNode;
   icon?: IconName;

@@ -45,6 +45,7 @@ export function SwipeRow({ view, commands, openRow, enabled, children }: SwipeRo
   }
 
   function end(): void {
+    if (openRow.current === row.current) openRow.current = null;
     swiping.current = false;
     setSwipe(undefined);
   }

@@ -36,6 +36,11 @@ export const ViewRow = memo(function ViewRow({
   const summary = describeView(view);
   const actions = commands.menuOf(view, place);
 
+  function lift(): void {
+    openRow.current?.close();
+    dragProps.onLongPress();
+  }
+
   return (
     <SwipeRow view={view} commands={commands} openRow={openRow} enabled={!isDragging}>
       {(unlessSwiped) => (
@@ -49,7 +54,7 @@ export const ViewRow = memo(function ViewRow({
             color={color}
             pending={waiting}
             onPress={unlessSwiped(() => commands.open(view))}
-            onLongPress={unlessSwiped(dragProps.onLongPress)}
+            onLongPress={unlessSwiped(lift)}
             accessibilityLabel={[name, label, summary, bookmarked && 'on Home', waiting && 'waiting to sync']
               .filter(Boolean)
               .join(', ')}

@@ -1,0 +1,1 @@
+export { ViewEditorScreen as default } from '@/components/ViewEditorScreen';
