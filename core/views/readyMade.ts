@@ -16,7 +16,7 @@ interface WidgetOffer {
 /** The gallery's views. None has filters, so each suits any portfolio. */
 export const READY_MADE: Record<WidgetType, WidgetOffer> = {
   net_worth: {
-    purpose: 'What you own, less what you owe',
+    purpose: 'Assets less debts',
     views: [
       { label: 'By asset class', draft: { name: 'Net worth', groupBy: 'asset_class' } },
       { label: 'By account', draft: { name: 'Net worth by account', groupBy: 'account' } },
@@ -24,7 +24,7 @@ export const READY_MADE: Record<WidgetType, WidgetOffer> = {
     ],
   },
   market_value: {
-    purpose: 'How the total has moved over time',
+    purpose: 'The total over time',
     views: [
       { label: 'Monthly', draft: { name: 'Market value', groupBy: 'asset_class' } },
       {
@@ -35,7 +35,7 @@ export const READY_MADE: Record<WidgetType, WidgetOffer> = {
     ],
   },
   performance: {
-    purpose: 'Returns, beside a benchmark',
+    purpose: 'Returns vs an index',
     views: [
       { label: 'By asset class', draft: { name: 'Performance', groupBy: 'asset_class' } },
       {
@@ -49,21 +49,21 @@ export const READY_MADE: Record<WidgetType, WidgetOffer> = {
     ],
   },
   cash: {
-    purpose: 'What is ready to spend, and where',
+    purpose: 'Ready to spend',
     views: [
       { label: 'By account', draft: { name: 'Cash', groupBy: 'account' } },
       { label: 'By advisor', draft: { name: 'Cash by advisor', period: 'quarter', groupBy: 'advisor' } },
     ],
   },
   income: {
-    purpose: 'What comes in, from every source',
+    purpose: 'What comes in',
     views: [
       { label: 'By category', draft: { name: 'Income', groupBy: 'category' } },
       { label: 'Yearly, by account', draft: { name: 'Income by year', period: 'year', groupBy: 'account' } },
     ],
   },
   expenses: {
-    purpose: 'Where the money goes',
+    purpose: 'What goes out',
     views: [
       { label: 'By category', draft: { name: 'Expenses', groupBy: 'category' } },
       {

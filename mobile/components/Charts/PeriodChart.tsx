@@ -1,15 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
-import { colors, MAX_CONTENT_WIDTH, spacing } from '@/lib/theme';
+import { useCardWidth } from '@/lib/hooks/useCardWidth';
+import { colors } from '@/lib/theme';
 import { AreaMarks } from './AreaMarks';
 import { PERIOD_LABELS_HEIGHT, PeriodLabels, ValueLabels, widthOfLabels } from './AxisLabels';
 import { BarMarks } from './BarMarks';
 import { PeriodColumns } from './PeriodColumns';
 import { plotOf, valueAxisOf, type Series } from './plot';
-
-/** The page's margins, and a card's padding and border. */
-const CARD_INSETS = 4 * spacing.lg + 2;
 
 export interface PeriodChartProps {
   shape: 'area' | 'bars';
@@ -31,9 +29,7 @@ export interface PeriodChartProps {
  */
 export function PeriodChart(props: PeriodChartProps): ReactElement {
   const { shape, series, smallestStep, height, descriptions, gridLines, labels, selected, onSelect } = props;
-  // Starting from a card's usual width draws the chart in the first frame, before it is measured.
-  const usualWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - CARD_INSETS;
-  const [measuredWidth, setMeasuredWidth] = useState(usualWidth);
+  const [measuredWidth, setMeasuredWidth] = useState(useCardWidth());
 
   const axis = useMemo(
     () => valueAxisOf(series, shape === 'bars', smallestStep),
@@ -43,7 +39,8 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
   const width = measuredWidth - (valueLabels ? widthOfLabels(valueLabels.map(({ text }) => text)) : 0);
   const plotHeight = height - (labels ? PERIOD_LABELS_HEIGHT : 0);
   const columns = series[0]?.values.length ?? 0;
-  const plot = useMemo(() => plotOf(axis, columns, width, plotHeight), [axis, columns, width, plotHeight]);
+  const edgeToEdge = shape === 'area' && !gridLines;
+  const plot = useMemo(() => plotOf(axis, columns, width, plotHeight, edgeToEdge), [axis, columns, width, plotHeight, edgeToEdge]);
 
   const marked = selected ?? columns - 1;
   const markedValue = series[0]?.values[marked];
@@ -58,7 +55,8 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
       <View style={styles.plot}>
         <View aria-hidden pointerEvents="none">
           <Svg width={width} height={plotHeight}>
-            {selected !== undefined && (
+            {selected !== undefined && shape === 'area' && (<Line x1={plot.x(selected)} x2={plot.x(selected)} y2={plotHeight} stroke={colors.handle} strokeDasharray="2 4" />)}
+{selected !== undefined && shape === 'bars' && (
               <Rect
                 x={selected * plot.columnWidth}
                 width={plot.columnWidth}
@@ -72,7 +70,7 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
                 <Line key={tick} x2={width} y1={plot.y(tick)} y2={plot.y(tick)} stroke={colors.hairline} />
               ))}
             {shape === 'bars' ? (
-              <BarMarks plot={plot} series={series} />
+              <BarMarks plot={plot} series={series} emphasised={series.length === 1 ? marked : undefined} />
             ) : (
               series.map((one) => <AreaMarks key={one.color} plot={plot} series={one} />)
             )}

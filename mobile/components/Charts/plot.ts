@@ -2,6 +2,8 @@ export interface Series {
   color: string;
   /** One a period. Null is blank, and draws nothing. */
   values: (number | null)[];
+  /** Of a stacked series: where each bar starts. Its values are then where they end. */
+  bases?: number[];
 }
 
 export interface ValueAxis {
@@ -44,12 +46,27 @@ export function valueAxisOf(series: Series[], fromZero: boolean, smallestStep: n
   return { low, high, ticks: Array.from({ length: count }, (_, index) => (first + index) * step) };
 }
 
-export function plotOf(axis: ValueAxis, columns: number, width: number, height: number): Plot {
+/** Piles the series up from zero: positive values above it, and negative ones below. */
+export function stacked(series: Series[]): Series[] {
+  const [above, below]: [number[], number[]] = [[], []];
+  return series.map(({ color, values }) => {
+    const bases = values.map((value, index) => ((value ?? 0) < 0 ? below : above)[index] ?? 0);
+    const ends = values.map((value, index) => {
+      if (!value) return null;
+      const pile = value < 0 ? below : above;
+      return (pile[index] = (pile[index] ?? 0) + value);
+    });
+    return { color, values: ends, bases };
+  });
+}
+
+/** Marks sit in the middle of their columns, unless they are to run from edge to edge. */
+export function plotOf(axis: ValueAxis, columns: number, width: number, height: number, edgeToEdge: boolean): Plot {
   const columnWidth = width / columns;
   return {
     columnWidth,
     height,
-    x: (index) => (index + 0.5) * columnWidth,
+    x: (index) => (edgeToEdge ? 1 + (index * (width - EDGE)) / (columns - 1) : (index + 0.5) * columnWidth),
     y: (value) => EDGE + ((axis.high - value) / (axis.high - axis.low)) * (height - 2 * EDGE),
   };
 }

@@ -1,14 +1,11 @@
 import { PERIOD_COUNT } from '@family-office/core/calendar/periods';
-import { formatCount } from '@family-office/core/format/amounts';
 import type { HoldingsDrill } from '@family-office/core/schemas/drillDowns';
-import { sumsTransactions } from '@family-office/core/schemas/widgets';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Kit/Button';
 import { Card } from '@/components/Kit/Card';
 import { Text } from '@/components/Kit/Text';
-import { FactLine } from '@/components/Widget/FactLine';
 import { Headline } from '@/components/Widget/Headline';
 import { WarningNotices } from '@/components/Widget/WarningNotices';
 import { WorkingsButton } from '@/components/Workings/WorkingsButton';
@@ -22,24 +19,22 @@ export type OpenedRow = Omit<HoldingsDrill, 'items' | 'nextCursor'>;
 
 export function RowSummary({ target, row }: { target: DrillTarget; row: OpenedRow }): ReactElement {
   const amountText = useAmountText();
-  const { view, periodIndex, holdingId, label } = target;
+  const { view, periodIndex } = target;
   const { total, currency, filters } = row;
   const window = { start: row.start, since: total.since ?? null, toDate: periodIndex === PERIOD_COUNT - 1 };
-  const showsReturns = view.widgetType === 'performance';
 
   return (
     <>
       <Card testID="opened-row" style={styles.summary}>
         <Text variant="label">{periodTitle(window, view.period)}</Text>
         <Headline testID="row-figure" variant="figure" exact report={view} figures={total} />
-        <FactLine>
-          {showsReturns && `Value ${amountText(total.value, currency)}`}
-          {showsReturns && `gain ${amountText(total.gain ?? null, currency, { signed: true })}`}
-          {!holdingId &&
-            formatCount(total.count, sumsTransactions(view.widgetType) ? 'transaction' : 'holding')}
-        </FactLine>
+        {view.widgetType === 'performance' && (
+          <Text variant="caption">
+            Value {amountText(total.value, currency)} · gain {amountText(total.gain ?? null, currency, { signed: true })}
+          </Text>
+        )}
         <View style={styles.links}>
-          <WorkingsButton subject={label} basis={view} figures={total} window={row} rates={row.rates} />
+          <WorkingsButton target={target} figures={total} window={row} rates={row.rates} />
           {filters && (
             <Button
               variant="text"

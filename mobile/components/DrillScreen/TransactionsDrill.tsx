@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { FactLine } from '@/components/Widget/FactLine';
 import { FigureRow } from '@/components/Widget/FigureRow';
 import { usePortfolio } from '@/lib/hooks/usePortfolio';
+import { useStealth } from '@/lib/hooks/useStealth';
 import { rowRequestOf, type DrillTarget } from '@/lib/reports/drillTarget';
 import { useGetRowTransactionsInfiniteQuery } from '@/store/endpoints/reports';
 import { ConvertedAmount, OriginalAmount } from './Converted';
@@ -36,10 +37,12 @@ function TransactionRow({
   currency: string;
 }): ReactElement {
   const { canEdit } = usePortfolio();
+  const { stealth } = useStealth();
   const { id, date, note, holdingName, category, accountName, value } = transaction;
   return (
     <FigureRow
-      title={note ?? holdingName ?? category ?? UNASSIGNED_LABEL}
+      // A note is free text, often a bank's, and may state the amount.
+      title={(stealth ? null : note) ?? holdingName ?? category ?? UNASSIGNED_LABEL}
       subtitle={
         <FactLine>
           {formatDay(date)}

@@ -45,7 +45,7 @@ export function WidgetOffers({ widgetType, offerOf }: WidgetOffersProps): ReactE
           />
         }
       />
-      <ChipRow wrap>
+      <ChipRow>
         {views.map((view) => (
           <Chip
             key={view.label}

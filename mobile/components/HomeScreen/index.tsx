@@ -13,9 +13,11 @@ import { Touchable } from '@/components/Kit/Touchable';
 import { LinkBanners } from '@/components/Linking/LinkBanners';
 import { errorMessage } from '@/lib/api/errors';
 import { useHomeScreen } from '@/lib/hooks/useHomeScreen';
+import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
 import { usePortfolio } from '@/lib/hooks/usePortfolio';
 import { useRefresh } from '@/lib/hooks/useRefresh';
 import { useStealth } from '@/lib/hooks/useStealth';
+import { stealthSwitchOf } from '@/lib/stealthSwitch';
 import { HomeCard } from './HomeCard';
 import { styles } from './style';
 
@@ -25,6 +27,7 @@ const addWidget = { label: 'Add a widget', onPress: () => router.push('/gallery'
 export function HomeScreen(): ReactElement {
   const { name } = usePortfolio();
   const { entries, isLoaded, error, updatedAt, refetch, moveCard, actionsFor } = useHomeScreen();
+  const isNarrow = useIsNarrow();
   const refresh = useRefresh(refetch);
 
   const waiting = error ? <ErrorState message={errorMessage(error)} onRetry={refetch} /> : <LoadingState />;
@@ -54,7 +57,7 @@ export function HomeScreen(): ReactElement {
       title={name}
       titleLabel={`${name}, switch portfolio`}
       onTitlePress={() => router.push('/portfolios')}
-      leading={<Avatar name={name} />}
+      leading={isNarrow ? 'none' : <Avatar name={name} />}
       actions={<HeaderButtons />}
       {...refresh}
     >
@@ -82,8 +85,7 @@ function HeaderButtons(): ReactElement {
   return (
     <>
       <IconButton
-        icon={stealth ? 'eye-off-outline' : 'eye-outline'}
-        label={stealth ? 'Turn Stealth off' : 'Turn Stealth on'}
+        {...stealthSwitchOf(stealth)}
         variant={stealth ? 'filled' : 'outline'}
         onPress={toggleStealth}
       />

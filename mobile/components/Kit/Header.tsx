@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
   leading: { minWidth: TOUCH_TARGET, alignItems: 'center' },
   middle: { flex: 1, paddingLeft: spacing.sm, paddingRight: spacing.xs },
   words: { flexShrink: 1 },
-  title: { fontSize: 17, lineHeight: 22 },
+  title: { fontSize: 16, lineHeight: 22 },
   titleButton: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -1,13 +1,13 @@
 import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  RefreshControl,
   ScrollView,
   StyleSheet,
   View,
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RefreshControl } from '@/lib/device/RefreshControl';
 import { colors, MAX_CONTENT_WIDTH, spacing } from '@/lib/theme';
 import { Header, HEADER_HEIGHT, type HeaderProps } from './Header';
 

@@ -1,16 +1,19 @@
-import { formatCount } from '@family-office/core/format/amounts';
+import { formatCount, formatNumber } from '@family-office/core/format/amounts';
 import { formatDay } from '@family-office/core/format/dates';
 import type { Report } from '@family-office/core/schemas/reports';
 import type { View as SavedView } from '@family-office/core/schemas/views';
+import { describeFilters } from '@family-office/core/views/describe';
 import { WIDGET_LABELS } from '@family-office/core/views/labels';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Kit/Text';
+import { AssetsAndLiabilities } from '@/components/Widget/AssetsAndLiabilities';
 import { FactLine } from '@/components/Widget/FactLine';
 import { GroupRow } from '@/components/Widget/GroupRow';
 import { PeriodHeadline } from '@/components/Widget/PeriodHeadline';
 import { ReportChart } from '@/components/Widget/ReportChart';
 import { usePortfolio } from '@/lib/hooks/usePortfolio';
+import { useTargetNames } from '@/lib/hooks/useTargetNames';
 import { emptinessOf } from '@/lib/reports/emptiness';
 import { groupsInOrder } from '@/lib/reports/groups';
 import { periodAt } from '@/lib/reports/periods';
@@ -36,6 +39,7 @@ export function SharedPicture({
 }: SharedPictureProps & { ref: Ref<View> }): ReactElement {
   const portfolio = usePortfolio();
   const { matched, available, unit } = report.coverage;
+  const filters = describeFilters(view.filters, useTargetNames(view.filters));
   const emptiness = emptinessOf(report);
 
   return (
@@ -60,7 +64,8 @@ export function SharedPicture({
       ))}
       <FactLine>
         {`In ${report.currency}`}
-        {matched < available && `filtered to ${matched} of ${formatCount(available, unit)}`}
+        {filters.map(({ text }) => text)}
+{matched < available && `${formatNumber(String(matched), 0)} of ${formatCount(available, unit)}`}
         {report.widgetType === 'performance' && 'Simple Dietz returns'}
       </FactLine>
     </View>
@@ -73,6 +78,7 @@ function Figures({ report, index }: Omit<SharedPictureProps, 'view'>): ReactElem
   return (
     <>
       <PeriodHeadline report={report} index={index} />
+      <AssetsAndLiabilities report={report} index={index} />
       <ReportChart report={report} height={CHART_HEIGHT} detailed selected={index} />
       {groupBy && (
         <View>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Amount } from '@/components/Figures/Amount';
 import { Percent } from '@/components/Figures/Percent';
 import { RoundIcon } from '@/components/Kit/RoundIcon';
+import { useIsNarrow } from '@/lib/hooks/useIsNarrow';
 import { groupAppearance } from '@/lib/reports/groups';
 import { sinceText } from '@/lib/reports/periods';
 import { Dot } from './Dot';
@@ -21,6 +22,7 @@ interface GroupRowProps {
 
 export function GroupRow({ report, groupBy, group, exact, onPress }: GroupRowProps): ReactElement {
   const { icon, color } = groupAppearance(group, groupBy);
+  const isNarrow = useIsNarrow();
   const amount = { value: group.value, currency: report.currency };
 
   if (report.widgetType === 'performance') {
@@ -41,7 +43,7 @@ export function GroupRow({ report, groupBy, group, exact, onPress }: GroupRowPro
   }
   return (
     <FigureRow
-      leading={<RoundIcon name={icon} color={color} size={36} />}
+      leading={isNarrow ? <Dot color={color} /> : <RoundIcon name={icon} color={color} size={36} />}
       title={group.label}
       figure={<Amount {...amount} variant="heading" form={exact ? 'exact' : 'whole'} />}
       note={group.share !== null && <Percent variant="caption" decimals={1} value={group.share} />}

@@ -1,41 +1,14 @@
 import { formatPeriodTick } from '@family-office/core/format/dates';
 import { formatPercent } from '@family-office/core/format/percentages';
 import type { Report, ReportPeriod } from '@family-office/core/schemas/reports';
-import type { WidgetType } from '@family-office/core/schemas/widgets';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PeriodChart } from '@/components/Charts/PeriodChart';
-import type { Series } from '@/components/Charts/plot';
 import { useAmountText } from '@/lib/hooks/useAmountText';
 import { useStealth } from '@/lib/hooks/useStealth';
 import { benchmarkText } from '@/lib/reports/benchmark';
 import { periodTitle } from '@/lib/reports/periods';
-import { colors, palette } from '@/lib/theme';
-
-const LOOKS: Record<WidgetType, { shape: 'area' | 'bars'; color: string }> = {
-  net_worth: { shape: 'area', color: colors.accentText },
-  market_value: { shape: 'bars', color: palette.blue },
-  performance: { shape: 'bars', color: colors.accent },
-  cash: { shape: 'area', color: palette.amber },
-  income: { shape: 'bars', color: palette.green },
-  expenses: { shape: 'bars', color: palette.pink },
-};
-
-// Floats only place the marks. Every figure that is read comes from its decimal string.
-const plotted = (figure: string | null | undefined): number | null =>
-  figure == null ? null : Number(figure);
-
-function seriesOf({ widgetType, periods, benchmark }: Report): Series[] {
-  const { color } = LOOKS[widgetType];
-  if (widgetType !== 'performance')
-    return [{ color, values: periods.map(({ total }) => plotted(total.value)) }];
-  const returns = { color, values: periods.map(({ total }) => plotted(total.return)) };
-  if (!benchmark) return [returns];
-  return [
-    returns,
-    { color: colors.benchmark, values: periods.map((period) => plotted(period.benchmarkReturn)) },
-  ];
-}
+import { seriesOf } from '@/lib/reports/series';
 
 function percentTick(value: number, ticks: number[]): string {
   const written = (ratio: number, decimals: number): string => formatPercent(ratio.toFixed(6), { decimals });
@@ -70,7 +43,7 @@ export function ReportChart({ report, detailed, ...chart }: ReportChartProps): R
   const drawing = (
     <PeriodChart
       {...chart}
-      shape={LOOKS[widgetType].shape}
+      shape={widgetType === 'net_worth' || widgetType === 'cash' ? 'area' : 'bars'}
       series={series}
       smallestStep={showsReturns ? 0.001 : 1}
       descriptions={

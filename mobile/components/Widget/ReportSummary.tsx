@@ -18,7 +18,7 @@ import { ReportChart } from './ReportChart';
 
 const CHART_HEIGHT = 76;
 const LEADING_GROUPS = 3;
-const NAMED_CURRENCIES = 4;
+const NAMED_CURRENCIES = 3;
 
 interface SummaryProps {
   report: Report;

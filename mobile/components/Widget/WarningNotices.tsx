@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Kit/Banner';
 import { usePortfolio } from '@/lib/hooks/usePortfolio';
-import { dataRemedyOf, isGrave, WARNING_TITLES } from '@/lib/reports/warnings';
+import { dataRemedyOf, detailOf, isGrave, WARNING_TITLES } from '@/lib/reports/warnings';
 
 interface WarningNoticesProps {
   warnings: Warning[];
@@ -28,7 +28,7 @@ export function WarningNotices({ warnings, onEditFilters }: WarningNoticesProps)
           key={warning.message}
           tone={isGrave(warning) ? 'warning' : 'info'}
           title={WARNING_TITLES[warning.code]}
-          message={warning.message}
+          message={detailOf(warning)}
           action={actionFor(warning)}
         />
       ))}

@@ -16,9 +16,9 @@ import { Headline } from '@/components/Widget/Headline';
 import { WorkingsButton } from '@/components/Workings/WorkingsButton';
 import type { ExploredReport } from '@/lib/hooks/useExploredReport';
 import { drillHref, rowTargetOf } from '@/lib/reports/drillTarget';
-import { groupsInOrder } from '@/lib/reports/groups';
+import { groupsInOrder, groupsOverlap } from '@/lib/reports/groups';
 import { periodAt } from '@/lib/reports/periods';
-import { Allocation } from './Allocation';
+import { ShareBar } from './ShareBar';
 import { styles } from './style';
 
 const GROUPS_AT_FIRST = 10;
@@ -54,7 +54,7 @@ export function Breakdown({ explored: { settings, index }, report }: BreakdownPr
       }
       style={styles.table}
     >
-      <Allocation report={report} period={period} />
+      <ShareBar report={report} period={period} />
       {groupBy &&
         groups
           .slice(0, limit)
@@ -93,10 +93,10 @@ export function Breakdown({ explored: { settings, index }, report }: BreakdownPr
           onPress={() => open()}
         />
       </View>
-      {groupBy === 'custom' && report.coverage.unit === 'holding' && (
-        <Text variant="caption">Groupings may overlap. The total counts each holding once.</Text>
+      {groupsOverlap(report) && (
+        <Text variant="caption">Groupings may overlap. The total counts each {report.coverage.unit} once.</Text>
       )}
-      <WorkingsButton subject="Total" basis={report} figures={total} window={period} rates={period.rates} />
+      <WorkingsButton target={rowTargetOf(settings, report, index)} figures={total} window={period} rates={period.rates} />
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { formatPeriod } from '@family-office/core/format/dates';
 import type { Report, ReportPeriod } from '@family-office/core/schemas/reports';
 import { PERIOD_LABELS } from '@family-office/core/views/labels';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Amount } from '@/components/Figures/Amount';
 import { Percent } from '@/components/Figures/Percent';
 import { Card } from '@/components/Kit/Card';
@@ -39,7 +39,7 @@ export function PeriodsTable({ report, selected, onSelect }: PeriodsTableProps):
         {report.benchmark ? (
           <>
             <ColumnName name="Portfolio" color={colors.accent} />
-            <ColumnName name={report.benchmark} color={colors.benchmark} />
+            <ColumnName name={report.benchmark} color={colors.benchmark} style={styles.benchmarkCell} />
           </>
         ) : (
           <>
@@ -61,9 +61,9 @@ export function PeriodsTable({ report, selected, onSelect }: PeriodsTableProps):
   );
 }
 
-function ColumnName({ name, color }: { name: string; color?: string }): ReactElement {
+function ColumnName({ name, color, style }: { name: string; color?: string; style?: ViewStyle }): ReactElement {
   return (
-    <View style={[styles.figureCell, styles.columnName]}>
+    <View style={[styles.figureCell, styles.columnName, style]}>
       {color && <Dot color={color} />}
       <Text variant="caption" numberOfLines={1} style={styles.shrinking}>
         {name}
@@ -94,7 +94,7 @@ const PeriodRow = memo(function PeriodRow({ report, period, index, isSelected, o
         {note ? <Text variant="caption">{note}</Text> : null}
       </View>
       <View style={styles.figureCell}>{first}</View>
-      <View style={styles.figureCell}>{second}</View>
+      <View style={[styles.figureCell, report.benchmark !== null && styles.benchmarkCell]}>{second}</View>
     </Touchable>
   );
 });

@@ -6,8 +6,10 @@ import { useActionMenu, type MenuAction } from '@/components/Kit/useActionMenu';
 import { ShareSheet } from '@/components/Sharing/ShareSheet';
 import { editorHref } from '@/lib/editorHref';
 import type { ExploredReport } from '@/lib/hooks/useExploredReport';
+import { useStealth } from '@/lib/hooks/useStealth';
 import { useTableExport } from '@/lib/hooks/useTableExport';
 import { useViewActions } from '@/lib/hooks/useViewActions';
+import { stealthSwitchOf } from '@/lib/stealthSwitch';
 import { showToast } from '@/lib/toast';
 
 interface ViewButtonsProps {
@@ -23,6 +25,7 @@ export function ViewButtons({ view, isOwn, explored, onCopied, onDelete }: ViewB
   const { copy, toggleBookmark } = useViewActions();
   const exportTable = useTableExport();
   const showMenu = useActionMenu();
+  const { stealth, toggleStealth } = useStealth();
   const [sharing, setSharing] = useState(false);
   const { report, index, settings } = explored;
 
@@ -34,6 +37,7 @@ export function ViewButtons({ view, isOwn, explored, onCopied, onDelete }: ViewB
   const forAnyone: MenuAction[] = [
     { label: 'Copy', icon: 'copy-outline', onPress: copyAndOpen },
     { label: 'Export table as CSV', icon: 'download-outline', onPress: () => void exportTable(settings) },
+{ ...stealthSwitchOf(stealth), onPress: toggleStealth },
   ];
   const forOwner: MenuAction[] = [
     {

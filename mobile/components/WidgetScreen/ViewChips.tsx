@@ -1,8 +1,10 @@
 import type { View } from '@family-office/core/schemas/views';
+import { router } from 'expo-router';
 import { memo, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 import { Chip } from '@/components/Kit/Chip';
 import { ChipRow } from '@/components/Kit/ChipRow';
+import { editorHref } from '@/lib/editorHref';
 
 /** How much of the chip before the current one stays in sight. */
 const LEAD_IN = 56;
@@ -20,6 +22,11 @@ export function ViewChips({ views, current, onSelect }: ViewChipsProps): ReactEl
       {views.map(({ id, name }) => (
         <ViewChip key={id} id={id} name={name} selected={id === current.id} onSelect={onSelect} row={row} />
       ))}
+      <Chip
+        icon="add"
+        label="New view"
+        onPress={() => router.push(editorHref({ draft: { widgetType: current.widgetType } }))}
+      />
     </ChipRow>
   );
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { FilterChips } from '@/components/Filters/FilterChips';
 import { Card } from '@/components/Kit/Card';
 import { Segments } from '@/components/Kit/Segments';
+import { AssetsAndLiabilities } from '@/components/Widget/AssetsAndLiabilities';
 import { PeriodHeadline } from '@/components/Widget/PeriodHeadline';
 import { ReportChart } from '@/components/Widget/ReportChart';
 import { SummaryPlaceholder } from '@/components/Widget/ReportPreview';
@@ -18,7 +19,7 @@ import { warningsAt } from '@/lib/reports/warnings';
 import { Breakdown } from './Breakdown';
 import { EmptyReport } from './EmptyReport';
 import { PeriodsTable } from './PeriodsTable';
-import { CHART_HEIGHT, styles } from './style';
+import { CHART_HEIGHT, LOW_CHART_HEIGHT, styles } from './style';
 
 const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
 
@@ -58,7 +59,8 @@ function Overview({ explored, onEdit }: { explored: ExploredReport; onEdit?: () 
   return (
     <>
       <PeriodHeadline report={report} index={index} />
-      <ReportChart report={report} height={CHART_HEIGHT} detailed selected={index} onSelect={selectIndex} />
+      <AssetsAndLiabilities report={report} index={index} />
+<ReportChart report={report} height={report.widgetType === 'net_worth' ? LOW_CHART_HEIGHT : CHART_HEIGHT} detailed selected={index} onSelect={selectIndex} />
     </>
   );
 }

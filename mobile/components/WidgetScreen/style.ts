@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, spacing, TOUCH_TARGET } from '@/lib/theme';
 
 export const CHART_HEIGHT = 170;
+/** Leaves room for net worth's breakdown on the first screen. */
+export const LOW_CHART_HEIGHT = 110;
 const HEADLINE_HEIGHT = 76;
 
 export const styles = StyleSheet.create({
@@ -16,15 +18,6 @@ export const styles = StyleSheet.create({
     borderTopColor: colors.hairline,
   },
 
-  sides: { flexDirection: 'row', gap: spacing.sm, marginVertical: spacing.xs },
-  side: {
-    flex: 1,
-    gap: 2,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.control,
-    backgroundColor: colors.raised,
-  },
   shares: {
     height: 8,
     flexDirection: 'row',
@@ -48,7 +41,8 @@ export const styles = StyleSheet.create({
   },
   selectedRow: { backgroundColor: colors.accentSoft },
   periodCell: { flex: 1 },
-  figureCell: { minWidth: 76, maxWidth: '50%', alignItems: 'flex-end' },
-  endAligned: { width: 76, textAlign: 'right' },
-  shrinking: { maxWidth: 60 },
+  figureCell: { minWidth: 72, maxWidth: '50%', alignItems: 'flex-end' },
+  benchmarkCell: { width: 96 },
+  endAligned: { textAlign: 'right' },
+  shrinking: { flexShrink: 1 },
 });

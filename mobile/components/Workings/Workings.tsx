@@ -1,12 +1,14 @@
 import { formatDay } from '@family-office/core/format/dates';
 import type { DayRange } from '@family-office/core/calendar/periods';
-import type { Figures, RatesUsed, Report } from '@family-office/core/schemas/reports';
+import type { Figures, RatesUsed } from '@family-office/core/schemas/reports';
 import type { WidgetType } from '@family-office/core/schemas/widgets';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/components/Figures/Amount';
 import { Percent } from '@/components/Figures/Percent';
 import { Text } from '@/components/Kit/Text';
+import { useMeasuredRow } from '@/lib/hooks/useMeasuredRow';
+import type { DrillTarget } from '@/lib/reports/drillTarget';
 import { sumsOf, type WorkingLine } from '@/lib/reports/workings';
 import { colors, radius, spacing } from '@/lib/theme';
 
@@ -25,9 +27,7 @@ const RULES: Record<WidgetType, string> = {
 };
 
 export interface WorkingsProps {
-  /** The row that is explained: "Total", a group or a holding. */
-  subject: string;
-  basis: Pick<Report, 'widgetType' | 'currency'>;
+  target: DrillTarget;
   figures: Figures;
   window: DayRange;
   rates: RatesUsed[];
@@ -36,13 +36,9 @@ export interface WorkingsProps {
 const daysText = (from: string, to: string): string =>
   from === to ? formatDay(to) : `${formatDay(from)} – ${formatDay(to)}`;
 
-export function Workings({
-  subject,
-  basis: { widgetType, currency },
-  figures,
-  window,
-  rates,
-}: WorkingsProps): ReactElement {
+export function Workings({ target, figures, window, rates }: WorkingsProps): ReactElement {
+  const { widgetType, currency } = target.view;
+  const measured = useMeasuredRow(target);
   const amountLine = ({ value, signed, ...words }: WorkingLine, isResult = false): ReactElement => (
     <Line key={words.label} {...words} isResult={isResult}>
       <Amount medium={isResult} tone="primary" signed={signed} value={value} currency={currency} />
@@ -52,9 +48,9 @@ export function Workings({
   return (
     <>
       <Text variant="label">
-        {subject} · {daysText(figures.since ?? window.start, window.end)}
+        {target.label} · {daysText(figures.since ?? window.start, window.end)}
       </Text>
-      {sumsOf(widgetType, figures).map(({ terms, result }) => (
+      {sumsOf(widgetType, figures, measured).map(({ terms, result }) => (
         <View key={result.label} style={styles.block}>
           {terms.map((term) => amountLine(term))}
           {amountLine(result, true)}

@@ -27,3 +27,6 @@ export function groupsInOrder({ widgetType }: Report, { groups }: ReportPeriod):
     group.return == null ? -Number.MAX_VALUE : Number(group.return);
   return [...groups].sort((one, other) => rank(other) - rank(one));
 }
+
+/** A holding may be in several groupings, so those are not parts of one whole. */
+export const groupsOverlap = ({ groupBy }: Report): boolean => groupBy === 'custom';

@@ -18,6 +18,12 @@ const GRAVE: WarningCode[] = ['filter_target_missing', 'missing_fx', 'stale_link
 
 export const isGrave = ({ code }: Warning): boolean => GRAVE.includes(code);
 
+/** The message, without the title that it may begin with. */
+export function detailOf({ code, message }: Warning): string {
+  const detail = message.replace(`${WARNING_TITLES[code]}: `, '');
+  return detail.startsWith('this ') ? `T${detail.slice(1)}` : detail;
+}
+
 /** The warnings of one period. A missing rate bends the whole chart, so it shows in all of them. */
 export function warningsAt(report: Report, index: number): Warning[] {
   return report.warnings.filter(
