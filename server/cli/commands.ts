@@ -1,3 +1,4 @@
+import { networkInterfaces } from 'node:os';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { emailSchema } from '@family-office/core/schemas/auth';
@@ -34,6 +35,13 @@ function fileArgument(args: string[]): string {
   return resolve(onlyArgument(parseArgs({ args, allowPositionals: true }).positionals, 'file name'));
 }
 
+function printNetworkAddresses(port: string): void {
+  for (const network of Object.values(networkInterfaces()).flat()) {
+    if (network?.family === 'IPv4' && !network.internal)
+      console.log(`On this network: http://${network.address}:${port}`);
+  }
+}
+
 async function serveUntilStopped(settings: Settings, args: string[]): Promise<string> {
   if (args.length > 0) throw misuse('"serve" takes no arguments: its settings are environment variables.');
   // Heard for good, because npm passes on a Ctrl-C that the terminal has already sent here.
@@ -45,6 +53,8 @@ async function serveUntilStopped(settings: Settings, args: string[]): Promise<st
     console.log(`Other instances need SECRET_KEY set to the key in ${secretKeyFile(settings)}.`);
   }
   console.log(`Open ${server.origin}/app`);
+  if (settings.HOST === '0.0.0.0' || settings.HOST === '::')
+    printNetworkAddresses(new URL(server.origin).port);
   await stopSignal;
   await server.stop();
   return 'Stopped.';

@@ -18,5 +18,7 @@ export interface Database {
   ): Promise<{ rows: Row[]; rowCount: number }>;
   /** For the few queries that run on every request: each distinct text is planned only once. Values must be strings. */
   queryPrepared<Row>(query: SQL): Promise<Row[]>;
+  /** For setting up tables: instances that start together take turns. */
+  inTurn(work: () => Promise<unknown>): Promise<unknown>;
   close(): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -5,7 +6,7 @@ import { migrationsFolder } from '@/lib/paths';
 import type { Database, Db } from './client';
 import { toStatement } from './prepared';
 
-const MIGRATION_LOCK = 4600;
+const SET_UP_LOCK = 4600;
 
 async function withConnection<Result>(
   pool: pg.Pool,
@@ -19,7 +20,7 @@ async function withConnection<Result>(
   }
 }
 
-/** Connects to PostgreSQL and migrates it. Instances that start together take turns. */
+/** Connects to PostgreSQL and migrates it. */
 export async function openPostgres(connectionString: string): Promise<Database> {
   const pool = new pg.Pool({
     connectionString,
@@ -31,18 +32,20 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
 
-  await withConnection(pool, async (client) => {
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle({ client }), { migrationsFolder });
-    await client.query('select pg_advisory_unlock($1)', [MIGRATION_LOCK]);
-  });
-
   const db = drizzle({ client: pool });
   // Drizzle's own version never returns the connection when `begin` fails, as it does while PostgreSQL restarts.
   db.transaction = (work, config) =>
     withConnection(pool, (client) => drizzle({ client }).transaction(work, config));
 
+  const inTurn: Database['inTurn'] = (work) =>
+    db.transaction(async (tx) => {
+      await tx.execute(sql`select pg_advisory_xact_lock(${SET_UP_LOCK})`);
+      return work();
+    });
+  await inTurn(() => migrate(drizzle({ client: pool }), { migrationsFolder }));
+
   return {
+    inTurn,
     db: db as unknown as Db,
     async query<Row>(text: string, values?: unknown[]) {
       const results = [await pool.query(text, values)].flat();

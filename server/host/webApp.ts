@@ -51,6 +51,8 @@ export function serveWebApp(): Listener {
     response.setHeader('content-security-policy', PAGE_POLICY);
     // Lets the service worker also answer for / and /app when the server is out of reach.
     response.setHeader('service-worker-allowed', '/');
+    // Nothing here is fetched in parts, and sirv throws on a range that runs backwards.
+    delete request.headers.range;
     // Not sirv's `single` option, whose pattern for file names takes exponential time on some paths.
     request.url = extname(pathname) ? pathname.slice(WEB_APP_PATH.length) : '/';
     return serveFile(request, response, () => sendError(response, notFound('File')));

@@ -6,12 +6,16 @@ export const JSON_BODY_LIMIT = MEGABYTE;
 export const RAW_BODY_LIMIT = 50 * MEGABYTE;
 const MAX_DEPTH = 16;
 const MAX_FIELD_ERRORS = 20;
+const CUT_SHORT = 'The request ended before its body was complete.';
 /** NUL and unpaired surrogates, which PostgreSQL cannot store. */
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
 export async function readBytes(request: Request, limit: number): Promise<Buffer> {
   const refusal = `The request is larger than ${limit / MEGABYTE} MB.`;
   if (Number(request.headers.get('content-length')) > limit) throw tooLarge(refusal);
+
+  // Next drops the body of a request whose caller has gone. Taken as empty, it would use up its Idempotency-Key.
+  if (request.signal.aborted) throw invalid(CUT_SHORT);
 
   const chunks: Uint8Array[] = [];
   let size = 0;
@@ -23,7 +27,7 @@ export async function readBytes(request: Request, limit: number): Promise<Buffer
       chunks.push(chunk);
     }
   } catch {
-    throw invalid('The request ended before its body was complete.');
+    throw invalid(CUT_SHORT);
   }
   if (size > limit) throw tooLarge(refusal);
   return Buffer.concat(chunks);
@@ -58,7 +62,9 @@ export function validate<Schema extends z.ZodType>(schema: Schema, input: unknow
   const result = schema.safeParse(input);
   if (result.success) return result.data;
 
-  const problems = result.error.issues.slice(0, MAX_FIELD_ERRORS).map(({ path, message }) => [path.join('.'), message] as const);
+  const problems = result.error.issues
+    .slice(0, MAX_FIELD_ERRORS)
+    .map(({ path, message }) => [path.join('.'), message] as const);
   // Reversed, so that a field keeps its first message.
   const fields: FieldErrors = Object.fromEntries(problems.filter(([field]) => field).reverse());
   const summary = problems[0]!.filter(Boolean).join(': ');

@@ -40,8 +40,10 @@ export function createJobs(database: Database, log: Logger): Jobs {
 
   return {
     async start(jobs) {
-      await boss.start();
-      for (const job of jobs) await register(job);
+      await database.inTurn(async () => {
+        await boss.start();
+        for (const job of jobs) await register(job);
+      });
     },
     async send({ name }, data, options = {}) {
       await boss.send(name, data, options);
