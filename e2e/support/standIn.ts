@@ -18,12 +18,12 @@ function projectRoot(folder = process.cwd()): string {
  * Starts the built server on an in-memory database, and returns the way to stop it.
  * For a runner's global set-up: its workers inherit STAND_IN_URL and STAND_IN_CONSOLE.
  */
-export async function startStandIn(): Promise<() => Promise<void>> {
+export async function startStandIn({ dataDir = ':memory:' } = {}): Promise<() => Promise<void>> {
   const folder = mkdtempSync(join(tmpdir(), 'stand-in-'));
   process.env.STAND_IN_CONSOLE = join(folder, 'console.log');
   const output = openSync(process.env.STAND_IN_CONSOLE, 'a');
   // Nothing else is inherited: a developer's DATABASE_URL or SMTP_URL must never reach a test.
-  const settings = { DATA_DIR: ':memory:', PORT: '0', TRUSTED_PROXIES: '1', LOG_LEVEL: 'warn' };
+  const settings = { DATA_DIR: dataDir, PORT: '0', TRUSTED_PROXIES: '1', LOG_LEVEL: 'warn' };
   const server = spawn(process.execPath, [join(projectRoot(), 'server/dist/cli.js')], {
     env: { NODE_ENV: 'production', ...settings },
     stdio: ['ignore', output, output],

@@ -11,3 +11,6 @@ const printError = console.error;
 console.error = (...parts: unknown[]) => {
   if (!String(parts[0]).includes('not wrapped in act')) printError(...parts);
 };
+
+// Redux tells its subscribers on the next frame, which must come before Jest takes the environment away.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 50)));
