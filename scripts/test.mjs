@@ -10,7 +10,7 @@ const check =
   (...args) =>
   () =>
     tool(args, { quiet: true });
-const WORKSPACES = ['mobile', 'server', 'core', 'sandbox'];
+const WORKSPACES = ['mobile', 'server', 'core', 'sandbox', 'bench'];
 
 const SET_UP = { 'web build': buildWebApp, 'server build': buildServer, browser: ensureBrowser };
 const CHECKS = {

@@ -20,8 +20,6 @@ interface Edition {
 export interface Shelf {
   /** The portfolio's book at `revision` or later. */
   open(portfolioId: string, revision: number): Promise<Book>;
-  /** The estimated size of the books held. */
-  bytes(): number;
 }
 
 function sizeOf({ accounts, benchmarks, rates }: Book): number {
@@ -101,5 +99,5 @@ export function createShelf(db: Db, limits = { books: 256 * MEGABYTE, rows: 128 
     return (await loading.get(portfolioId)!).book;
   }
 
-  return { open, bytes: () => editions.calculatedSize };
+  return { open };
 }
