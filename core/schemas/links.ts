@@ -90,6 +90,8 @@ const candidateSchema = z.object({
   keptByHand: z.boolean(),
 });
 
+export const LINKED_ACCOUNT_STATES = ['included', 'left_out', 'undecided'] as const;
+
 /** An account as the provider reports it, whether or not it is counted. */
 export const linkedAccountSchema = z.object({
   id: idSchema,
@@ -97,7 +99,7 @@ export const linkedAccountSchema = z.object({
   /** The account in Data. Null unless `included`. */
   accountId: idSchema.nullable(),
   /** `undecided` may be an account that the portfolio has, and stays out of totals until the user says. */
-  state: z.enum(['included', 'left_out', 'undecided']),
+  state: z.enum(LINKED_ACCOUNT_STATES),
   candidates: z.array(candidateSchema),
   name: z.string(),
   institution: z.string(),
@@ -113,6 +115,8 @@ export const linkedAccountSchema = z.object({
   stale: z.boolean(),
   /** Continues an account that was kept by hand. */
   joined: z.boolean(),
+  /** Joined, but the value entered by hand stands until the provider reports a balance dated after it. */
+  awaitingTakeover: z.boolean().optional(),
   /** What the balance holds beyond its positions, when that is over half of it and nobody has classed it. */
   unexplainedRemainder: decimalTextSchema.nullable(),
   holdingCount: z.int(),

@@ -1,4 +1,4 @@
-import { type SQL, getTableColumns, sql } from 'drizzle-orm';
+import { type SQL, type SQLWrapper, getTableColumns, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from './client';
 
@@ -8,6 +8,9 @@ export interface RowSource {
   columns: SQL[];
 }
 
+const bigintAsText = (_: string, value: unknown): unknown =>
+  typeof value === 'bigint' ? String(value) : value;
+
 /** Many rows as one parameter, which is several times quicker than one for each value. The first row names the columns. */
 export function rowSource<Table extends PgTable>(
   table: Table,
@@ -16,7 +19,7 @@ export function rowSource<Table extends PgTable>(
   const used = Object.entries(getTableColumns(table)).filter(([field]) => field in rows[0]!);
   const types = used.map(([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`);
   const columns = used.map(([, column]) => sql`${sql.identifier(column.name)}`);
-  const records = sql`select * from json_to_recordset(${JSON.stringify(rows)}::text::json) as item(${sql.join(types, sql`, `)})`;
+  const records = sql`select * from json_to_recordset(${JSON.stringify(rows, bigintAsText)}::text::json) as item(${sql.join(types, sql`, `)})`;
   return { columns, from: sql`(${records}) as given(${sql.join(columns, sql`, `)})` };
 }
 
@@ -44,3 +47,7 @@ export async function updateMany<Table extends PgTable>(
     sql`update ${table} set ${sql.join(assignments, sql`, `)} from ${from} where ${table}.id = given.id`,
   );
 }
+
+/** Like `inArray`, with any number of ids as one parameter. */
+export const isAnyOf = (column: SQLWrapper, ids: string[]): SQL =>
+  sql`${column} in (select unnest(${`{${ids.join()}}`}::text::uuid[]))`;

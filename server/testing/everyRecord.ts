@@ -1,3 +1,4 @@
+import { createLinkRecords } from '@/lib/links/testing/linkRecords';
 import type { Family } from './api';
 
 /** An id for each kind of record that a route can name, under the name that a request gives it. */
@@ -41,5 +42,6 @@ export async function createEveryRecord(
     rateId: await idOf('/fx-rates', { portfolioId, date, base: 'EUR', quote: 'USD', rate: amount }),
     viewId: await idOf('/views', { ...named, widgetType: 'net_worth', bookmarked: true }),
     memberId: await idOf('/members', { portfolioId, email: `${telltale}@example.com`, role: 'viewer' }),
+    ...(await createLinkRecords(owner, portfolioId, telltale, amount)),
   };
 }

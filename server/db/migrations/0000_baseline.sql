@@ -5,6 +5,7 @@ CREATE TYPE "public"."asset_class" AS ENUM('cash', 'equity', 'fixed_income', 're
 CREATE TYPE "public"."link_status" AS ENUM('ok', 'needs_reauth', 'error');--> statement-breakpoint
 CREATE TYPE "public"."source" AS ENUM('manual', 'linked');--> statement-breakpoint
 CREATE TYPE "public"."transaction_kind" AS ENUM('income', 'expense', 'contribution', 'withdrawal', 'buy', 'sell');--> statement-breakpoint
+CREATE TYPE "public"."feed_state" AS ENUM('included', 'left_out', 'undecided');--> statement-breakpoint
 CREATE TYPE "public"."group_by" AS ENUM('asset_class', 'strategy', 'advisor', 'account', 'custom', 'category');--> statement-breakpoint
 CREATE TYPE "public"."report_period" AS ENUM('month', 'quarter', 'year');--> statement-breakpoint
 CREATE TYPE "public"."widget_type" AS ENUM('net_worth', 'market_value', 'performance', 'cash', 'income', 'expenses');--> statement-breakpoint
@@ -143,6 +144,125 @@ CREATE TABLE "valuations" (
 	CONSTRAINT "valuations_one_a_day" UNIQUE("holding_id","as_of")
 );
 --> statement-breakpoint
+CREATE TABLE "link_derivations" (
+	"portfolio_id" uuid PRIMARY KEY NOT NULL,
+	"asked" integer DEFAULT 1 NOT NULL,
+	"applied" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "link_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"feed_id" uuid NOT NULL,
+	"provider_id" text NOT NULL,
+	"external_id" text NOT NULL,
+	"posted_on" date NOT NULL,
+	"date" date NOT NULL,
+	"cents" bigint NOT NULL,
+	"description" text NOT NULL,
+	"payee" text NOT NULL,
+	"transfer" jsonb,
+	"settled" boolean DEFAULT false NOT NULL,
+	"reviewed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "link_feed_addresses" (
+	"link_id" uuid NOT NULL,
+	"address" text NOT NULL,
+	"feed_id" uuid NOT NULL,
+	CONSTRAINT "link_feed_addresses_link_id_address_pk" PRIMARY KEY("link_id","address")
+);
+--> statement-breakpoint
+CREATE TABLE "link_feed_imports" (
+	"feed_id" uuid NOT NULL,
+	"holdings" json NOT NULL,
+	"transactions" json NOT NULL,
+	"valuations" json NOT NULL,
+	"fingerprint" text,
+	"review_ids" uuid[] NOT NULL,
+	"unexplained_remainder" text,
+	"awaiting_takeover" boolean NOT NULL,
+	CONSTRAINT "link_feed_imports_feed_id_pk" PRIMARY KEY("feed_id")
+);
+--> statement-breakpoint
+CREATE TABLE "link_feeds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"portfolio_id" uuid NOT NULL,
+	"link_id" uuid NOT NULL,
+	"account_id" uuid,
+	"state" "feed_state" NOT NULL,
+	"candidate_ids" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"provider_id" text NOT NULL,
+	"institution_key" text NOT NULL,
+	"institution" text NOT NULL,
+	"name" text NOT NULL,
+	"currency" char(3) NOT NULL,
+	"type" "account_type",
+	"flip_balance" boolean,
+	"flip_transactions" boolean,
+	"balance" bigint,
+	"balance_date" date,
+	"has_positions" boolean DEFAULT false NOT NULL,
+	"sign_votes" integer DEFAULT 0 NOT NULL,
+	"handover" jsonb,
+	"wanted_from" date NOT NULL,
+	"covered" jsonb,
+	"problem" jsonb,
+	"last_synced_at" timestamp with time zone,
+	"syncs" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "link_feeds_account_id_unique" UNIQUE("account_id")
+);
+--> statement-breakpoint
+CREATE TABLE "link_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"portfolio_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"link_id" uuid,
+	"expires_at" timestamp with time zone NOT NULL,
+	"claiming_until" timestamp with time zone,
+	"used" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"portfolio_id" uuid NOT NULL,
+	"created_by" uuid NOT NULL,
+	"sealed_access" text,
+	"sandbox" boolean NOT NULL,
+	"relink_requested" boolean DEFAULT false NOT NULL,
+	"problem" jsonb,
+	"last_synced_at" timestamp with time zone,
+	"syncs" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"institutions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"notices" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"next_sync_at" timestamp with time zone,
+	"failures_in_a_row" integer DEFAULT 0 NOT NULL,
+	"request_times" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"lease_id" uuid,
+	"lease_expires_at" timestamp with time zone,
+	"progress" jsonb,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payee_rules" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"portfolio_id" uuid NOT NULL,
+	"payee_key" text NOT NULL,
+	"payee" text NOT NULL,
+	"category" text,
+	"transfer" jsonb,
+	CONSTRAINT "payee_rules_one_a_payee" UNIQUE("portfolio_id","payee_key")
+);
+--> statement-breakpoint
+CREATE TABLE "link_snapshots" (
+	"feed_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"date" date NOT NULL,
+	"cents" bigint NOT NULL,
+	"positions" jsonb NOT NULL,
+	"complete" boolean NOT NULL,
+	CONSTRAINT "link_snapshots_feed_id_sequence_pk" PRIMARY KEY("feed_id","sequence")
+);
+--> statement-breakpoint
 CREATE TABLE "benchmark_closes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
@@ -261,6 +381,21 @@ ALTER TABLE "transactions" ADD CONSTRAINT "transactions_holding_id_holdings_id_f
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_grouping_id_groupings_id_fk" FOREIGN KEY ("grouping_id") REFERENCES "public"."groupings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_account" FOREIGN KEY ("portfolio_id","account_id") REFERENCES "public"."accounts"("portfolio_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "valuations" ADD CONSTRAINT "valuations_holding_id_holdings_id_fk" FOREIGN KEY ("holding_id") REFERENCES "public"."holdings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_derivations" ADD CONSTRAINT "link_derivations_portfolio_id_portfolios_id_fk" FOREIGN KEY ("portfolio_id") REFERENCES "public"."portfolios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_entries" ADD CONSTRAINT "link_entries_feed_id_link_feeds_id_fk" FOREIGN KEY ("feed_id") REFERENCES "public"."link_feeds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_feed_addresses" ADD CONSTRAINT "link_feed_addresses_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_feed_addresses" ADD CONSTRAINT "link_feed_addresses_feed_id_link_feeds_id_fk" FOREIGN KEY ("feed_id") REFERENCES "public"."link_feeds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_feed_imports" ADD CONSTRAINT "link_feed_imports_feed_id_link_feeds_id_fk" FOREIGN KEY ("feed_id") REFERENCES "public"."link_feeds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_feeds" ADD CONSTRAINT "link_feeds_portfolio_id_portfolios_id_fk" FOREIGN KEY ("portfolio_id") REFERENCES "public"."portfolios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_feeds" ADD CONSTRAINT "link_feeds_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_feeds" ADD CONSTRAINT "link_feeds_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_sessions" ADD CONSTRAINT "link_sessions_portfolio_id_portfolios_id_fk" FOREIGN KEY ("portfolio_id") REFERENCES "public"."portfolios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_sessions" ADD CONSTRAINT "link_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_sessions" ADD CONSTRAINT "link_sessions_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "links" ADD CONSTRAINT "links_portfolio_id_portfolios_id_fk" FOREIGN KEY ("portfolio_id") REFERENCES "public"."portfolios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "links" ADD CONSTRAINT "links_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payee_rules" ADD CONSTRAINT "payee_rules_portfolio_id_portfolios_id_fk" FOREIGN KEY ("portfolio_id") REFERENCES "public"."portfolios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_snapshots" ADD CONSTRAINT "link_snapshots_feed_id_link_feeds_id_fk" FOREIGN KEY ("feed_id") REFERENCES "public"."link_feeds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "benchmark_closes" ADD CONSTRAINT "benchmark_closes_benchmark_id_benchmarks_id_fk" FOREIGN KEY ("benchmark_id") REFERENCES "public"."benchmarks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "benchmarks" ADD CONSTRAINT "benchmarks_portfolio_id_portfolios_id_fk" FOREIGN KEY ("portfolio_id") REFERENCES "public"."portfolios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fx_rates" ADD CONSTRAINT "fx_rates_portfolio_id_portfolios_id_fk" FOREIGN KEY ("portfolio_id") REFERENCES "public"."portfolios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -285,6 +420,11 @@ CREATE INDEX "transactions_by_holding" ON "transactions" USING btree ("holding_i
 CREATE INDEX "transactions_by_grouping" ON "transactions" USING btree ("grouping_id") WHERE "transactions"."grouping_id" is not null;--> statement-breakpoint
 CREATE INDEX "transactions_by_transfer" ON "transactions" USING btree ("transfer_id") WHERE "transactions"."transfer_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "transactions_unique_external_id" ON "transactions" USING btree ("account_id","external_id") WHERE "transactions"."external_id" is not null;--> statement-breakpoint
+CREATE INDEX "link_entries_by_day" ON "link_entries" USING btree ("feed_id","posted_on");--> statement-breakpoint
+CREATE INDEX "link_feeds_by_portfolio" ON "link_feeds" USING btree ("portfolio_id");--> statement-breakpoint
+CREATE INDEX "link_feeds_by_link" ON "link_feeds" USING btree ("link_id");--> statement-breakpoint
+CREATE INDEX "links_by_portfolio" ON "links" USING btree ("portfolio_id");--> statement-breakpoint
+CREATE INDEX "links_by_next_sync" ON "links" USING btree ("next_sync_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "deleted_views_by_member" ON "deleted_views" USING btree ("portfolio_id","user_id");--> statement-breakpoint
 CREATE INDEX "views_in_order" ON "views" USING btree ("portfolio_id","user_id","sort_order");

@@ -46,7 +46,9 @@ const VALID_VALUES: Record<string, unknown> = {
 };
 
 function deletionRank({ method, path }: Route): number {
-  return method === 'DELETE' ? ['/holdings/{id}', '/accounts/{id}', '/portfolios/{id}'].indexOf(path) + 2 : 0;
+  return method === 'DELETE'
+    ? ['/links/{id}', '/holdings/{id}', '/accounts/{id}', '/portfolios/{id}'].indexOf(path) + 2
+    : 0;
 }
 
 const nameOf = ({ method, path }: Route) => `${method} ${path}`;

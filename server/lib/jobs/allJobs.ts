@@ -1,4 +1,5 @@
 import { expiryJob } from '@/lib/auth/expiry';
+import { finishImportJob, queueDueLinksJob, syncLinkJob } from '@/lib/links/jobs';
 import type { Job } from './queue';
 
-export const allJobs: Job[] = [expiryJob];
+export const allJobs: Job[] = [expiryJob, queueDueLinksJob, syncLinkJob, finishImportJob];

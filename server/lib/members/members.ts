@@ -5,6 +5,7 @@ import type { Db } from '@/db/client';
 import { memberships, users } from '@/db/schema/identity';
 import { conflict, found } from '@/lib/http/errors';
 import { nextVersion, withConflict } from '@/lib/http/versioning';
+import { stopLinksOfMember } from '@/lib/links/stop';
 
 export const MAX_MEMBERS = 200;
 
@@ -39,8 +40,13 @@ export async function inviteMember(tx: Db, invitation: InviteMember): Promise<Me
   if (members.length >= MAX_MEMBERS) throw conflict(`A portfolio can have at most ${MAX_MEMBERS} members.`);
 
   // Someone who was removed starts again, under a new id.
-  await tx.delete(memberships).where(and(eq(memberships.portfolioId, portfolioId), eq(memberships.email, email)));
-  const [row] = await tx.insert(memberships).values({ ...invitation, status: 'invited' }).returning();
+  await tx
+    .delete(memberships)
+    .where(and(eq(memberships.portfolioId, portfolioId), eq(memberships.email, email)));
+  const [row] = await tx
+    .insert(memberships)
+    .values({ ...invitation, status: 'invited' })
+    .returning();
   return readMember(tx, row!.id);
 }
 
@@ -51,17 +57,29 @@ async function assertAnotherOwner(tx: Db, { id, portfolioId }: Member): Promise<
   }
 }
 
-export async function changeRole(tx: Db, id: string, { role, baseVersion }: { role: Role; baseVersion?: number }): Promise<Member> {
+export async function changeRole(
+  tx: Db,
+  id: string,
+  { role, baseVersion }: { role: Role; baseVersion?: number },
+): Promise<Member> {
   const member = await readMember(tx, id);
   if (role !== 'owner') await assertAnotherOwner(tx, member);
-  else if (member.status !== 'active') throw conflict('Only someone who has accepted their invitation can be an owner.');
+  else if (member.status !== 'active')
+    throw conflict('Only someone who has accepted their invitation can be an owner.');
 
-  await tx.update(memberships).set({ role, version: nextVersion(memberships) }).where(eq(memberships.id, id));
+  await tx
+    .update(memberships)
+    .set({ role, version: nextVersion(memberships) })
+    .where(eq(memberships.id, id));
   return withConflict(await readMember(tx, id), baseVersion);
 }
 
 export async function removeMember(tx: Db, id: string): Promise<void> {
   const member = await readMember(tx, id);
   await assertAnotherOwner(tx, member);
-  await tx.update(memberships).set({ status: 'removed', version: nextVersion(memberships) }).where(eq(memberships.id, id));
+  await tx
+    .update(memberships)
+    .set({ status: 'removed', version: nextVersion(memberships) })
+    .where(eq(memberships.id, id));
+  if (member.userId) await stopLinksOfMember(tx, member.portfolioId, member.userId);
 }

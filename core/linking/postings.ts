@@ -1,0 +1,108 @@
+import type { Day } from '../calendar/days';
+import { isIncomeOrExpense } from '../ledger/transactionRules';
+import { absolute, formatCents } from '../money/decimal';
+import type { TransferTarget } from '../schemas/importedRows';
+import type { TransactionKind } from '../schemas/transactions';
+import { type Reading, TRANSFER_CATEGORY, readEntry } from './categories';
+import { BALANCE_KEY, type Entry, type Feed, type PayeeChoice, type Position } from './model';
+import { compareText, payeeKey, plainText } from './text';
+
+/** A transaction in the making. The steps of the derivation refine it in place. */
+export interface Posting extends Reading {
+  feed: Feed;
+  /** Null for a trade that was inferred. */
+  entry: Entry | null;
+  key: string;
+  date: Day;
+  /** Its effect on the account's cash. */
+  cents: bigint;
+  note: string;
+  holdingKey: string | null;
+  /** Where the user says that the other side is. */
+  target: TransferTarget | null;
+  chosenCategory: string | null;
+  /** Shared by the two sides of a transfer. */
+  transferKey: string | null;
+}
+
+export const flowKind = (cents: bigint): TransactionKind => (cents > 0n ? 'contribution' : 'withdrawal');
+
+/** Whether it moves money into or out of what is measured. */
+export const isFlow = ({ kind, household }: { kind: TransactionKind; household: boolean }): boolean =>
+  household || kind === 'contribution' || kind === 'withdrawal';
+
+/** A refund is a negative expense; every other kind gives its own direction. */
+export function amountOf({ kind, cents }: Pick<Posting, 'kind' | 'cents'>): string {
+  if (!isIncomeOrExpense(kind)) return formatCents(absolute(cents));
+  return formatCents(kind === 'income' ? cents : -cents);
+}
+
+export function makeTransfer(posting: Posting, transferKey: string): void {
+  posting.kind = flowKind(posting.cents);
+  posting.household = false;
+  posting.category = TRANSFER_CATEGORY;
+  posting.holdingKey = BALANCE_KEY;
+  posting.transferKey = transferKey;
+}
+
+interface Mention {
+  key: string;
+  /** The text without the position's name. */
+  rest: string;
+}
+
+// Also symbols, but far more often words of the description.
+const COMMON_WORDS = new Set('a all and at buy by cash div fee for from in int of on to you'.split(' '));
+
+function positionFinder(feed: Feed): (text: string) => Mention | undefined {
+  const positions = new Map<string, Position>();
+  if (feed.type === 'brokerage')
+    for (const snapshot of feed.snapshots)
+      for (const each of snapshot.positions) positions.set(each.key, each);
+  const phrases = (phraseOf: (position: Position) => string): [string, string][] =>
+    [...positions.values()]
+      .map((position): [string, string] => [plainText(phraseOf(position)), position.key])
+      .filter(([phrase]) => phrase && !COMMON_WORDS.has(phrase))
+      .sort(([a], [b]) => b.length - a.length);
+  const all = [...phrases(({ name }) => name), ...phrases(({ symbol }) => symbol ?? '')];
+
+  return (text) => {
+    const padded = ` ${text} `;
+    const found = all.find(([phrase]) => padded.includes(` ${phrase} `));
+    return found && { key: found[1], rest: padded.replaceAll(` ${found[0]}`, '').trim() };
+  };
+}
+
+/** Ordered by content alone, so that the order in which entries arrived changes nothing. */
+const byContent = (a: Entry, b: Entry): number =>
+  compareText(a.date, b.date) ||
+  Number(a.cents - b.cents) ||
+  compareText(a.description, b.description) ||
+  compareText(a.id, b.id);
+
+export function readPostings(feed: Feed, choices: ReadonlyMap<string, PayeeChoice>): Posting[] {
+  const findPosition = positionFinder(feed);
+  return feed.entries.toSorted(byContent).map((entry) => {
+    const cents = feed.flipTransactions ? -entry.cents : entry.cents;
+    const text = plainText(`${entry.payee} ${entry.description}`);
+    const mention = findPosition(text);
+    const reading = readEntry(feed.type, mention?.rest ?? text, cents > 0n, mention !== undefined);
+    const choice = choices.size > 0 ? choices.get(payeeKey(entry)) : undefined;
+    const target = entry.transfer ?? choice?.transfer ?? null;
+    const onBalance = feed.type !== 'brokerage' || isFlow(reading);
+    return {
+      ...reading,
+      feed,
+      entry,
+      key: entry.id,
+      date: entry.date,
+      cents,
+      note: entry.description || entry.payee,
+      holdingKey: onBalance ? BALANCE_KEY : (mention?.key ?? null),
+      // A payee's rule also meets that payee's entries in the account that it points to.
+      target: target?.accountId === feed.accountId && !target.holdingId ? null : target,
+      chosenCategory: choice?.category ?? null,
+      transferKey: null,
+    };
+  });
+}
