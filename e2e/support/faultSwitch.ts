@@ -10,7 +10,14 @@ const REFUSALS = {
 };
 
 /** `hang` holds a request until `restore()`. `lost-answer` lets the server act, then drops its answer. */
-export type Fault = keyof typeof REFUSALS | 'hang' | 'offline' | 'lost-answer';
+export type Fault = keyof typeof REFUSALS | 'hang' | 'offline' | 'lost-answer' | Refusal;
+
+/** For a refusal that the server gives only after time has passed or a provider has failed. */
+interface Refusal {
+  status: number;
+  code: string;
+  message: string;
+}
 
 export interface FaultScope {
   method?: string;
@@ -76,8 +83,9 @@ export async function openFaultSwitch(): Promise<FaultSwitch> {
     else if (rule.fault === 'lost-answer') passOn(request, response, true);
     else if (rule.fault === 'hang') held.push(() => response.destroyed || passOn(request, response));
     else {
-      response.writeHead(rule.fault, { 'Content-Type': 'application/json' });
-      response.end(JSON.stringify({ error: REFUSALS[rule.fault] }));
+      const { status, ...error } = typeof rule.fault === 'object' ? rule.fault : { status: rule.fault, ...REFUSALS[rule.fault] };
+      response.writeHead(status, { 'Content-Type': 'application/json' });
+      response.end(JSON.stringify({ error }));
     }
   });
   // A browser silently repeats a request that fails on a reused connection, which would hide a fault.

@@ -22,7 +22,7 @@ export async function run(command, args, { quiet = false } = {}) {
   const [status] = await once(child, 'close');
   if (status === 0) return;
   process.stderr.write(Buffer.concat(output));
-  throw new Error(`Failed: ${args.join(' ')}`);
+  throw new Error(`Failed: ${args.slice(command === process.execPath ? 1 : 0).join(' ')}`);
 }
 
 /** Windows cannot spawn `npm` without a shell, so prefer the script that npm itself names. */

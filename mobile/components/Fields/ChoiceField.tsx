@@ -19,6 +19,7 @@ interface ChoicesProps<Value> {
   error?: string;
   options: readonly Choice<Value>[];
   value: Value | undefined;
+  disabled?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -29,6 +30,7 @@ export function Choices<Value>({
   error,
   options,
   value,
+  disabled,
   onChange,
 }: ChoicesProps<Value>): ReactElement {
   const chosen = options.find((option) => option.value === value);
@@ -41,6 +43,7 @@ export function Choices<Value>({
               key={option.label}
               label={option.label}
               selected={option === chosen}
+              disabled={disabled}
               onPress={() => onChange(option.value)}
             />
           ))}

@@ -11,6 +11,7 @@ interface ChipProps extends Pick<ViewProps, 'accessibilityLabel' | 'onLayout'> {
   selected?: boolean;
   icon?: IconName;
   tone?: 'primary' | 'warning';
+  disabled?: boolean;
   onPress?: () => void;
 }
 

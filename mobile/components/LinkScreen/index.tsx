@@ -4,6 +4,7 @@ import { Banner } from '@/components/Kit/Banner';
 import { Button } from '@/components/Kit/Button';
 import { Screen } from '@/components/Kit/Screen';
 import { MissingLink } from '@/components/Linking/MissingLink';
+import { SameAccountQuestion } from '@/components/Linking/SameAccountQuestion';
 import { SandboxBadge } from '@/components/Linking/SandboxBadge';
 import { SyncHistory } from '@/components/Linking/SyncHistory';
 import { goBack } from '@/lib/goBack';
@@ -14,7 +15,6 @@ import { AccountsCards } from './AccountsCards';
 import { ImportSummary } from './ImportSummary';
 import { PayeeRulesCard } from './PayeeRulesCard';
 import { ReviewCard } from './ReviewCard';
-import { SameAccountQuestion } from './SameAccountQuestion';
 import { StatusCard } from './StatusCard';
 import { UnlinkSheet } from './UnlinkSheet';
 

@@ -6,6 +6,7 @@ import { showToast } from '@/lib/toast';
 
 const waiting = new Map<string, { report: ScheduledReport; stop: () => void }>();
 const tapHandlers = new Set<(portfolioId: string) => void>();
+let mayBeShowing = false;
 
 async function cancel(id: string): Promise<void> {
   waiting.get(id)?.stop();
@@ -16,6 +17,7 @@ async function schedule(report: ScheduledReport): Promise<void> {
   function showOnceVisible(): void {
     if (document.hidden) return document.addEventListener('visibilitychange', showOnceVisible, { once: true });
     void cancel(report.id);
+    mayBeShowing = true;
     showToast({
       message: `${report.title}\n${report.body}`,
       action: { label: 'Open', onPress: () => tapHandlers.forEach((handler) => handler(report.portfolioId)) },
@@ -37,7 +39,10 @@ export const notifier: Notifier = {
   scheduled: async () => [...waiting.values()].map(({ report }) => report),
   schedule,
   cancel,
-  dismissShown: async () => Toast.hide(),
+  async dismissShown() {
+    if (mayBeShowing) Toast.hide();
+    mayBeShowing = false;
+  },
   onTap(handler) {
     tapHandlers.add(handler);
     return () => void tapHandlers.delete(handler);

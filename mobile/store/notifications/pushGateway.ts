@@ -7,11 +7,10 @@ import { notifier } from '@/lib/device/notifications';
 import type { PushGateway, ScheduledReport } from '@/lib/notifications/types';
 import type { AppThunk, RootState } from '@/store';
 import { baseQuery } from '@/store/baseQuery';
-import { selectMe, selectStealth } from '@/store/session/selectors';
-import { changeScheduled, withoutAmounts, WITHOUT_FIGURES } from './scheduled';
+import { selectMe } from '@/store/session/selectors';
+import { changeScheduled, selectMasksReports, withoutAmounts, WITHOUT_FIGURES } from './scheduled';
 
 const TOKEN_KEY = 'family-office.device-token';
-const KIND_LABELS = { daily: 'Daily report', weekly: 'Weekly report' };
 
 /** The spec's gateway, over local notifications. */
 export const pushGateway = (): AppThunk<PushGateway> => (dispatch) => ({
@@ -45,14 +44,14 @@ const schedule =
         const digest = digests[index];
         const text = digest
           ? { title: digest.title, body: digest.body, showsAmounts: !digest.masked }
-          : (present.find((report) => report.id === id) ?? { title: `${KIND_LABELS[kind]} · ${name}`, ...WITHOUT_FIGURES });
+          : (present.find((report) => report.id === id) ?? { title: `${name}: ${kind} report`, ...WITHOUT_FIGURES });
         return at > now ? [{ ...text, id, portfolioId, at }] : [];
       });
       // One that is due but not shown yet stays, since Android may deliver it late.
       const kept = present.filter(
         (report) => report.portfolioId !== portfolioId || (report.at <= now && !upcoming.some(({ id }) => id === report.id)),
       );
-      return [...kept, ...(selectStealth(getState()) ? upcoming.map(withoutAmounts) : upcoming)];
+      return [...kept, ...(selectMasksReports(getState()) ? upcoming.map(withoutAmounts) : upcoming)];
     });
   };
 
@@ -67,7 +66,7 @@ const fetchDigest =
   (portfolioId: string, { kind, day, begun }: SendTime): AppThunk<Promise<Digest | undefined>> =>
   async (dispatch, getState) => {
     if (!begun) return undefined;
-    const params = { portfolioId, sendOn: day, stealth: selectStealth(getState()) };
+    const params = { portfolioId, sendOn: day, stealth: selectMasksReports(getState()) };
     const { data } = await baseQuery({ path: `/digests/${kind}`, params }, { dispatch, getState });
     return data as Digest | undefined;
   };

@@ -1,12 +1,12 @@
 import { isAnyOf, isFulfilled, type UnknownAction } from '@reduxjs/toolkit';
 import { notifier } from '@/lib/device/notifications';
 import type { AppThunk, RootState } from '@/store';
+import { connectionRestored } from '@/store/connection';
 import { notificationPrefsApi, selectNotificationPref } from '@/store/endpoints/notificationPrefs';
 import { startListening } from '@/store/listeners';
-import { selectStealth } from '@/store/session/selectors';
 import { accessLost, portfoliosReceived, sessionEnded } from '@/store/session/slice';
 import { pushGateway } from './pushGateway';
-import { changeScheduled, withoutAmounts } from './scheduled';
+import { changeScheduled, selectMasksReports, withoutAmounts } from './scheduled';
 
 // A scheduled report's text is fixed, so it is written again whenever its figures or Stealth may have changed.
 
@@ -41,7 +41,7 @@ startListening({
 const isSignedIn = (state: RootState): boolean => state.session.profile !== null;
 
 function stealthChanged(state: RootState, before: RootState): boolean {
-  return isSignedIn(state) && isSignedIn(before) && selectStealth(state) !== selectStealth(before);
+  return isSignedIn(state) && isSignedIn(before) && selectMasksReports(state) !== selectMasksReports(before);
 }
 
 function wroteToServer(action: UnknownAction): boolean {
@@ -50,7 +50,7 @@ function wroteToServer(action: UnknownAction): boolean {
 
 startListening({
   predicate: (action, state, before) =>
-    stealthChanged(state, before) || wroteToServer(action) || state.outbox.edits.length !== before.outbox.edits.length,
+    stealthChanged(state, before) || connectionRestored.match(action) || wroteToServer(action) || state.outbox.edits.length !== before.outbox.edits.length,
   effect: async (_action, { dispatch, cancelActiveListeners, signal }) => {
     cancelActiveListeners();
     await dispatch(refreshReports({ superseded: () => signal.aborted }));
@@ -59,7 +59,7 @@ startListening({
 
 // Hiding cannot wait for the server's masked text, which may never come.
 startListening({
-  predicate: (_action, state, before) => stealthChanged(state, before) && selectStealth(state),
+  predicate: (_action, state, before) => stealthChanged(state, before) && selectMasksReports(state),
   effect: async () => {
     await changeScheduled((present) => present.filter(({ at }) => at > Date.now()).map(withoutAmounts));
     await notifier.dismissShown();

@@ -1,6 +1,8 @@
 import { keepBackgroundTask } from '@/lib/device/backgroundTask';
 import { notifier } from '@/lib/device/notifications';
 import type { ScheduledReport } from '@/lib/notifications/types';
+import type { RootState } from '@/store';
+import { selectMe, selectStealth } from '@/store/session/selectors';
 
 // One change at a time, so that a sign-out or Stealth is never overtaken by a change that began before it.
 let lastChange: Promise<unknown> = Promise.resolve();
@@ -20,6 +22,11 @@ export function changeScheduled(decide: (present: ScheduledReport[]) => Schedule
 
 function isSame(first: ScheduledReport, second: ScheduledReport): boolean {
   return first.id === second.id && first.at === second.at && first.title === second.title && first.body === second.body;
+}
+
+/** Revealing amounts on screen for a while does not reveal them in reports. */
+export function selectMasksReports(state: RootState): boolean {
+  return selectStealth(state) || selectMe(state)?.stealthDefault === true;
 }
 
 /** For a day that the device has no figures of. An older figure would pass for a new one. */

@@ -1,10 +1,11 @@
 import type { LinkedAccount } from '@family-office/core/schemas/links';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Kit/Button';
 import { Card } from '@/components/Kit/Card';
 import { Text } from '@/components/Kit/Text';
 import { useAccountCorrection } from '@/lib/hooks/useAccountCorrection';
-import { styles } from './style';
+import { spacing } from '@/lib/theme';
 
 export function SameAccountQuestion({ account }: { account: LinkedAccount }): ReactElement {
   const { correct, disabled } = useAccountCorrection(account.id);
@@ -26,3 +27,5 @@ export function SameAccountQuestion({ account }: { account: LinkedAccount }): Re
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ stack: { gap: spacing.sm } });

@@ -1,0 +1,1 @@
+export { LinkedAccountScreen as default } from '@/components/LinkedAccountScreen';

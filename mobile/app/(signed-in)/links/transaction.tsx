@@ -1,0 +1,1 @@
+export { ImportedRowScreen as default } from '@/components/ImportedRowScreen';
