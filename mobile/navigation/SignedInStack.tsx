@@ -6,8 +6,15 @@ import { useBiometricsOffer } from '@/lib/hooks/useBiometricsOffer';
 import { useOpenPortfolio } from '@/lib/hooks/usePortfolio';
 import { useReportTaps } from '@/lib/hooks/useReportTaps';
 import { useSync } from '@/lib/hooks/useSync';
+import { OfflineCopies } from './OfflineCopies';
 
-const OPEN_WITHOUT_PORTFOLIO = ['portfolios', 'settings', 'settings/index', 'settings/profile', 'settings/password'];
+const OPEN_WITHOUT_PORTFOLIO = [
+  'portfolios',
+  'settings',
+  'settings/index',
+  'settings/profile',
+  'settings/password',
+];
 
 const offlineBanner = <OfflineBanner />;
 
@@ -26,11 +33,12 @@ export function SignedInStack(): ReactElement {
 }
 
 /** What runs for as long as the app is unlocked. Apart from the stack, so that it never redraws the screens. */
-function Services(): null {
+function Services(): ReactElement | null {
   useSync();
   useBiometricsOffer();
   useReportTaps();
-  return null;
+  const portfolio = useOpenPortfolio();
+  return portfolio && <OfflineCopies portfolioId={portfolio.id} />;
 }
 
 function InPortfolio({ children }: { children: ReactNode }): ReactElement {
