@@ -22,7 +22,7 @@ export const importQuerySchema = portfolioQuerySchema.extend({
   decimalMark: z.enum(['point', 'comma']).optional(),
   /** Answers `questions.newHoldings`. Left out, a holding counts as bought if a buy names it in time. */
   alreadyOwned: flagSchema.optional(),
-  /** Answers `questions.tradesWithoutCash`: `outside` the family (the default), within the `same` account, or an account's id. */
+  /** Answers `questions.tradesWithoutCash`: `outside` the family, within the `same` account, or an account's id. */
   tradeMoney: z.union([z.enum(['outside', 'same']), idSchema]).optional(),
   /** Made by the client, to follow this import at GET /imports/progress/:id. */
   progressId: idSchema.optional(),

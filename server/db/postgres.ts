@@ -47,6 +47,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   return {
     inTurn,
     db: db as unknown as Db,
+    isEmbedded: false,
     async query<Row>(text: string, values?: unknown[]) {
       const results = [await pool.query(text, values)].flat();
       const rows = results.flatMap((result) => result.rows as Row[]);

@@ -6,6 +6,7 @@ import { startSandbox, type Sandbox } from '@family-office/sandbox/start';
 import { tidyEmbedded } from '@/db/upkeep';
 import { CLIENT_ADDRESS_HEADER, findClientAddress } from '@/lib/http/clientAddress';
 import { asApiError, SERVER_FAULT, unavailable } from '@/lib/http/errors';
+import { undoUnfinishedImports } from '@/lib/imports/journal';
 import { allJobs } from '@/lib/jobs/allJobs';
 import { runtime } from '@/lib/runtime';
 import { IN_MEMORY, type Settings } from '@/lib/settings';
@@ -88,6 +89,7 @@ async function drain(server: Server): Promise<void> {
 export async function serve(settings: Settings): Promise<RunningServer> {
   const storage = await openStorage(settings);
   const { jobs, log, aggregator } = startRuntime(settings, storage.database, storage.secretKey);
+  await undoUnfinishedImports(storage.database.db);
   answerOperators(storage);
   const api = await serveApi();
 

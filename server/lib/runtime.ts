@@ -1,5 +1,7 @@
+import type { ImportProgress } from '@family-office/core/schemas/imports';
 import type { Logger } from 'pino';
 import type { Database, Db } from '@/db/client';
+import type { PortfolioGates } from './http/portfolioGates';
 import type { Jobs } from './jobs/queue';
 import type { Mailer } from './mail/mailer';
 import type { Shelf } from './reports/book/shelf';
@@ -18,6 +20,8 @@ export interface Runtime {
   secrets: Secrets;
   mailer: Mailer;
   jobs: Jobs;
+  gates: PortfolioGates;
+  importProgress: Map<string, ImportProgress>;
   /** The portfolios in use, held in memory for reports. */
   shelf: Shelf;
   /** The SimpleFIN server's root address: the operator's, or the bundled sandbox's once it has started. */

@@ -1,4 +1,5 @@
 import type { Database } from '@/db/client';
+import { PortfolioGates } from './http/portfolioGates';
 import { createJobs } from './jobs/queue';
 import { createLog } from './log';
 import { createMailer } from './mail/mailer';
@@ -17,6 +18,8 @@ export function startRuntime(settings: Settings, database: Database, secretKey: 
     secrets: createSecrets(secretKey),
     mailer: createMailer(settings),
     jobs: createJobs(database, log),
+    gates: new PortfolioGates(),
+    importProgress: new Map(),
     shelf: createShelf(database.db),
     aggregator: { url: settings.AGGREGATOR_URL, isSandbox: !settings.AGGREGATOR_URL },
   };

@@ -52,6 +52,14 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_lock_timeout" CHECK ("users"."lock_timeout_min" in (1, 5, 15))
 );
 --> statement-breakpoint
+CREATE TABLE "import_journal" (
+	"step" bigserial PRIMARY KEY NOT NULL,
+	"portfolio_id" uuid NOT NULL,
+	"table_name" text NOT NULL,
+	"added_ids" uuid[] NOT NULL,
+	"previous_rows" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "category_renames" (
 	"portfolio_id" uuid NOT NULL,
 	"original" text NOT NULL,
@@ -129,6 +137,7 @@ CREATE TABLE "transactions" (
 	"source" "source" DEFAULT 'manual' NOT NULL,
 	"inferred" boolean DEFAULT false NOT NULL,
 	"transfer_id" uuid,
+	"file_fingerprint" text,
 	"edited_fields" text[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "transactions_sign" CHECK ("transactions"."amount" > 0 or "transactions"."kind" in ('income', 'expense')),
 	CONSTRAINT "transactions_household" CHECK (not "transactions"."household" or "transactions"."kind" in ('income', 'expense'))
@@ -371,6 +380,7 @@ CREATE TABLE "views" (
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_portfolio_id_portfolios_id_fk" FOREIGN KEY ("portfolio_id") REFERENCES "public"."portfolios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "portfolios" ADD CONSTRAINT "portfolios_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_journal" ADD CONSTRAINT "import_journal_portfolio_id_portfolios_id_fk" FOREIGN KEY ("portfolio_id") REFERENCES "public"."portfolios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "category_renames" ADD CONSTRAINT "category_renames_portfolio_id_portfolios_id_fk" FOREIGN KEY ("portfolio_id") REFERENCES "public"."portfolios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_portfolio_id_portfolios_id_fk" FOREIGN KEY ("portfolio_id") REFERENCES "public"."portfolios"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grouping_holdings" ADD CONSTRAINT "grouping_holdings_grouping_id_groupings_id_fk" FOREIGN KEY ("grouping_id") REFERENCES "public"."groupings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

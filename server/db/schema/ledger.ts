@@ -143,6 +143,8 @@ export const transactions = pgTable(
     source: sourceEnum('source').notNull().default('manual'),
     inferred: boolean('inferred').notNull().default(false),
     transferId: uuid('transfer_id'),
+    /** The file row that it came from, so that importing that row again adds nothing. */
+    fileFingerprint: text('file_fingerprint'),
     ...editedFieldsColumn,
   },
   (table) => [

@@ -1,6 +1,9 @@
+import { setImmediate as breathe } from 'node:timers/promises';
 import type { Page } from '@family-office/core/schemas/common';
-import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import { type SQL, type SQLWrapper, and, getTableColumns, sql } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
+import type { Db } from '@/db/client';
 import { invalidField } from './errors';
 
 export interface PageRequest {
@@ -52,4 +55,29 @@ export function keyset(
       nextCursor: rows.length > limit ? Buffer.from(rows[limit - 1]!.position).toString('base64url') : null,
     }),
   };
+}
+
+const WALK_PAGE_SIZE = 2000;
+
+/** Walks a table's chosen rows in ascending order, and lets other requests run between its pages. */
+export async function* allPages<Table extends PgTable>(
+  db: Db,
+  table: Table,
+  chosen: SQL | undefined,
+  keys: SQLWrapper[],
+): AsyncGenerator<Table['$inferSelect'][]> {
+  let cursor: string | undefined;
+  do {
+    const paging = keyset(keys, 'asc', { cursor, limit: WALK_PAGE_SIZE });
+    const rows = await db
+      .select({ ...getTableColumns(table as PgTable), position: paging.position })
+      .from(table as PgTable)
+      .where(and(chosen, paging.afterCursor))
+      .orderBy(...paging.order)
+      .limit(paging.limit);
+    const { items, nextCursor } = paging.page(rows);
+    yield items as Table['$inferSelect'][];
+    cursor = nextCursor ?? undefined;
+    await breathe();
+  } while (cursor);
 }

@@ -37,7 +37,8 @@ async function admit(definition: AnyDefinition, request: Request, params: unknow
   const input: Admission['input'] = { params, query: Object.fromEntries(url.searchParams), body: undefined };
   let key: string | undefined;
   let target: PortfolioTarget | undefined;
-  const recheck = (connection: Db): Promise<Grant> => authorise(connection, definition, { token, target, key });
+  const recheck = (connection: Db): Promise<Grant> =>
+    authorise(connection, definition, { token, target, key });
 
   try {
     if (definition.body) input.body = await readJson(request);
@@ -55,7 +56,12 @@ function serialise(answer: unknown): string {
 }
 
 /** Runs a signed-in user's write once for its Idempotency-Key, holding the lock of its portfolio or else its user. */
-async function write(definition: AnyDefinition, { key, recheck }: Admission, grant: Grant, context: object): Promise<unknown> {
+async function write(
+  definition: AnyDefinition,
+  { key, recheck }: Admission,
+  grant: Grant,
+  context: object,
+): Promise<unknown> {
   const { db } = runtime();
   const { user, portfolioId } = grant;
   let finished = false;
@@ -82,16 +88,22 @@ async function write(definition: AnyDefinition, { key, recheck }: Admission, gra
     });
   }
 
-  if (!definition.ownTransactions) return finish((tx, current) => definition.handler({ ...context, ...current, db: tx }));
+  if (!definition.ownTransactions)
+    return finish((tx, current) => definition.handler({ ...context, ...current, db: tx }));
 
   const answer = (await repeatedAnswer(db)) ?? (await definition.handler({ ...context, finish }));
   return finished ? answer : remember(db, answer);
 }
 
 async function respond(definition: AnyDefinition, request: Request, params: unknown): Promise<Response> {
-  const { db, log } = runtime();
+  const { db, log, gates } = runtime();
   const admission = await admit(definition, request, params);
-  const { input, grant } = admission;
+  const { input } = admission;
+  let { grant } = admission;
+  while (gates.closure(grant?.portfolioId)) {
+    await gates.closure(grant?.portfolioId);
+    grant = await admission.recheck(db);
+  }
   const tasks: (() => unknown)[] = [];
   const context = {
     ...grant,
@@ -105,10 +117,18 @@ async function respond(definition: AnyDefinition, request: Request, params: unkn
   };
 
   const isWrite = request.method !== 'GET' && request.method !== 'HEAD';
-  const answer = await (grant && isWrite ? write(definition, admission, grant, context) : definition.handler(context));
+  const work = Promise.resolve(
+    grant && isWrite ? write(definition, admission, grant, context) : definition.handler(context),
+  );
+  // An upload is an import, which closes the gate itself and so must not be waited for.
+  const answer = await (grant?.portfolioId && !definition.rawBody
+    ? gates.admit(grant.portfolioId, work)
+    : work);
   for (const task of tasks) {
     // The write stands, so its answer must too.
-    await Promise.resolve().then(task).catch((err: unknown) => log.error({ err }, 'A task after a write failed'));
+    await Promise.resolve()
+      .then(task)
+      .catch((err: unknown) => log.error({ err }, 'A task after a write failed'));
   }
 
   if (answer instanceof Response) return answer;

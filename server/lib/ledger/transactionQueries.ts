@@ -7,7 +7,7 @@ import { type PageRequest, keyset } from '@/lib/http/paging';
 import { equalsIfGiven, matchesSearch } from './conditions';
 import type { Scope } from './scope';
 
-const { editedFields, ...columns } = getTableColumns(transactions);
+const { editedFields, fileFingerprint, ...columns } = getTableColumns(transactions);
 
 const nameOf = <Name>(table: typeof accounts | typeof holdings | typeof groupings, id: SQL): SQL<Name> =>
   sql`(select name from ${table} where id = ${id})`;

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { getTableName } from 'drizzle-orm';
+import { insertMany, updateMany } from '@/db/bulk';
+import type { Db } from '@/db/client';
+import { type Change, type Identified, batchesOf } from './plan';
+
+/** How to take one step back. */
+export interface Undo {
+  tableName: string;
+  addedIds: string[];
+  previousRows: Identified[];
+}
+
+export interface Step {
+  rowCount: number;
+  undo: Undo;
+  run(tx: Db): Promise<void>;
+}
+
+export const rowCountOf = (change: Change): number => ('add' in change ? change.add : change.update).length;
+
+/** A plan's changes, a batch at a time. */
+export function* stepsOf(changes: Change[]): Generator<Step> {
+  for (const change of changes) {
+    const { table } = change;
+    const nothing: Undo = { tableName: getTableName(table), addedIds: [], previousRows: [] };
+    if ('update' in change) {
+      for (const batch of batchesOf(change.update)) {
+        const undo = { ...nothing, previousRows: batch.map(({ from }) => from) };
+        yield {
+          rowCount: batch.length,
+          undo,
+          run: (tx) =>
+            updateMany(
+              tx,
+              table,
+              batch.map(({ to }) => to),
+            ),
+        };
+      }
+      continue;
+    }
+    for (const batch of batchesOf(change.add)) {
+      const rows = batch.map((row) => ({ id: randomUUID(), ...row }));
+      // A row with no id of its own goes when the new row that it refers to does.
+      const undo = { ...nothing, addedIds: 'id' in table ? rows.map(({ id }) => id) : [] };
+      yield { rowCount: batch.length, undo, run: (tx) => insertMany(tx, table, rows) };
+    }
+  }
+}

@@ -1,0 +1,37 @@
+import { hash } from 'node:crypto';
+import { and, between, eq } from 'drizzle-orm';
+import { transactions } from '@/db/schema/ledger';
+import { allPages } from '@/lib/http/paging';
+import type { Scope } from '@/lib/ledger/scope';
+import type { Entry, FileEntry } from './transactionRows';
+
+export type StoredEntry = Entry & { fileFingerprint: string | null; transferId: string | null };
+
+/** Stored with an imported row, so it is part of the database's format. */
+export function fingerprintOf(entry: Entry): string {
+  const { accountId, holdingId, date, kind, amount, currency, category, groupingId, note, household } = entry;
+  const words = [category, note].map((text) => text?.toLowerCase().replace(/\s+/g, ' ') ?? null);
+  return hash(
+    'sha256',
+    JSON.stringify([accountId, holdingId, date, kind, amount, currency, groupingId, household, words]),
+    'base64url',
+  ).slice(0, 22);
+}
+
+/** Visits the stored transactions that could be among the file's: a year's slack allows for a corrected date. */
+export async function eachStoredEntry(
+  { db, portfolioId }: Scope,
+  entries: FileEntry[],
+  visit: (stored: StoredEntry) => void,
+): Promise<void> {
+  const years = [...new Set(entries.map(({ entry }) => Number(entry.date.slice(0, 4))))];
+  if (years.length === 0) return;
+  const span = between(
+    transactions.date,
+    `${Math.min(...years) - 1}-01-01`,
+    `${Math.max(...years) + 1}-12-31`,
+  );
+  const chosen = and(eq(transactions.portfolioId, portfolioId), span);
+  for await (const page of allPages(db, transactions, chosen, [transactions.date, transactions.id]))
+    page.forEach(visit);
+}
