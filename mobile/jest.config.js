@@ -1,4 +1,11 @@
-const SHIPPED_AS_SOURCE = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'victory-native'];
+const SHIPPED_AS_SOURCE = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'victory-native',
+];
 
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -8,11 +15,21 @@ function project(platform) {
     rootDir: __dirname,
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
-    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup', '<rootDir>/testing/fakeModules.ts'],
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/testing/fakeModules.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/testing/lifecycle.ts'],
-    transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`, '/react-native-(reanimated|worklets)/plugin/'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`,
+      '/react-native-(reanimated|worklets)/plugin/',
+    ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
+      // The source, as Metro takes it: the worklets plugin does not recognise the compiled gestures.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^(victory-[a-z-]+)/es$': '$1/lib',
       // Node's builds: these need no transform, and axios then speaks real HTTP to the stand-in.
       '^axios$': require.resolve('axios'),

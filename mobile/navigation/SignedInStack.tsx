@@ -23,7 +23,8 @@ export function SignedInStack(): ReactElement {
     <ScreenNoticeContext value={offlineBanner}>
       <Services />
       <Stack
-        screenOptions={{ headerShown: false }}
+        // iOS 26 would take a swipe anywhere for Back, and rows and pages have swipes of their own.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ route, children }) =>
           OPEN_WITHOUT_PORTFOLIO.includes(route.name) ? children : <InPortfolio>{children}</InPortfolio>
         }

@@ -2,7 +2,12 @@
 import { device as mockDevice } from './device';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// Animations end at once. The action sheet ignores a press until its own has.
+Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', { value: true });
 jest.mock('expo-crypto', () => require('./fakeCrypto'));
 
 jest.mock('react-native/Libraries/AppState/AppState', () => ({
@@ -70,7 +75,11 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: true }],
 }));
 
-jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true, loadAsync: async () => {} }));
+jest.mock('expo-font', () => ({
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+  loadAsync: async () => {},
+}));
 
 jest.mock('expo-linking', () => ({
   createURL: (path: string) => `familyoffice://${path}`,

@@ -30,6 +30,8 @@ interface FormScreenProps<Values extends FieldValues, Parsed> extends FormContro
   title: string;
   subtitle?: string;
   backTo?: Href;
+  /** Stays in view while the fields scroll. */
+  pinned?: ReactNode;
   /** A second way to save, which leads on to `next`. */
   saveAnd?: { label: string; next: () => void };
   children: ReactNode;
@@ -76,11 +78,20 @@ export function FormScreen<Values extends FieldValues, Parsed>(
       leading="close"
       backTo={backTo}
       actions={<Button compact label="Save" loading={isSubmitting} onPress={saveThen(onSaved)} />}
+      pinned={props.pinned}
       footer={problem()}
     >
       {children}
       {saveAnd && (
-<View style={styles.lastButton}><Button variant="secondary" label={saveAnd.label} disabled={isSubmitting} onPress={saveThen(saveAnd.next)} /></View>)}
+        <View style={styles.lastButton}>
+          <Button
+            variant="secondary"
+            label={saveAnd.label}
+            disabled={isSubmitting}
+            onPress={saveThen(saveAnd.next)}
+          />
+        </View>
+      )}
       {removal && (
         <View style={styles.lastButton}>
           <Button

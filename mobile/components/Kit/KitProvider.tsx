@@ -1,24 +1,26 @@
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { ThemeProvider } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PaperProvider, Portal } from 'react-native-paper';
 import { colors, navigationTheme, paperTheme } from '@/lib/theme';
+import { BehindSheets } from './BehindSheets';
 import { ConfirmProvider } from './Confirm';
+import { MenuProvider } from './MenuProvider';
 import { Toasts } from './Toasts';
 
-/** The themes, and the layers above every screen, from the lowest: sheets, menus, toasts. */
+/** The themes, and the layers above every screen: sheets and menus, then toasts. */
 export function KitProvider({ children }: { children: ReactNode }): ReactElement {
   return (
     <PaperProvider theme={paperTheme}>
       <ThemeProvider value={navigationTheme}>
         <View style={styles.app}>
-          {/* iOS's own action sheet would stay above the lock screen. */}
-          <ActionSheetProvider useCustomActionSheet useNativeDriver={Platform.OS !== 'web'}>
+          <MenuProvider>
             <Portal.Host>
-              <ConfirmProvider>{children}</ConfirmProvider>
+              <BehindSheets>
+                <ConfirmProvider>{children}</ConfirmProvider>
+              </BehindSheets>
             </Portal.Host>
-          </ActionSheetProvider>
+          </MenuProvider>
           <Toasts />
         </View>
       </ThemeProvider>

@@ -1,11 +1,5 @@
 import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RefreshControl } from '@/lib/device/RefreshControl';
 import { colors, MAX_CONTENT_WIDTH, spacing } from '@/lib/theme';
@@ -21,6 +15,8 @@ export type ScreenScrollProps = Pick<
 >;
 
 interface ScreenProps extends HeaderProps {
+  /** Stays under the header while the rest scrolls. */
+  pinned?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   onRefresh?: () => void;
@@ -32,6 +28,7 @@ interface ScreenProps extends HeaderProps {
 }
 
 export function Screen({
+  pinned,
   footer,
   onRefresh,
   refreshing = false,
@@ -65,12 +62,13 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View
-        style={styles.top}
+        style={[styles.top, Boolean(pinned) && styles.opaque]}
         // On the web a screen that another covers measures zero.
         onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setTop(layout.height)}
       >
         <Header {...header} />
         <View style={styles.column}>{notice}</View>
+        {pinned ? <View style={[styles.column, styles.pinned]}>{pinned}</View> : null}
       </View>
       {typeof children === 'function' ? (
         children(scrollProps)
@@ -93,6 +91,8 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   top: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: spacing.lg },
+  pinned: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  opaque: { backgroundColor: colors.page },
   stack: { gap: spacing.md },
   footer: { gap: spacing.sm, paddingTop: spacing.sm },
 });

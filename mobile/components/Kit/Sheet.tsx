@@ -14,6 +14,7 @@ import {
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MAX_CONTENT_WIDTH, radius, spacing } from '@/lib/theme';
+import { useCoverScreens } from './BehindSheets';
 import { Text } from './Text';
 
 const ENTRY_DISTANCE = 120;
@@ -32,6 +33,7 @@ interface SheetProps {
 
 /** Drawn in the app's own tree and not in a native modal, which would stay above the lock screen. */
 export function Sheet({ visible, ...props }: SheetProps): ReactElement | null {
+  useCoverScreens(visible);
   if (!visible) return null;
   return (
     <Portal>
@@ -74,7 +76,7 @@ function OpenSheet({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      accessibilityViewIsModal
+
       style={[styles.layer, { paddingTop: insets.top + spacing.xl }]}
     >
       <Pressable role="button" accessibilityLabel="Dismiss" onPress={onClose} style={styles.scrim} />

@@ -35,13 +35,19 @@ export function BenchmarkChoice({ value, onChange }: BenchmarkChoiceProps): Reac
           {[null, ...unlisted, ...symbols].map((symbol) => (
             <Chip
               key={symbol ?? ''}
-              label={symbol ?? 'No benchmark'}
+              label={symbol ?? 'None'}
+              accessibilityLabel={symbol ?? 'No benchmark'}
               selected={symbol === value}
               onPress={() => onChange(symbol)}
             />
           ))}
           {canEdit && (
-            <Chip icon="add" label="Add a benchmark" onPress={() => router.push('/data/benchmark')} />
+            <Chip
+              icon="add"
+              label="Add"
+              accessibilityLabel="Add a benchmark"
+              onPress={() => router.push('/data/benchmark')}
+            />
           )}
         </ChipRow>
       </View>

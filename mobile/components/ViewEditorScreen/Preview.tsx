@@ -19,7 +19,7 @@ export function Preview({ report, error, refetch }: ReportState): ReactElement {
   const updating = !report && !error;
 
   return (
-    <Card testID="view-preview" title={report ? titleOf(report.coverage) : 'Preview'} style={styles.preview}>
+    <Card testID="view-preview" title={report ? titleOf(report.coverage) : 'Preview'}>
       <View aria-busy={updating} style={updating && styles.outdated}>
         <ReportPreview report={updating ? last : report} error={error} refetch={refetch} />
       </View>

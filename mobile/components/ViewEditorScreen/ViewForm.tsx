@@ -3,6 +3,7 @@ import { groupBysOf, PERIODS, WIDGET_TYPES, type GroupBy } from '@family-office/
 import { DIMENSION_LABELS, PERIOD_LABELS, WIDGET_LABELS } from '@family-office/core/views/labels';
 import { takesBenchmark } from '@family-office/core/views/settings';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ChoiceField, Choices } from '@/components/Fields/ChoiceField';
 import { CurrencyField } from '@/components/Fields/CurrencyField';
 import { FieldFrame } from '@/components/Fields/FieldFrame';
@@ -22,6 +23,9 @@ import { Preview } from './Preview';
 const WIDGET_OPTIONS = WIDGET_TYPES.map((value) => ({ value, label: WIDGET_LABELS[value] }));
 const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
 
+/** On a shorter screen a pinned preview would leave no room between itself and the keyboard. */
+const PIN_FROM_HEIGHT = 780;
+
 interface ViewFormProps {
   start: ViewDraft;
   saved?: View;
@@ -31,6 +35,8 @@ export function ViewForm({ start, saved }: ViewFormProps): ReactElement {
   const editor = useViewEditor(start, saved);
   const { form, settings, suggestedName, change } = editor;
   const preview = useReport({ ...settings, portfolioId: usePortfolio().id });
+  const { height, fontScale } = useWindowDimensions();
+  const pinPreview = height / fontScale >= PIN_FROM_HEIGHT;
   const groupBys = groupBysOf(settings.widgetType).map((value) => ({
     value,
     label: DIMENSION_LABELS[value],
@@ -49,8 +55,9 @@ export function ViewForm({ start, saved }: ViewFormProps): ReactElement {
       onSave={editor.save}
       onSaved={editor.onSaved}
       backTo="/views"
+      pinned={pinPreview && <Preview {...preview} />}
     >
-      <Preview {...preview} />
+      {!pinPreview && <Preview {...preview} />}
       <TextField
         control={form.control}
         name="name"
@@ -93,7 +100,7 @@ export function ViewForm({ start, saved }: ViewFormProps): ReactElement {
       <CurrencyField control={form.control} name="currency" label="Currency" />
       <SwitchRow
         title="Show on Home"
-        subtitle="Bookmarked views are there when you sign in"
+        subtitle="It will be there when you sign in"
         value={settings.bookmarked}
         onValueChange={(bookmarked) => change({ bookmarked })}
       />

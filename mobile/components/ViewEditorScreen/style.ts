@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '@/lib/theme';
 
 export const styles = StyleSheet.create({
-  preview: { minHeight: 196 },
   outdated: { opacity: 0.35 },
   chips: { paddingVertical: 6 },
   filter: {

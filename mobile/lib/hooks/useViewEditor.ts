@@ -59,7 +59,6 @@ export function useViewEditor(start: ViewDraft, saved?: View): ViewEditor {
   const suggestedName = suggestName(settings, names, baseCurrency);
 
   function change(changes: Partial<ViewValues>): void {
-    // Setting a nested value merges it into the old one, which would keep a filter that was just removed.
     form.reset({ ...form.getValues(), ...changes }, { keepDefaultValues: true });
   }
 

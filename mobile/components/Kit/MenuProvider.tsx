@@ -1,32 +1,19 @@
-import { useActionSheet } from '@expo/react-native-action-sheet';
-import { useCallback } from 'react';
+import { ActionSheetProvider, type ActionSheetProviderRef } from '@expo/react-native-action-sheet';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, fonts, MAX_CONTENT_WIDTH, radius, spacing } from '@/lib/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import { CANCEL, MenuContext, type Menu } from './useActionMenu';
 
-export interface MenuAction {
-  label: string;
-  icon?: IconName;
-  destructive?: boolean;
-  onPress: () => void;
-}
-
-interface Menu {
-  title?: string;
-  actions: MenuAction[];
-}
-
-const cancel: MenuAction = { label: 'Cancel', icon: 'close', onPress: () => undefined };
-
-export function useActionMenu(): (menu: Menu) => void {
-  const { showActionSheetWithOptions } = useActionSheet();
+export function MenuProvider({ children }: { children: ReactElement }): ReactElement {
+  const sheet = useRef<ActionSheetProviderRef>(null);
   const { bottom } = useSafeAreaInsets();
 
-  return useCallback(
-    ({ title, actions }) => {
-      const entries = [...actions, cancel];
-      showActionSheetWithOptions(
+  const show = useCallback(
+    ({ title, actions }: Menu) => {
+      const entries = [...actions, CANCEL];
+      sheet.current?.showActionSheetWithOptions(
         {
           title,
           options: entries.map(({ label }) => label),
@@ -45,7 +32,16 @@ export function useActionMenu(): (menu: Menu) => void {
         (index) => entries[index ?? actions.length]?.onPress(),
       );
     },
-    [bottom, showActionSheetWithOptions],
+    [bottom],
+  );
+
+  return (
+    <MenuContext value={show}>
+      {/* iOS's own action sheet would stay above the lock screen. */}
+      <ActionSheetProvider ref={sheet} useCustomActionSheet>
+        {children}
+      </ActionSheetProvider>
+    </MenuContext>
   );
 }
 
