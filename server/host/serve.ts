@@ -8,6 +8,7 @@ import { CLIENT_ADDRESS_HEADER, findClientAddress } from '@/lib/http/clientAddre
 import { asApiError, SERVER_FAULT, unavailable } from '@/lib/http/errors';
 import { undoUnfinishedImports } from '@/lib/imports/journal';
 import { allJobs } from '@/lib/jobs/allJobs';
+import { finishInterruptedSyncs } from '@/lib/links/jobs';
 import { runtime } from '@/lib/runtime';
 import { IN_MEMORY, type Settings } from '@/lib/settings';
 import { startRuntime } from '@/lib/startRuntime';
@@ -90,6 +91,7 @@ export async function serve(settings: Settings): Promise<RunningServer> {
   const storage = await openStorage(settings);
   const { jobs, log, aggregator } = startRuntime(settings, storage.database, storage.secretKey);
   await undoUnfinishedImports(storage.database.db);
+  await finishInterruptedSyncs();
   answerOperators(storage);
   const api = await serveApi();
 
@@ -108,7 +110,7 @@ export async function serve(settings: Settings): Promise<RunningServer> {
 
   const tidy = (): unknown =>
     tidyEmbedded(storage.database).catch((err: unknown) => log.error({ err }, 'Database upkeep failed'));
-  const upkeep = settings.DATABASE_URL ? undefined : setInterval(tidy, TIDY_EVERY_MS);
+  const upkeep = storage.database.isEmbedded ? setInterval(tidy, TIDY_EVERY_MS) : undefined;
 
   return {
     origin,

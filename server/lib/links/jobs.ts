@@ -1,4 +1,5 @@
 import { gt, lte } from 'drizzle-orm';
+import type { Db } from '@/db/client';
 import { derivations, links } from '@/db/schema/links';
 import type { Job } from '@/lib/jobs/queue';
 import { runtime } from '@/lib/runtime';
@@ -20,6 +21,23 @@ export const finishImportJob: Job<{ portfolioId: string }> = {
   run: ({ portfolioId }) => reconcile(runtime().db, portfolioId),
 };
 
+function portfoliosBehind(db: Db): Promise<{ portfolioId: string }[]> {
+  return db
+    .select({ portfolioId: derivations.portfolioId })
+    .from(derivations)
+    .where(gt(derivations.asked, derivations.applied));
+}
+
+/** For start-up, so that no report rests on an import that a crash cut short. The schedule retries a failure. */
+export async function finishInterruptedSyncs(): Promise<void> {
+  const { db, log } = runtime();
+  for (const { portfolioId } of await portfoliosBehind(db)) {
+    await reconcile(db, portfolioId).catch((err: unknown) =>
+      log.error({ err, portfolioId }, 'A sync could not be finished'),
+    );
+  }
+}
+
 /** Each link is due a day after its last sync, sooner after a failure, and at once after a crash. */
 export const queueDueLinksJob: Job = {
   name: 'queue-due-links',
@@ -29,10 +47,7 @@ export const queueDueLinksJob: Job = {
     const { db, jobs } = runtime();
     const due = await db.select({ linkId: links.id }).from(links).where(lte(links.nextSyncAt, new Date()));
     for (const data of due) await jobs.send(syncLinkJob, data, { singletonKey: data.linkId });
-    const behind = await db
-      .select({ portfolioId: derivations.portfolioId })
-      .from(derivations)
-      .where(gt(derivations.asked, derivations.applied));
-    for (const data of behind) await jobs.send(finishImportJob, data, { singletonKey: data.portfolioId });
+    for (const data of await portfoliosBehind(db))
+      await jobs.send(finishImportJob, data, { singletonKey: data.portfolioId });
   },
 };
