@@ -36,7 +36,7 @@ test('the gallery previews the user’s figures, one tap adds a card, and its ba
 
   await button(page, '1 rate missing').first().tap();
   await expect(page.getByLabel('Date', { exact: true })).toHaveValue(lastMonth.middle);
-  await page.getByRole('textbox', { name: /^Rate/ }).fill('1.10');
+  await page.getByRole('textbox', { name: '1 EUR in USD' }).fill('1.10');
   await button(page, 'Save').tap();
   await expect(cards(page).getByTestId('headline')).toHaveText(['$155,000', '$155,000']);
   await expect(button(page, '1 rate missing')).toHaveCount(0);

@@ -43,6 +43,8 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
   const plot = useMemo(() => plotOf(axis, columns, width, plotHeight, edgeToEdge), [axis, columns, width, plotHeight, edgeToEdge]);
 
   const marked = selected ?? columns - 1;
+  // Without grid lines, this is all that shows the blank periods before the first figure.
+  const floor = shape === 'bars' ? plot.y(0) : plotHeight - 1;
   const markedValue = series[0]?.values[marked];
 
   return (
@@ -69,6 +71,7 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
               axis.ticks.map((tick) => (
                 <Line key={tick} x2={width} y1={plot.y(tick)} y2={plot.y(tick)} stroke={colors.hairline} />
               ))}
+            {!gridLines && series.every(({ values }) => values[0] === null) && (<Line x2={width} y1={floor} y2={floor} stroke={colors.hairline} />)}
             {shape === 'bars' ? (
               <BarMarks plot={plot} series={series} emphasised={series.length === 1 ? marked : undefined} />
             ) : (

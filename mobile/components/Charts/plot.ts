@@ -1,5 +1,6 @@
 export interface Series {
   color: string;
+  name?: string;
   /** One a period. Null is blank, and draws nothing. */
   values: (number | null)[];
   /** Of a stacked series: where each bar starts. Its values are then where they end. */
@@ -49,14 +50,14 @@ export function valueAxisOf(series: Series[], fromZero: boolean, smallestStep: n
 /** Piles the series up from zero: positive values above it, and negative ones below. */
 export function stacked(series: Series[]): Series[] {
   const [above, below]: [number[], number[]] = [[], []];
-  return series.map(({ color, values }) => {
+  return series.map(({ values, ...look }) => {
     const bases = values.map((value, index) => ((value ?? 0) < 0 ? below : above)[index] ?? 0);
     const ends = values.map((value, index) => {
       if (!value) return null;
       const pile = value < 0 ? below : above;
       return (pile[index] = (pile[index] ?? 0) + value);
     });
-    return { color, values: ends, bases };
+    return { ...look, values: ends, bases };
   });
 }
 

@@ -23,21 +23,24 @@ import { styles } from './style';
 
 const CARDS_IN_FIRST_FRAME = 3;
 const addWidget = { label: 'Add a widget', onPress: () => router.push('/gallery') };
+const openAccounts = (): void => router.push('/data/accounts');
 
 export function HomeScreen(): ReactElement {
-  const { name } = usePortfolio();
+  const { name, canEdit } = usePortfolio();
   const { entries, isLoaded, error, updatedAt, refetch, moveCard, actionsFor } = useHomeScreen();
   const isNarrow = useIsNarrow();
   const refresh = useRefresh(refetch);
 
   const waiting = error ? <ErrorState message={errorMessage(error)} onRetry={refetch} /> : <LoadingState />;
   const empty = (
+<>
     <EmptyState
       icon="bookmark-outline"
       title="Make this page yours"
       message="The views that you bookmark wait here each time you sign in."
       action={addWidget}
     />
+{canEdit && <Button variant="text" label="Enter accounts and holdings" onPress={openAccounts} />}</>
   );
   const footer = (
     <View style={styles.footer}>
@@ -90,7 +93,7 @@ function HeaderButtons(): ReactElement {
         onPress={toggleStealth}
       />
       <IconButton icon="albums-outline" label="Views" onPress={() => router.push('/views')} />
-      <IconButton icon="server-outline" label="Data" onPress={() => router.push('/data/accounts')} />
+      <IconButton icon="server-outline" label="Data" onPress={openAccounts} />
       <IconButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />
     </>
   );

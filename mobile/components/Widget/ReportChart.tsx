@@ -9,6 +9,7 @@ import { useStealth } from '@/lib/hooks/useStealth';
 import { benchmarkText } from '@/lib/reports/benchmark';
 import { periodTitle } from '@/lib/reports/periods';
 import { seriesOf } from '@/lib/reports/series';
+import { Legend } from './Legend';
 
 function percentTick(value: number, ticks: number[]): string {
   const written = (ratio: number, decimals: number): string => formatPercent(ratio.toFixed(6), { decimals });
@@ -60,10 +61,16 @@ export function ReportChart({ report, detailed, ...chart }: ReportChartProps): R
       }
     />
   );
-  if (chart.onSelect) return drawing;
   return (
-    <View role="img" accessibilityLabel={`Chart of the last ${periods.length} ${kind}s`}>
-      {drawing}
-    </View>
+    <>
+      {chart.onSelect ? (
+        drawing
+      ) : (
+        <View role="img" accessibilityLabel={`Chart of the last ${periods.length} ${kind}s`}>
+          {drawing}
+        </View>
+      )}
+      {detailed && <Legend series={series} />}
+    </>
   );
 }

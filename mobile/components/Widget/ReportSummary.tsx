@@ -51,7 +51,7 @@ function NetWorthSummary({ report, brief }: SummaryProps): ReactElement {
       <FactLine>
         {total.change && <Change report={report} index={index} />}
         {isNonZero(total.liabilities) &&
-          `Liabilities ${amountText(total.liabilities.replace('-', ''), currency, { form: 'whole' })}`}
+          `Liabilities\u00a0${amountText(total.liabilities.replace('-', ''), currency, { form: 'whole' })}`}
       </FactLine>
       <SmallChart report={report} />
       {groupBy &&

@@ -84,6 +84,7 @@ const PeriodRow = memo(function PeriodRow({ report, period, index, isSelected, o
   return (
     <Touchable
       testID="period-row"
+      accessibilityState={{ selected: isSelected }}
       onPress={() => onSelect(index)}
       style={[styles.periodRow, isSelected && styles.selectedRow]}
     >

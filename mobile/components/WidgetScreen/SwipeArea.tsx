@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Platform } from 'react-native';
+import { Animated, Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { feelTick } from '@/lib/device/haptics';
 import { styles } from './style';
@@ -24,6 +24,7 @@ interface SwipeAreaProps {
 /** Turns the page on a sideways swipe. Only one page is ever drawn, however many there are. */
 export function SwipeArea({ position, onPrevious, onNext, children }: SwipeAreaProps): ReactElement {
   const [offset] = useState(() => new Animated.Value(0));
+  const [swiping, setSwiping] = useState(false);
   const shown = useRef(position);
 
   useLayoutEffect(() => {
@@ -37,10 +38,11 @@ export function SwipeArea({ position, onPrevious, onNext, children }: SwipeAreaP
 
   const turnFor = (distance: number): (() => void) | undefined => (distance < 0 ? onNext : onPrevious);
   const swipe = Gesture.Pan()
-    .withTestId('view-swipe')
     .runOnJS(true)
     .activeOffsetX([-SWIPE_START, SWIPE_START])
     .failOffsetY([-SCROLL_START, SCROLL_START])
+    .onStart(() => setSwiping(true))
+    .onFinalize(() => setSwiping(false))
     .onUpdate(({ translationX }) =>
       offset.setValue(translationX * (turnFor(translationX) ? 1 : END_RESISTANCE)),
     )
@@ -56,7 +58,8 @@ export function SwipeArea({ position, onPrevious, onNext, children }: SwipeAreaP
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <Animated.View collapsable={false} style={[styles.page, { transform: [{ translateX: offset }] }]}>
-        {children}
+        {/* A mouse that lets go over a row would otherwise press it. */}
+        <View pointerEvents={swiping ? 'none' : 'auto'} style={styles.page}>{children}</View>
       </Animated.View>
     </GestureDetector>
   );

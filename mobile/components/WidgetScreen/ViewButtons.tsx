@@ -5,12 +5,16 @@ import { IconButton } from '@/components/Kit/IconButton';
 import { useActionMenu, type MenuAction } from '@/components/Kit/useActionMenu';
 import { ShareSheet } from '@/components/Sharing/ShareSheet';
 import { editorHref } from '@/lib/editorHref';
+import { useCsvExport } from '@/lib/hooks/useCsvExport';
 import type { ExploredReport } from '@/lib/hooks/useExploredReport';
 import { useStealth } from '@/lib/hooks/useStealth';
-import { useTableExport } from '@/lib/hooks/useTableExport';
+import { useToday } from '@/lib/hooks/useToday';
 import { useViewActions } from '@/lib/hooks/useViewActions';
+import { fileNameOf } from '@/lib/reports/fileName';
+import { reportRequestOf } from '@/lib/reports/request';
 import { stealthSwitchOf } from '@/lib/stealthSwitch';
 import { showToast } from '@/lib/toast';
+import { useExportReportMutation } from '@/store/endpoints/reports';
 
 interface ViewButtonsProps {
   view: View;
@@ -23,7 +27,9 @@ interface ViewButtonsProps {
 /** The header's actions. Another member's view can be copied, shared and exported, but never changed. */
 export function ViewButtons({ view, isOwn, explored, onCopied, onDelete }: ViewButtonsProps): ReactElement {
   const { copy, toggleBookmark } = useViewActions();
-  const exportTable = useTableExport();
+  const saveCsv = useCsvExport();
+  const [fetchTable] = useExportReportMutation();
+  const today = useToday();
   const showMenu = useActionMenu();
   const { stealth, toggleStealth } = useStealth();
   const [sharing, setSharing] = useState(false);
@@ -34,9 +40,16 @@ export function ViewButtons({ view, isOwn, explored, onCopied, onDelete }: ViewB
     showToast({ message: 'This is your copy', tone: 'success' });
   }
 
+  function exportTable(): void {
+    void saveCsv({
+      fileName: fileNameOf(view.name, today, 'csv'),
+      fetchText: () => fetchTable(reportRequestOf(settings)).unwrap(),
+    });
+  }
+
   const forAnyone: MenuAction[] = [
     { label: 'Copy', icon: 'copy-outline', onPress: copyAndOpen },
-    { label: 'Export table as CSV', icon: 'download-outline', onPress: () => void exportTable(settings) },
+    { label: 'Export table as CSV', icon: 'download-outline', onPress: exportTable },
 { ...stealthSwitchOf(stealth), onPress: toggleStealth },
   ];
   const forOwner: MenuAction[] = [

@@ -17,8 +17,8 @@ const TRANSACTIONS_RULE =
   'dated in the period, less refunds, each converted at the latest rate on or before its date.';
 
 const RULES: Record<WidgetType, string> = {
-  net_worth: `Each holding counts ${VALUES_RULE} Debts count against it.`,
-  market_value: `Each holding counts ${VALUES_RULE} Debts count against it.`,
+  net_worth: `Each holding or debt counts ${VALUES_RULE}`,
+  market_value: `Each holding or debt counts ${VALUES_RULE}`,
   cash: `Each cash holding counts ${VALUES_RULE}`,
   performance:
     'Simple Dietz: the gain, divided by the start value plus half of the flows and opening balances. It is n/a when that sum is zero or less.',

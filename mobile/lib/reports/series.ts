@@ -26,6 +26,7 @@ function stackOf(report: Report): Series[] | undefined {
   if (parts.length < 2 || parts.length > COLOUR_COUNT) return undefined;
   return stacked(
     parts.map((part) => ({
+      name: part.label,
       color: groupAppearance(part, groupBy).color,
       values: periods.map(({ groups }) => plotted(groups.find(({ key }) => key === part.key)?.value)),
     })),
@@ -33,7 +34,7 @@ function stackOf(report: Report): Series[] | undefined {
 }
 
 export function seriesOf(report: Report): Series[] {
-  const { widgetType, periods, benchmark } = report;
+  const { widgetType, periods } = report;
   const color = COLORS[widgetType];
   if (widgetType !== 'performance') {
     const stack = widgetType === 'market_value' ? stackOf(report) : undefined;
@@ -41,5 +42,6 @@ export function seriesOf(report: Report): Series[] {
   }
   const returns = { color, values: periods.map(({ total }) => plotted(total.return)) };
   const indexReturns = periods.map(({ total, benchmarkReturn }) => plotted(total.value && benchmarkReturn));
-  return benchmark ? [returns, { color: colors.benchmark, values: indexReturns }] : [returns];
+  const hasBenchmark = indexReturns.some((value) => value !== null);
+  return hasBenchmark ? [returns, { color: colors.benchmark, values: indexReturns }] : [returns];
 }
