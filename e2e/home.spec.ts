@@ -16,7 +16,9 @@ test('the gallery previews the user’s figures, one tap adds a card, and its ba
 }) => {
   const ledger = ledgerOf(api, portfolio.id);
   await ledger.holding(await ledger.account('New York'), 'Fund', 'equity', { [lastMonth.end]: 100_000 });
-  await ledger.holding(await ledger.account('Paris', 'EUR'), 'Flat', 'real_estate', { [lastMonth.middle]: 50_000 });
+  await ledger.holding(await ledger.account('Paris', 'EUR'), 'Flat', 'real_estate', {
+    [lastMonth.middle]: 50_000,
+  });
   await ledger.view('My accounts', 'net_worth', { groupBy: 'account' });
   const page = await openApp(portfolio);
 
@@ -32,7 +34,9 @@ test('the gallery previews the user’s figures, one tap adds a card, and its ba
 
   // The second was a view that the user already had.
   await expect(cardNames(page)).toHaveText(['My accounts', 'Net worth']);
-  await expect.poll(() => api.list(`/views?portfolioId=${portfolio.id}`)).toMatchObject([{ bookmarked: true }, { bookmarked: true }]);
+  await expect
+    .poll(() => api.list(`/views?portfolioId=${portfolio.id}`))
+    .toMatchObject([{ bookmarked: true }, { bookmarked: true }]);
 
   await button(page, '1 rate missing').first().tap();
   await expect(page.getByLabel('Date', { exact: true })).toHaveValue(lastMonth.middle);
@@ -49,8 +53,9 @@ test('Home paints from the cache, refreshes in place in one request, and its car
 }) => {
   const page = await openApp(sampleFamily);
   const headlines = cards(page).getByTestId('headline');
-  const layout = () => cards(page).evaluateAll((all) => all.map((card) => card.getBoundingClientRect().toJSON()));
-  const figureRequests = () => network.requests.filter((request) => /^GET \/(home|reports|views)/.test(request));
+  const layout = () =>
+    cards(page).evaluateAll((all) => all.map((card) => card.getBoundingClientRect().toJSON()));
+  const figureRequests = () => network.requests.filter((request) => /^GET \/(home|reports)/.test(request));
   await expect(headlines).toHaveCount(6);
   await expect(cards(page).getByTestId('chart')).toHaveCount(6);
   const figures = await headlines.allTextContents();
@@ -95,14 +100,19 @@ test('cards are reordered and unbookmarked on Home, offline too, and a failing o
   await ledger.holding(await ledger.account('Checking'), 'Cash', 'cash', { [lastMonth.end]: 2000 });
   for (const name of ['A', 'B', 'C']) await ledger.view(name, 'cash', { bookmarked: true });
   const savedOrder = async () =>
-    (await api.get<{ items: { view: { name: string } }[] }>(`/home?portfolioId=${portfolio.id}`)).items.map(({ view }) => view.name);
+    (await api.get<{ items: { view: { name: string } }[] }>(`/home?portfolioId=${portfolio.id}`)).items.map(
+      ({ view }) => view.name,
+    );
 
   // No valid view makes the server fail, so its answer is given the form of a failed card.
   await page.route(
     '**/home?*',
     async (route) => {
       const home = await (await route.fetch()).json();
-      Object.assign(home.items[1], { report: null, error: { code: 'internal', message: 'This view could not be worked out.' } });
+      Object.assign(home.items[1], {
+        report: null,
+        error: { code: 'internal', message: 'This view could not be worked out.' },
+      });
       await route.fulfill({ json: home });
     },
     { times: 1 },

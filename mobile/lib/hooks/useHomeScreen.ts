@@ -34,7 +34,8 @@ export function useHomeScreen(): HomeController {
 
   const entries = useMemo(
     () =>
-      views
+      // Until Home has answered, each card would ask for a report of its own.
+      (home ? views : [])
         .filter(({ bookmarked }) => bookmarked)
         .map((view) => ({
           view,

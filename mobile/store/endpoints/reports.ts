@@ -41,7 +41,8 @@ function drillDown<Request extends ReportRequest>(list: string) {
       params: { ...params, limit: DRILL_PAGE_SIZE, cursor: pageParam ?? undefined },
     }),
     providesTags: ['reports' as const],
-    keepUnusedDataFor: 60,
+    // Drill-downs are many and seldom reopened, so they leave the device's cache to the reports.
+    keepUnusedDataFor: 0,
   };
 }
 
