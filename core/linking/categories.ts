@@ -13,6 +13,8 @@ export interface Reading {
 
 export const TRANSFER_CATEGORY = 'Transfer';
 export const TRADE_CATEGORY = 'Trade';
+export const LOAN_CATEGORY = 'Loan payments';
+export const SALARY_CATEGORY = 'Salary';
 const UNCATEGORISED = 'Uncategorised';
 
 const TRANSFER = anyOf(
@@ -30,7 +32,7 @@ const SELL = anyOf('sell, sold, sale, redemption, redeemed, matured, maturity');
 const CASH_MOVE = anyOf('deposit, ach, eft, check, atm, debit card, bill ?pay');
 
 const INCOME: [string, RegExp][] = [
-  ['Salary', anyOf('salary, payroll, wages?, paycheck, direct dep\\w*, bonus')],
+  [SALARY_CATEGORY, anyOf('salary, payroll, wages?, paycheck, direct dep\\w*, bonus')],
   ['Pension', anyOf('pension, social security, annuity')],
   ['Rent', anyOf('rent, rental, tenant')],
   ['Tax refund', anyOf('tax ref\\w*, irs, hmrc')],
@@ -94,7 +96,7 @@ function readEveryday(text: string, moneyIn: boolean, isCard: boolean): Reading 
 
   if (!moneyIn) {
     if (PAYS_A_LOAN.test(text) && !FEE.test(text))
-      return { ...known('expense', 'Loan payments', true), wording: 'transfer' };
+      return { ...known('expense', LOAN_CATEGORY, true), wording: 'transfer' };
     const category = categoryIn(SPENDING, text);
     const reading = (!category && readReturn(text, false)) || household('expense', category);
     // What a card pays for is a purchase, even if the same sum arrives somewhere else.

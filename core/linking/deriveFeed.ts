@@ -1,4 +1,5 @@
 import { absolute } from '../money/decimal';
+import { LOAN_CATEGORY, SALARY_CATEGORY } from './categories';
 import { type DerivedAccount, deriveAccount, transactionOf } from './deriveAccount';
 import { continueHandKept } from './handover';
 import { BALANCE_KEY, type Feed, type IdMaker, type TransactionRow, holdingIdOf } from './model';
@@ -18,15 +19,17 @@ const UNITS_BY_CURRENCY = new Map(
 );
 
 export interface DerivedFeed extends DerivedAccount {
-  /** The large entries that matched nothing. */
+  /** The large entries and loan payments that matched nothing. */
   reviewIds: string[];
 }
 
 function needsReview(posting: Posting): boolean {
   const { entry, feed } = posting;
   if (!entry || entry.reviewed || posting.transferKey || posting.chosenCategory) return false;
+  // Until it is marked as a transfer, the debt that it repays shrinks as if by a gain.
+  if (posting.category === LOAN_CATEGORY) return true;
   const large = LARGE_CENTS * (UNITS_BY_CURRENCY.get(feed.currency) ?? 1n);
-  return isFlow(posting) && posting.category !== 'Salary' && absolute(posting.cents) >= large;
+  return isFlow(posting) && posting.category !== SALARY_CATEGORY && absolute(posting.cents) >= large;
 }
 
 function otherSideOf(marked: Posting, feeds: Feed[], idOf: IdMaker): TransactionRow[] {

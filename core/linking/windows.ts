@@ -35,7 +35,14 @@ export function latestWindow(coverages: Coverage[], today: Day): Span {
   return { from: later(earlier(from, today), longest), through: today };
 }
 
-function windowsOver({ from, through }: Span): Span[] {
+function windowsForwards({ from, through }: Span): Span[] {
+  const windows: Span[] = [];
+  for (let start = from; start <= through; start = addDays(start, WINDOW_DAYS))
+    windows.push({ from: start, through: earlier(addDays(start, WINDOW_DAYS - 1), through) });
+  return windows;
+}
+
+function windowsBackwards({ from, through }: Span): Span[] {
   const windows: Span[] = [];
   for (let end = through; end >= from; end = addDays(end, -WINDOW_DAYS))
     windows.push({ from: later(addDays(end, 1 - WINDOW_DAYS), from), through: end });
@@ -49,7 +56,7 @@ function windowsOver({ from, through }: Span): Span[] {
 export function earlierWindows(coverages: Coverage[], latest: Span): Span[] {
   const resumed = coverages.filter(({ covered }) => covered).map(resumeFrom);
   const caughtUpFrom = resumed.reduce(earlier, latest.from);
-  const catchUp = windowsOver({ from: caughtUpFrom, through: addDays(latest.from, -1) }).reverse();
+  const catchUp = windowsForwards({ from: caughtUpFrom, through: addDays(latest.from, -1) });
 
   const short = coverages.filter(({ wantedFrom, covered }) => !covered || covered.from > wantedFrom);
   if (short.length === 0) return catchUp;
@@ -57,7 +64,7 @@ export function earlierWindows(coverages: Coverage[], latest: Span): Span[] {
   const until = short
     .map(({ covered }) => earlier(covered?.from ?? caughtUpFrom, caughtUpFrom))
     .reduce(later);
-  return [...catchUp, ...windowsOver({ from, through: addDays(until, -1) })];
+  return [...catchUp, ...windowsBackwards({ from, through: addDays(until, -1) })];
 }
 
 /** Grows a span by the windows that touch it, and by those that then do. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isPrivateTransport } from './links/provider/origin';
 
 /** The DATA_DIR value that keeps everything in memory and loses it at exit. */
 export const IN_MEMORY = ':memory:';
@@ -23,7 +24,12 @@ const environmentSchema = z
     SMTP_URL: address(/^smtps?:$/, 'smtps://user:password@host').optional(),
     MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
     SIGN_UP: z.enum(['open', 'invited'], 'must be "open" or "invited"').default('open'),
-    AGGREGATOR_URL: address(/^https?:$/, 'https://provider.example/simplefin').optional(),
+    AGGREGATOR_URL: address(/^https?:$/, 'https://provider.example/simplefin')
+      .refine(
+        (url) => !URL.canParse(url) || isPrivateTransport(new URL(url)),
+        'must use https, unless it is on this machine',
+      )
+      .optional(),
     AGGREGATOR_DAILY_REQUESTS: wholeNumber(1, 100_000).default(24),
     TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

@@ -8,6 +8,7 @@ import { accounts, holdings, transactions } from '@/db/schema/ledger';
 import { deletedViews, views } from '@/db/schema/views';
 import { conflict, notFound } from '@/lib/http/errors';
 import { nextVersion } from '@/lib/http/versioning';
+import { renameInPayeeRules } from '@/lib/links/review/rules';
 import { recordCategoryRename } from './categoryRenames';
 
 const CARRIERS = {
@@ -77,6 +78,9 @@ export async function renameLabel(db: Db, rename: RenameLabel): Promise<RenamedL
   }
 
   await renameInData(db, rename);
-  if (dimension === 'category') await recordCategoryRename(db, rename);
+  if (dimension === 'category') {
+    await recordCategoryRename(db, rename);
+    await renameInPayeeRules(db, rename);
+  }
   return { records, views: await renameInViews(db, rename) };
 }

@@ -14,7 +14,7 @@ import { findTransfers } from '@family-office/core/linking/transfers';
 import type { AssetClass } from '@family-office/core/schemas/holdings';
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '@/db/client';
-import { holdings, transactions } from '@/db/schema/ledger';
+import { accounts, holdings, transactions } from '@/db/schema/ledger';
 import { entries, feedImports, payeeRules, snapshots } from '@/db/schema/links';
 import { type StoredFeed, feedsOfPortfolio } from '../records';
 import { idOf } from './ids';
@@ -49,12 +49,13 @@ async function chosenRemainderClass(db: Db, feed: StoredFeed): Promise<AssetClas
 }
 
 async function readFeed(db: Db, stored: StoredFeed, accountId: string): Promise<Feed> {
-  const { id, name, currency, handover, covered } = stored;
+  const { id, currency, handover, covered } = stored;
+  const [account] = await db.select({ name: accounts.name }).from(accounts).where(eq(accounts.id, accountId));
   return {
     ...settingsOf(stored),
     id,
     accountId,
-    name,
+    name: account?.name ?? stored.name,
     currency,
     handover,
     coveredFrom: covered?.from ?? null,

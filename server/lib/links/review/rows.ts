@@ -110,7 +110,7 @@ export async function updateImportedRow(
     const isRule = always && (transfer !== undefined || category !== undefined);
 
     if (isRule) await storePayeeRule(tx, scope.portfolioId, entry, { transfer, category });
-    const mark = transfer === undefined ? {} : { transfer: isRule ? null : transfer };
+    const mark = transfer === undefined ? {} : { transfer: isRule ? null : transfer, settled: false };
     await tx
       .update(entries)
       .set({ ...mark, reviewed: true })

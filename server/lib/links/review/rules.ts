@@ -1,7 +1,8 @@
 import type { PayeeChoice } from '@family-office/core/linking/model';
 import { payeeKey, payeeOf } from '@family-office/core/linking/text';
 import type { PayeeRule } from '@family-office/core/schemas/importedRows';
-import { eq } from 'drizzle-orm';
+import type { RenameLabel } from '@family-office/core/schemas/labels';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from '@/db/client';
 import { payeeRules } from '@/db/schema/links';
 import { invalidField } from '@/lib/http/errors';
@@ -46,4 +47,11 @@ export async function storePayeeRule(
 
 export async function deletePayeeRule(scope: Scope, id: string): Promise<void> {
   await changeAndReconcile(scope, (tx) => tx.delete(payeeRules).where(eq(payeeRules.id, id)));
+}
+
+export async function renameInPayeeRules(tx: Db, { portfolioId, from, to }: RenameLabel): Promise<void> {
+  await tx
+    .update(payeeRules)
+    .set({ category: to })
+    .where(and(eq(payeeRules.portfolioId, portfolioId), eq(payeeRules.category, from)));
 }

@@ -4,14 +4,28 @@ import type { Holding } from '@family-office/core/schemas/holdings';
 import type { Link, LinkedAccount, SyncResult } from '@family-office/core/schemas/links';
 import type { Report } from '@family-office/core/schemas/reports';
 import type { Transaction } from '@family-office/core/schemas/transactions';
-import { vi } from 'vitest';
+import { beforeEach, vi } from 'vitest';
 import { sessions } from '@/db/schema/sessions';
-import type { TestApi } from '@/testing/api';
+import type { Environment } from '@/lib/settings';
+import { type TestApi, startApi } from '@/testing/api';
 
-/** Sets the clock to noon UTC on a day, keeping everyone signed in. */
-export async function goTo(api: TestApi, day: string): Promise<void> {
-  vi.setSystemTime(`${day}T12:00:00Z`);
+const TODAY = '2026-06-28';
+
+/** Sets the clock to a day and time in UTC, keeping everyone signed in. */
+export async function goTo(api: TestApi, day: string, time = '12:00'): Promise<void> {
+  vi.setSystemTime(`${day}T${time}Z`);
   await api.db.update(sessions).set({ tokenExpiresAt: new Date('2999-01-01') });
+}
+
+/**
+ * The API, with every test starting on 28 June 2026. PGlite's timers overflow when the clock goes back by over
+ * 24 days, so a test that goes further than that comes last in its file.
+ */
+export async function startOnFixedDay(environment: Environment): Promise<TestApi> {
+  vi.setSystemTime(TODAY);
+  const api = await startApi({ AGGREGATOR_DAILY_REQUESTS: '1000', ...environment });
+  beforeEach(() => goTo(api, TODAY));
+  return api;
 }
 
 /** A new family, with short ways to link and to read what its owner would see. */
