@@ -19,6 +19,7 @@ test.each([
   ['12.50-', '-12.5'],
   ['.5', '0.5'],
   ['007', '7'],
+  ['1.042505E+05', '104250.5'],
   ['-0.00', '0'],
 ])('the typed amount %s is %s', (text, value) => {
   expect(readTypedNumber(text, 2)).toEqual({ value });

@@ -1,5 +1,5 @@
 import { isCurrency } from './currencies';
-import { trimZeros } from './decimal';
+import { formatScaled, trimZeros } from './decimal';
 
 export type DecimalMark = 'point' | 'comma';
 
@@ -15,7 +15,7 @@ const MAX_LENGTH = 64;
 const SIGN = String.raw`[A-Za-z]{0,3}\p{Sc}|[A-Za-z]{3}|[Kk]r\.?|S?Fr\.?|zł|Kč|Ft`;
 // Spreadsheets put the minus or the bracket on either side of the currency sign.
 const DECORATED = new RegExp(
-  String.raw`^([-+(]?)\s*(${SIGN})?\s*([-+(]?)\s*([\d.,]+(?:[\s'’][\d.,]+)*)(?:[Ee]-(\d\d?))?\s*([-)]?)\s*(${SIGN})?\s*(\)?)$`,
+  String.raw`^([-+(]?)\s*(${SIGN})?\s*([-+(]?)\s*([\d.,]+(?:[\s'’][\d.,]+)*)(?:[Ee]([-+]?\d\d?))?\s*([-)]?)\s*(${SIGN})?\s*(\)?)$`,
   'u',
 );
 const NEGATIVE_BY_MARKS: Record<string, boolean> = { '': false, '+': false, '-': true, '()': true };
@@ -29,14 +29,12 @@ function shapeWith(decimalMark: string, groupMark: string): RegExp {
 
 const SHAPES: Record<DecimalMark, RegExp> = { point: shapeWith('.', ','), comma: shapeWith(',', '.') };
 
-function plainDecimal(digits: string, mark: DecimalMark, negative: boolean, shift: number): string | null {
+function plainDecimal(digits: string, mark: DecimalMark, negative: boolean, exponent: number): string | null {
   const [, grouped, fraction = ''] = SHAPES[mark].exec(digits) ?? [];
-  if (grouped === undefined) return null;
-  const whole = grouped.replace(/\D/g, '').padStart(shift + 1, '0');
-  const point = whole.length - shift;
-  const magnitude = trimZeros(`${whole.slice(0, point)}.${whole.slice(point)}${fraction}`).replace(
-    /^0+(?=\d)/,
-    '',
+  // A spreadsheet writes 123456789012 as 1.23457E+11, and the missing digits are not zeros.
+  if (grouped === undefined || exponent > fraction.length) return null;
+  const magnitude = trimZeros(
+    formatScaled(BigInt(grouped.replace(/\D/g, '') + fraction), fraction.length - exponent),
   );
   return negative && magnitude !== '0' ? `-${magnitude}` : magnitude;
 }

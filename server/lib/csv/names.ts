@@ -8,7 +8,9 @@ export interface Reference {
   tag?: string;
 }
 
-export const nameKey = (name: string): string => name.normalize().toLowerCase().replace(/\s+/g, ' ');
+/** Letter case, spacing, letter width and a final full stop make no other name. */
+export const nameKey = (name: string): string =>
+  name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').replace(/\.$/, '');
 
 export function readReference(text: string): Reference {
   const [, name, tag] = TAGGED.exec(text) ?? [];

@@ -1,7 +1,9 @@
+import { nameSchema } from '@family-office/core/schemas/common';
 import { ASSET_CLASSES, type AssetClass } from '@family-office/core/schemas/holdings';
 import { TRANSACTION_KINDS, type TransactionKind } from '@family-office/core/schemas/transactions';
 import type { z } from 'zod';
 import { simplified } from '@/lib/csv/header';
+import { nameKey } from '@/lib/csv/names';
 import type { Row } from '@/lib/csv/read';
 import { type Column, RowProblem, cellOf } from './sheet';
 
@@ -85,12 +87,21 @@ export const yesNoReader = choiceReader<boolean>(
 );
 
 /** Gives a label the spelling that the portfolio, or else the file, used first: "travel" joins "Travel". */
-export function spellingAfter(labels: Iterable<string | null>): (label: string | null) => string | null {
-  const exact = new Set(labels);
-  const spellings = new Map([...exact].map((label) => [label?.toLowerCase(), label]));
+function spellingAfter(stored: (string | null)[]): (label: string) => string {
+  const labels = stored.filter((label) => label !== null);
+  const spellings = new Map(labels.map((label) => [nameKey(label), label]));
   return (label) => {
-    if (label === null || exact.has(label)) return label;
-    if (!spellings.has(label.toLowerCase())) spellings.set(label.toLowerCase(), label);
-    return spellings.get(label.toLowerCase())!;
+    if (labels.includes(label)) return label;
+    if (!spellings.has(nameKey(label))) spellings.set(nameKey(label), label);
+    return spellings.get(nameKey(label))!;
   };
+}
+
+export function labelReader(
+  column: Column | undefined,
+  stored: (string | null)[],
+  schema: z.ZodType<string> = nameSchema(),
+): Reader<string> {
+  const spell = spellingAfter(stored);
+  return readerOf(column, (text, title) => spell(checked(schema, text, title)));
 }

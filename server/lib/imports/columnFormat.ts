@@ -8,6 +8,9 @@ export interface Evidence<Format extends string> {
   doubtful?: Row;
 }
 
+/** After this, any cell that needs the other format is a bad row, so reading on could change no figure. */
+const DECISIVE_LEAD = 100;
+
 /** Weighs a whole column, so that no row is read in a format of its own. */
 export async function weighColumn<Format extends string>(
   rows: Row[],
@@ -19,6 +22,7 @@ export async function weighColumn<Format extends string>(
   let isTelling = false;
   let doubtful: Row | undefined;
   await forEachPolitely(rows, (row) => {
+    if (Math.abs(lead) >= DECISIVE_LEAD) return;
     const readings = readingsOf(cellOf(row, column));
     if (!readings || readings[first] === readings[second]) return;
     if (readings[first] !== null && readings[second] !== null) {

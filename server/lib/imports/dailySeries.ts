@@ -33,12 +33,17 @@ export class DailySeries<Table extends RecordTable> {
       throw new RowProblem(`Line ${earlier.line} gives another value for the same day. Keep one of the two.`);
   }
 
-  async plan(db: Db): Promise<Counts & { changes: Change[] }> {
+  /** `isNew` spares the look-up for rows of a parent that the file itself adds. */
+  async plan(
+    db: Db,
+    isNew: (fields: Fields) => boolean = () => false,
+  ): Promise<Counts & { changes: Change[] }> {
     const add: Fields[] = [];
     const update: { from: Identified; to: Identified }[] = [];
     for (const batch of batchesOf([...this.points.values()])) {
       const given = batch.map(({ fields }) => fields);
-      const stored = new Map((await this.storedAmong(db, given)).map((row) => [row.position, row]));
+      const found = given.every(isNew) ? [] : await this.storedAmong(db, given);
+      const stored = new Map(found.map((row) => [row.position, row]));
       for (const [position, fields] of given.entries()) {
         const row = stored.get(position);
         if (!row) add.push(fields);

@@ -3,7 +3,7 @@ import { currencySchema, nameSchema } from '@family-office/core/schemas/common';
 import type { AssetClass } from '@family-office/core/schemas/holdings';
 import { splitNames } from '@/lib/csv/names';
 import type { Row } from '@/lib/csv/read';
-import { assetClassReader, needed, readerOf, schemaReader, spellingAfter, yesNoReader } from './cells';
+import { assetClassReader, needed, readerOf, schemaReader, labelReader, yesNoReader } from './cells';
 import { currencyNamedBy, refuseOtherSign } from './currencySigns';
 import {
   type AccountEntry,
@@ -42,8 +42,6 @@ export function holdingRows(
   directory: Directory,
   { portfolioId, baseCurrency }: ImportContext,
 ): HoldingRows {
-  const label = (name: string, maxLength?: number): ((row: Row) => string | null) =>
-    schemaReader(sheet.column(name), nameSchema(maxLength));
   const cells = {
     account: nameReader(sheet.column('account')),
     holding: nameReader(sheet.column('holding')),
@@ -52,13 +50,17 @@ export function holdingRows(
     assetClass: assetClassReader(sheet.column('asset class')),
     alreadyOwned: yesNoReader(sheet.column('already owned')),
     groupingIds: readerOf(sheet.column('groupings'), (text) => splitNames(text).map(directory.groupingId)),
-    strategy: label('strategy'),
-    symbol: label('symbol', 40),
-    institution: label('institution'),
-    advisor: label('advisor'),
+    strategy: labelReader(
+      sheet.column('strategy'),
+      directory.holdings.stored.map(({ strategy }) => strategy),
+    ),
+    symbol: schemaReader(sheet.column('symbol'), nameSchema(40)),
+    institution: schemaReader(sheet.column('institution'), nameSchema()),
+    advisor: labelReader(
+      sheet.column('advisor'),
+      directory.accounts.stored.map(({ advisor }) => advisor),
+    ),
   };
-  const advisorSpelling = spellingAfter(directory.accounts.stored.map(({ advisor }) => advisor));
-  const strategySpelling = spellingAfter(directory.holdings.stored.map(({ strategy }) => strategy));
   const descriptions = new Map<HoldingEntry, Description>();
 
   function accountIn(row: Row, currencySign: string | null): AccountEntry {
@@ -71,7 +73,7 @@ export function holdingRows(
       directory.accounts.add(name, { portfolioId, currency, institution: '', advisor: null });
     if (directory.accounts.added.has(account)) {
       account.institution ||= institution ?? '';
-      account.advisor ??= advisorSpelling(cells.advisor(row));
+      account.advisor ??= cells.advisor(row);
     }
     return account;
   }
@@ -119,7 +121,7 @@ export function holdingRows(
   function describe(row: Row, holding: HoldingEntry, asOf: Day, quantity: string | null): void {
     const cellsSaid = {
       assetClass: cells.assetClass(row),
-      strategy: strategySpelling(cells.strategy(row)),
+      strategy: cells.strategy(row),
       symbol: cells.symbol(row),
       alreadyOwned: cells.alreadyOwned(row),
       groupingIds: cells.groupingIds(row),

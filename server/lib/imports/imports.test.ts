@@ -41,7 +41,7 @@ describe('a file as people save it', () => {
     ],
     [
       'tabs, a mark and old line ends',
-      '\uFEFFACCOUNT\tHOLDING\tDATE\tVALUE\tASSET_CLASS\rBank\tBond\t1/31/25\t1,234.50\tFIXED INCOME\rbank\tLoan\t2/3/25\t(3,000.00)\t\r',
+      '\uFEFFACCOUNT\tHOLDING\tDATE\tVALUE\tASSET_CLASS\rBank\tBond\t1/31/25\t1,234.50\tFIXED INCOME\rbank.\tLoan\t2/3/25\t(3,000.00)\t\r',
     ],
     [
       'a title, gaps and another order',

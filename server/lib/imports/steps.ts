@@ -19,8 +19,16 @@ export interface Step {
 
 export const rowCountOf = (change: Change): number => ('add' in change ? change.add : change.update).length;
 
+/** Ids that rise: the index then grows at one place, and a day's rows keep the file's order. */
+function risingIds(): () => string {
+  const stem = randomUUID().slice(0, -6);
+  let count = 0;
+  return () => stem + (count++).toString(16).padStart(6, '0');
+}
+
 /** A plan's changes, a batch at a time. */
 export function* stepsOf(changes: Change[]): Generator<Step> {
+  const nextId = risingIds();
   for (const change of changes) {
     const { table } = change;
     const nothing: Undo = { tableName: getTableName(table), addedIds: [], previousRows: [] };
@@ -41,7 +49,7 @@ export function* stepsOf(changes: Change[]): Generator<Step> {
       continue;
     }
     for (const batch of batchesOf(change.add)) {
-      const rows = batch.map((row) => ({ id: randomUUID(), ...row }));
+      const rows = batch.map((row) => ({ id: nextId(), ...row }));
       // A row with no id of its own goes when the new row that it refers to does.
       const undo = { ...nothing, addedIds: 'id' in table ? rows.map(({ id }) => id) : [] };
       yield { rowCount: batch.length, undo, run: (tx) => insertMany(tx, table, rows) };

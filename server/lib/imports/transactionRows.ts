@@ -6,7 +6,7 @@ import { MAX_NOTE_LENGTH } from '@family-office/core/schemas/transactions';
 import { eq } from 'drizzle-orm';
 import { transactions } from '@/db/schema/ledger';
 import type { Row } from '@/lib/csv/read';
-import { kindReader, needed, readerOf, schemaReader, spellingAfter, yesNoReader } from './cells';
+import { kindReader, needed, readerOf, schemaReader, labelReader, yesNoReader } from './cells';
 import { currencyNamedBy, refuseOtherSign } from './currencySigns';
 import { dateReader } from './dateColumn';
 import {
@@ -63,13 +63,20 @@ export async function readEntries(
   context: ImportContext,
 ): Promise<FileEntry[]> {
   const { db, portfolioId } = context;
+  const categories = await db
+    .selectDistinct({ category: transactions.category })
+    .from(transactions)
+    .where(eq(transactions.portfolioId, portfolioId));
   const cells = {
     account: nameReader(sheet.column('account')),
     institution: schemaReader(sheet.column('institution'), nameSchema()),
     holding: nameReader(sheet.column('holding')),
     kind: kindReader(sheet.column('kind')),
     currency: schemaReader(sheet.column('currency'), currencySchema),
-    category: schemaReader(sheet.column('category'), nameSchema()),
+    category: labelReader(
+      sheet.column('category'),
+      categories.map(({ category }) => category),
+    ),
     groupingId: readerOf(sheet.column('grouping'), directory.groupingId),
     note: schemaReader(sheet.column('note'), nameSchema(MAX_NOTE_LENGTH)),
     household: yesNoReader(sheet.column('household')),
@@ -80,11 +87,6 @@ export async function readEntries(
     { column: sheet.column('amount'), schema: amountSchema, isAmount: true },
   ]);
   sheet.noteOtherColumns();
-  const categories = await db
-    .selectDistinct({ category: transactions.category })
-    .from(transactions)
-    .where(eq(transactions.portfolioId, portfolioId));
-  const categorySpelling = spellingAfter(categories.map(({ category }) => category));
 
   function entryIn(row: Row): Entry {
     const accountName = needed(cells.account(row), 'account');
@@ -105,7 +107,7 @@ export async function readEntries(
       kind: needed(cells.kind(row), 'kind'),
       amount,
       currency,
-      category: categorySpelling(cells.category(row)),
+      category: cells.category(row),
       groupingId: cells.groupingId(row),
       note: cells.note(row),
       household: cells.household(row) ?? false,

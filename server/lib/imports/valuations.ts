@@ -87,7 +87,8 @@ export const valuationImporter: Importer = {
       sheet.notices.add('Holdings that exist already keep their asset class, strategy and symbol.');
 
     const alreadyOwned = context.query.alreadyOwned ?? false;
-    const plan = await series.plan(context.db);
+    const freshIds = new Set<unknown>(fresh.map(([{ id }]) => id));
+    const plan = await series.plan(context.db, ({ holdingId }) => freshIds.has(holdingId));
     return {
       ...plan,
       newAccounts: namesOf(directory.accounts.added),
