@@ -10,7 +10,8 @@ const [last, second, third] = [monthsAgo(1), monthsAgo(2), monthsAgo(3)];
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
-const column = (page: Page, { name }: { name: string }) => page.getByRole('radio', { name: new RegExp(`^${name}`) });
+const column = (page: Page, { name }: { name: string }) =>
+  page.getByRole('radio', { name: new RegExp(`^${name}`) });
 const headline = (page: Page) => page.getByTestId('headline-card').getByTestId('headline');
 const groups = (page: Page) => page.getByTestId('breakdown').getByTestId('figure-row');
 const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
@@ -41,7 +42,10 @@ test('touch selects a period, the benchmark stands beside it, and chips and swip
   openApp,
 }) => {
   const { ledger, broker } = await invest(api, portfolio.id);
-  const viewId = await ledger.view('Against the index', 'performance', { groupBy: 'asset_class', benchmarkSymbol: 'IDX' });
+  const viewId = await ledger.view('Against the index', 'performance', {
+    groupBy: 'asset_class',
+    benchmarkSymbol: 'IDX',
+  });
   await ledger.view('Another widget', 'cash');
   await ledger.view('Broker alone', 'performance', { filters: { account: { in: [broker] } } });
   const page = await openApp(portfolio, { path: `/widget/${viewId}` });
@@ -51,7 +55,11 @@ test('touch selects a period, the benchmark stands beside it, and chips and swip
   await column(page, last).tap();
   await expect(headline(page)).toHaveText('+5.37%');
   await expect(page.getByText('IDX +3.00% · ahead by 2.37 points')).toBeVisible();
-  await expect(groups(page)).toContainText([/Fixed income.*\+10\.00%/, /Equity.*\+4\.88%/, /Total.*\+5\.37%/]);
+  await expect(groups(page)).toContainText([
+    /Fixed income.*\+10\.00%/,
+    /Equity.*\+4\.88%/,
+    /Total.*\+5\.37%/,
+  ]);
   await expect(page.getByTestId('period-row')).toHaveText([
     /to date0\.00%Benchmark unavailable$/,
     /\+5\.37%\+3\.00%$/,
@@ -81,7 +89,11 @@ test('touch selects a period, the benchmark stands beside it, and chips and swip
   await expect(page.getByText('View 2 of 2')).toBeVisible();
 });
 
-test('a row opens what adds up to it, shows its workings, and can be saved as a view', async ({ api, portfolio, openApp }) => {
+test('a row opens what adds up to it, shows its workings, and can be saved as a view', async ({
+  api,
+  portfolio,
+  openApp,
+}) => {
   const { ledger, broker, paris } = await invest(api, portfolio.id);
   const category = '50% off & more';
   await ledger.transaction(broker, last.start, 'expense', 120.5, { category });
@@ -124,7 +136,9 @@ test('a row opens what adds up to it, shows its workings, and can be saved as a 
   await button(page, 'Save').tap();
   await expect
     .poll(() => api.list(`/views?portfolioId=${portfolio.id}`))
-    .toContainEqual(expect.objectContaining({ widgetType: 'expenses', filters: { category: { in: [category] } } }));
+    .toContainEqual(
+      expect.objectContaining({ widgetType: 'expenses', filters: { category: { in: [category] } } }),
+    );
 });
 
 test('a view is copied, bookmarked, edited and deleted by its owner alone, and says when its account is gone', async ({
@@ -167,7 +181,11 @@ test('a view is copied, bookmarked, edited and deleted by its owner alone, and s
   await expect.poll(viewersViews).toEqual([]);
 });
 
-test('Stealth masks the shared image and drops the axis labels, and exporting asks first', async ({ api, portfolio, openApp }) => {
+test('Stealth masks the shared image and drops the axis labels, and exporting asks first', async ({
+  api,
+  portfolio,
+  openApp,
+}) => {
   const { ledger } = await invest(api, portfolio.id);
   await ledger.holding(await ledger.account('Tokyo', 'JPY'), 'Yen', 'cash', { [last.end]: 1_000_000 });
   const viewId = await ledger.view('Value / class', 'market_value', { groupBy: 'asset_class' });

@@ -21,16 +21,20 @@ export function monthsAgo(count: number): Month {
 export function ledgerOf(api: ApiClient, portfolioId: string) {
   const add = async (path: string, body: object) => (await api.post(path, body)).id;
   return {
-    account: (name: string, currency = 'USD') => add('/accounts', { portfolioId, name, institution: 'Bank', currency }),
+    account: (name: string, currency = 'USD') =>
+      add('/accounts', { portfolioId, name, institution: 'Bank', currency }),
     async holding(accountId: string, name: string, assetClass: string, values: Record<string, number>) {
       const holdingId = await add('/holdings', { accountId, name, assetClass });
-      for (const [asOf, marketValue] of Object.entries(values)) await add('/valuations', { holdingId, asOf, marketValue });
+      for (const [asOf, marketValue] of Object.entries(values))
+        await add('/valuations', { holdingId, asOf, marketValue });
       return holdingId;
     },
     transaction: (accountId: string, date: string, kind: string, amount: number, more: object = {}) =>
       add('/transactions', { accountId, date, kind, amount, ...more }),
-    rate: (base: string, date: string, rate: number) => add('/fx-rates', { portfolioId, base, quote: 'USD', date, rate }),
-    close: (symbol: string, date: string, close: number) => add('/benchmarks', { portfolioId, symbol, date, close }),
+    rate: (base: string, date: string, rate: number) =>
+      add('/fx-rates', { portfolioId, base, quote: 'USD', date, rate }),
+    close: (symbol: string, date: string, close: number) =>
+      add('/benchmarks', { portfolioId, symbol, date, close }),
     view: (name: string, widgetType: string, settings: object = {}) =>
       add('/views', { portfolioId, name, widgetType, ...settings }),
   };

@@ -40,7 +40,10 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
   const plotHeight = height - (labels ? PERIOD_LABELS_HEIGHT : 0);
   const columns = series[0]?.values.length ?? 0;
   const edgeToEdge = shape === 'area' && !gridLines;
-  const plot = useMemo(() => plotOf(axis, columns, width, plotHeight, edgeToEdge), [axis, columns, width, plotHeight, edgeToEdge]);
+  const plot = useMemo(
+    () => plotOf(axis, columns, width, plotHeight, edgeToEdge),
+    [axis, columns, width, plotHeight, edgeToEdge],
+  );
 
   const marked = selected ?? columns - 1;
   // Without grid lines, this is all that shows the blank periods before the first figure.
@@ -57,8 +60,16 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
       <View style={styles.plot}>
         <View aria-hidden pointerEvents="none">
           <Svg width={width} height={plotHeight}>
-            {selected !== undefined && shape === 'area' && (<Line x1={plot.x(selected)} x2={plot.x(selected)} y2={plotHeight} stroke={colors.handle} strokeDasharray="2 4" />)}
-{selected !== undefined && shape === 'bars' && (
+            {selected !== undefined && shape === 'area' && (
+              <Line
+                x1={plot.x(selected)}
+                x2={plot.x(selected)}
+                y2={plotHeight}
+                stroke={colors.handle}
+                strokeDasharray="2 4"
+              />
+            )}
+            {selected !== undefined && shape === 'bars' && (
               <Rect
                 x={selected * plot.columnWidth}
                 width={plot.columnWidth}
@@ -71,7 +82,9 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
               axis.ticks.map((tick) => (
                 <Line key={tick} x2={width} y1={plot.y(tick)} y2={plot.y(tick)} stroke={colors.hairline} />
               ))}
-            {!gridLines && series.every(({ values }) => values[0] === null) && (<Line x2={width} y1={floor} y2={floor} stroke={colors.hairline} />)}
+            {!gridLines && series.every(({ values }) => values[0] === null) && (
+              <Line x2={width} y1={floor} y2={floor} stroke={colors.hairline} />
+            )}
             {shape === 'bars' ? (
               <BarMarks plot={plot} series={series} emphasised={series.length === 1 ? marked : undefined} />
             ) : (

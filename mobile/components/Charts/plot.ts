@@ -62,7 +62,13 @@ export function stacked(series: Series[]): Series[] {
 }
 
 /** Marks sit in the middle of their columns, unless they are to run from edge to edge. */
-export function plotOf(axis: ValueAxis, columns: number, width: number, height: number, edgeToEdge: boolean): Plot {
+export function plotOf(
+  axis: ValueAxis,
+  columns: number,
+  width: number,
+  height: number,
+  edgeToEdge: boolean,
+): Plot {
   const columnWidth = width / columns;
   return {
     columnWidth,

@@ -33,14 +33,15 @@ export function HomeScreen(): ReactElement {
 
   const waiting = error ? <ErrorState message={errorMessage(error)} onRetry={refetch} /> : <LoadingState />;
   const empty = (
-<>
-    <EmptyState
-      icon="bookmark-outline"
-      title="Make this page yours"
-      message="The views that you bookmark wait here each time you sign in."
-      action={addWidget}
-    />
-{canEdit && <Button variant="text" label="Enter accounts and holdings" onPress={openAccounts} />}</>
+    <>
+      <EmptyState
+        icon="bookmark-outline"
+        title="Make this page yours"
+        message="The views that you bookmark wait here each time you sign in."
+        action={addWidget}
+      />
+      {canEdit && <Button variant="text" label="Enter accounts and holdings" onPress={openAccounts} />}
+    </>
   );
   const footer = (
     <View style={styles.footer}>

@@ -42,7 +42,9 @@ test('the gallery draws all six widgets, and Home refreshes on a pull and on ret
   await waitFor(() => expect(currentPath()).toBe('/home'));
   const bookmarks = () => family.api.get<Home>(`/home?portfolioId=${family.portfolio.id}`);
   await waitFor(async () => expect((await bookmarks()).items).toHaveLength(1));
-  await waitFor(() => expect(network.requests.filter((request) => request === 'GET /home').length).toBeGreaterThan(1));
+  await waitFor(() =>
+    expect(network.requests.filter((request) => request === 'GET /home').length).toBeGreaterThan(1),
+  );
   expect(await screen.findByText('$2,000')).toBeVisible();
 
   await family.api.post('/valuations', { holdingId, asOf: last.middle, marketValue: 2500 });
@@ -62,7 +64,10 @@ test('Widget detail selects a period, shares its picture and drills down to valu
   await ledger.transaction(account, last.middle, 'contribution', 5000);
   await ledger.close('IDX', second.end, 200);
   await ledger.close('IDX', last.end, 206);
-  const viewId = await ledger.view('Returns', 'performance', { groupBy: 'asset_class', benchmarkSymbol: 'IDX' });
+  const viewId = await ledger.view('Returns', 'performance', {
+    groupBy: 'asset_class',
+    benchmarkSymbol: 'IDX',
+  });
   await renderApp(`/widget/${viewId}`, family);
 
   fireEvent.press(await screen.findByRole('radio', { name: `${last.name}: +4.88%, IDX +3.00%` }));
@@ -87,5 +92,8 @@ test('Widget detail selects a period, shares its picture and drills down to valu
   await press(/^Equity/);
   await press(/^Fund/);
   expect(await screen.findByText('End value')).toBeOnTheScreen();
-  expect(screen.getAllByTestId('item-amount').map(({ props }) => props.children)).toEqual(['$110,000.00', '$100,000.00']);
+  expect(screen.getAllByTestId('item-amount').map(({ props }) => props.children)).toEqual([
+    '$110,000.00',
+    '$100,000.00',
+  ]);
 });

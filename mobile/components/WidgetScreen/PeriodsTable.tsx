@@ -61,7 +61,15 @@ export function PeriodsTable({ report, selected, onSelect }: PeriodsTableProps):
   );
 }
 
-function ColumnName({ name, color, style }: { name: string; color?: string; style?: ViewStyle }): ReactElement {
+function ColumnName({
+  name,
+  color,
+  style,
+}: {
+  name: string;
+  color?: string;
+  style?: ViewStyle;
+}): ReactElement {
   return (
     <View style={[styles.figureCell, styles.columnName, style]}>
       {color && <Dot color={color} />}

@@ -59,7 +59,9 @@ export function SwipeArea({ position, onPrevious, onNext, children }: SwipeAreaP
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <Animated.View collapsable={false} style={[styles.page, { transform: [{ translateX: offset }] }]}>
         {/* A mouse that lets go over a row would otherwise press it. */}
-        <View pointerEvents={swiping ? 'none' : 'auto'} style={styles.page}>{children}</View>
+        <View pointerEvents={swiping ? 'none' : 'auto'} style={styles.page}>
+          {children}
+        </View>
       </Animated.View>
     </GestureDetector>
   );

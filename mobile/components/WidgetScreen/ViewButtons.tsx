@@ -50,7 +50,7 @@ export function ViewButtons({ view, isOwn, explored, onCopied, onDelete }: ViewB
   const forAnyone: MenuAction[] = [
     { label: 'Copy', icon: 'copy-outline', onPress: copyAndOpen },
     { label: 'Export table as CSV', icon: 'download-outline', onPress: exportTable },
-{ ...stealthSwitchOf(stealth), onPress: toggleStealth },
+    { ...stealthSwitchOf(stealth), onPress: toggleStealth },
   ];
   const forOwner: MenuAction[] = [
     {

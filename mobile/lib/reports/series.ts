@@ -14,7 +14,8 @@ const COLORS: Record<WidgetType, string> = {
 };
 
 // Floats only place the marks. Every figure that is read comes from its decimal string.
-const plotted = (figure: string | null | undefined): number | null => (figure == null ? null : Number(figure));
+const plotted = (figure: string | null | undefined): number | null =>
+  figure == null ? null : Number(figure);
 
 /** Groups can be stacked when they are parts of one whole, few enough to tell apart, and known for every period. */
 function stackOf(report: Report): Series[] | undefined {
