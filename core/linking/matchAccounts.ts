@@ -2,6 +2,7 @@ import { groupBy } from './collections';
 import { contentOf } from './matchEntries';
 import type { ReportedEntry } from './model';
 import { plainText } from './text';
+import { type Span, earlier, later } from './windows';
 
 /** What can be compared of an account, whatever ids it goes by. */
 export interface AccountTraits {
@@ -30,13 +31,17 @@ type Likeness = 'same' | 'perhaps' | 'different';
 /** Fewer shared entries than this may be chance: two accounts at one bank pay the same fee on the same day. */
 const CONVINCING_ENTRIES = 3;
 
+function spanOf(entries: ReportedEntry[]): Span {
+  const days = entries.map(({ postedOn }) => postedOn);
+  return { from: days.reduce(earlier, '9999'), through: days.reduce(later, '') };
+}
+
 /** Compares the days for which both have entries. */
 function compareEntries(a: ReportedEntry[], b: ReportedEntry[]): { shared: number; compared: number } {
-  const daysOf = (entries: ReportedEntry[]): string[] => entries.map(({ postedOn }) => postedOn).sort();
-  const [daysOfA, daysOfB] = [daysOf(a), daysOf(b)];
-  const within = (entries: ReportedEntry[], days: string[]): ReportedEntry[] =>
-    entries.filter(({ postedOn }) => postedOn >= (days[0] ?? '9999') && postedOn <= (days.at(-1) ?? ''));
-  const [ofA, ofB] = [within(a, daysOfB), within(b, daysOfA)];
+  const [spanOfA, spanOfB] = [spanOf(a), spanOf(b)];
+  const within = (entries: ReportedEntry[], { from, through }: Span): ReportedEntry[] =>
+    entries.filter(({ postedOn }) => postedOn >= from && postedOn <= through);
+  const [ofA, ofB] = [within(a, spanOfB), within(b, spanOfA)];
   const contentsOfB = groupBy(ofB, contentOf);
   const shared = ofA.filter((entry) => contentsOfB.get(contentOf(entry))?.pop()).length;
   return { shared, compared: Math.max(ofA.length, ofB.length) };
@@ -48,7 +53,10 @@ function likenessOf(newcomer: AccountTraits, known: KnownAccount): Likeness {
   if (newcomer.currency !== known.currency) return 'different';
   const sameName = sameWords(newcomer.name, known.name);
   const sameBalance = newcomer.balance === known.balance && known.balance !== 0n;
-  if (known.sibling && !(sameName && sameBalance)) return 'different';
+  const sameInstitution = sameWords(newcomer.institution, known.institution);
+  if (known.sibling ? !(sameName && sameBalance) : !(sameInstitution || sameBalance || known.vanished))
+    return 'different';
+
   const { shared, compared } = compareEntries(newcomer.entries, known.entries);
   const agree = shared > 0 && shared >= compared * 0.8;
   const convincing = agree && shared >= CONVINCING_ENTRIES;
@@ -56,8 +64,8 @@ function likenessOf(newcomer: AccountTraits, known: KnownAccount): Likeness {
   const identical = sameName && sameBalance && (agree || compared === 0);
 
   if (known.sibling) return identical ? 'perhaps' : 'different';
-  if (!sameWords(newcomer.institution, known.institution)) {
-    const alike = known.vanished ? convincing || (sameName && !contradicted) : convincing && sameBalance;
+  if (!sameInstitution) {
+    const alike = known.vanished ? convincing || (sameName && !contradicted) : convincing;
     return alike ? 'perhaps' : 'different';
   }
   if (identical || (convincing && (sameName || sameBalance || known.vanished))) return 'same';

@@ -4,6 +4,7 @@ import { absolute, formatCents } from '../money/decimal';
 import type { TransferTarget } from '../schemas/importedRows';
 import type { TransactionKind } from '../schemas/transactions';
 import { type Reading, TRANSFER_CATEGORY, readEntry } from './categories';
+import { groupBy, lowest } from './collections';
 import { BALANCE_KEY, type Entry, type Feed, type PayeeChoice, type Position } from './model';
 import { compareText, payeeKey, plainText } from './text';
 
@@ -54,22 +55,25 @@ interface Mention {
 // Also symbols, but far more often words of the description.
 const COMMON_WORDS = new Set('a all and at buy by cash div fee for from in int of on to you'.split(' '));
 
-function positionFinder(feed: Feed): (text: string) => Mention | undefined {
-  const positions = new Map<string, Position>();
-  if (feed.type === 'brokerage')
-    for (const snapshot of feed.snapshots)
-      for (const each of snapshot.positions) positions.set(each.key, each);
-  const phrases = (phraseOf: (position: Position) => string): [string, string][] =>
-    [...positions.values()]
-      .map((position): [string, string] => [plainText(phraseOf(position)), position.key])
-      .filter(([phrase]) => phrase && !COMMON_WORDS.has(phrase))
-      .sort(([a], [b]) => b.length - a.length);
-  const all = [...phrases(({ name }) => name), ...phrases(({ symbol }) => symbol ?? '')];
+/** Finds the position that a text mentions: by name before symbol, and by the longest of either. */
+function positionFinder({ type, snapshots }: Feed): (text: string) => Mention | undefined {
+  const listed = type === 'brokerage' ? snapshots.flatMap(({ positions }) => positions) : [];
+  const positions = [...new Map(listed.map((position) => [position.key, position])).values()];
+  const phrases = (phraseOf: (position: Position) => string): { key: string; phrase: string }[] =>
+    positions
+      .map((position) => ({ key: position.key, phrase: plainText(phraseOf(position)) }))
+      .filter(({ phrase }) => phrase && !COMMON_WORDS.has(phrase))
+      .sort((a, b) => b.phrase.length - a.phrase.length);
+  const ranked = [...phrases(({ name }) => name), ...phrases(({ symbol }) => symbol ?? '')];
+  const byFirstWord = groupBy(ranked, ({ phrase }) => phrase.split(' ')[0]);
 
   return (text) => {
     const padded = ` ${text} `;
-    const found = all.find(([phrase]) => padded.includes(` ${phrase} `));
-    return found && { key: found[1], rest: padded.replaceAll(` ${found[0]}`, '').trim() };
+    const possible =
+      byFirstWord.size > 0 ? text.split(' ').flatMap((word) => byFirstWord.get(word) ?? []) : [];
+    const mentioned = possible.filter(({ phrase }) => padded.includes(` ${phrase} `));
+    const found = lowest(mentioned, (each) => ranked.indexOf(each));
+    return found && { key: found.key, rest: padded.replaceAll(` ${found.phrase}`, '').trim() };
   };
 }
 

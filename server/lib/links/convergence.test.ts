@@ -138,6 +138,6 @@ test('any sequence of repeated, overlapping, failed and re-linked syncs ends in 
     fc.asyncProperty(movements, fc.array(step, { minLength: 2, maxLength: 5 }), async (made, steps) => {
       expect(await run(made, [...steps, clean])).toEqual(await run(made, [clean]));
     }),
-    { seed: 4, numRuns: Number(process.env.PROPERTY_RUNS ?? 12), endOnFailure: true },
+    { seed: 4, numRuns: 12, endOnFailure: true },
   );
-}, 600_000);
+}, 180_000);

@@ -1,5 +1,6 @@
 import { gt, lte } from 'drizzle-orm';
 import type { Db } from '@/db/client';
+import type { Db } from '@/db/client';
 import { derivations, links } from '@/db/schema/links';
 import type { Job } from '@/lib/jobs/queue';
 import { runtime } from '@/lib/runtime';
@@ -9,16 +10,24 @@ import { syncLink } from './sync/syncLink';
 // Neither is retried by the queue: what is still due is simply queued again.
 const ONE_WAITING_PER_KEY = { policy: 'short', retryLimit: 0 } as const;
 
-export const syncLinkJob: Job<{ linkId: string }> = {
+/** Like a request, a job must not see or write into a file import that may yet be undone. */
+async function betweenFileImports(portfolioId: string, work: (db: Db) => Promise<unknown>): Promise<void> {
+  const { db, gates } = runtime();
+  while (gates.closure(portfolioId)) await gates.closure(portfolioId);
+  await gates.admit(portfolioId, work(db));
+}
+
+export const syncLinkJob: Job<{ linkId: string; portfolioId: string }> = {
   name: 'sync-link',
   queue: ONE_WAITING_PER_KEY,
-  run: ({ linkId }) => syncLink(runtime().db, linkId, 'scheduled'),
+  run: ({ linkId, portfolioId }) =>
+    betweenFileImports(portfolioId, (db) => syncLink(db, linkId, 'scheduled')),
 };
 
 export const finishImportJob: Job<{ portfolioId: string }> = {
   name: 'finish-link-import',
   queue: ONE_WAITING_PER_KEY,
-  run: ({ portfolioId }) => reconcile(runtime().db, portfolioId),
+  run: ({ portfolioId }) => betweenFileImports(portfolioId, (db) => reconcile(db, portfolioId)),
 };
 
 function portfoliosBehind(db: Db): Promise<{ portfolioId: string }[]> {
@@ -45,7 +54,10 @@ export const queueDueLinksJob: Job = {
   queue: { ...ONE_WAITING_PER_KEY, retentionMinutes: 60 },
   async run() {
     const { db, jobs } = runtime();
-    const due = await db.select({ linkId: links.id }).from(links).where(lte(links.nextSyncAt, new Date()));
+    const due = await db
+      .select({ linkId: links.id, portfolioId: links.portfolioId })
+      .from(links)
+      .where(lte(links.nextSyncAt, new Date()));
     for (const data of due) await jobs.send(syncLinkJob, data, { singletonKey: data.linkId });
     for (const data of await portfoliosBehind(db))
       await jobs.send(finishImportJob, data, { singletonKey: data.portfolioId });

@@ -25,7 +25,7 @@ export async function readLinkedAccounts(
       awaitingTakeover: feedImports.awaitingTakeover,
       holdingCount: db.$count(holdings, eq(holdings.accountId, feeds.accountId)),
       transactionCount: db.$count(transactions, eq(transactions.accountId, feeds.accountId)),
-      reviewCount: db.$count(transactions, isUpForReview),
+      reviewCount: db.$count(transactions, and(eq(transactions.accountId, feeds.accountId), isUpForReview)),
     })
     .from(feeds)
     .leftJoin(accounts, eq(accounts.id, feeds.accountId))

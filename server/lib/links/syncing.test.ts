@@ -256,7 +256,7 @@ describe('one sync at a time', () => {
     await arrived;
     const second = office.sync(link.id);
     await vi.waitUntil(() => vi.mocked(sleep).mock.calls.length > 0, { timeout: 30_000 });
-    await syncLinkJob.run({ linkId: link.id });
+    await syncLinkJob.run({ linkId: link.id, portfolioId: link.portfolioId });
     letGo();
     await Promise.all([first, second]);
     expect(customer.requests).toHaveLength(1);
@@ -272,7 +272,7 @@ describe('one sync at a time', () => {
       .set({ leaseExpiresAt: new Date(0), leaseId: link.id })
       .where(eq(links.id, link.id));
     customer.accounts = [checking('80', SHOP)];
-    await syncLinkJob.run({ linkId: link.id });
+    await syncLinkJob.run({ linkId: link.id, portfolioId: link.portfolioId });
     customer.accounts = [checking('1')];
     letGo();
     expect((await hung).syncs.map(({ trigger }) => trigger)).toEqual(['scheduled', 'link']);
@@ -305,7 +305,7 @@ describe('one sync at a time', () => {
     await api.db.update(links).set({ nextSyncAt: null });
     const { office, customer, link } = await linkedTo(checking('100', SHOP));
     customer.requests = [];
-    await syncLinkJob.run({ linkId: link.id });
+    await syncLinkJob.run({ linkId: link.id, portfolioId: link.portfolioId });
     expect(customer.requests).toEqual([]);
 
     await goTo(api, '2026-10-01');

@@ -13,7 +13,11 @@ const scalar = z.union([z.string(), z.number()]);
 
 /** Empty when it is missing. */
 const text = (maxLength: number): z.ZodType<string> =>
-  scalar.transform((value) => String(value).slice(0, maxLength).replace(UNSTORABLE, ' ').trim()).catch('');
+  z
+    .unknown()
+    .optional()
+    .transform((value) => (typeof value === 'string' || typeof value === 'number' ? String(value) : ''))
+    .transform((value) => value.slice(0, maxLength).replace(UNSTORABLE, ' ').trim());
 
 const name = text(MAX_NAME_LENGTH);
 const id = text(180);

@@ -112,7 +112,15 @@ async function placeNewcomers(
     const others = reports.flatMap((other) => {
       const feed = placed.get(other.address);
       const sibling = other.institutionKey === report.institutionKey;
-      return feed ? { ...traitsOf(other), id: feed.id, vanished: false, sibling } : [];
+      return feed
+        ? {
+            ...traitsOf(other),
+            entries: other.entries.slice(-ENTRIES_COMPARED),
+            id: feed.id,
+            vanished: false,
+            sibling,
+          }
+        : [];
     });
     const [{ same, candidates } = { candidates: [] }] = matchAccounts([traitsOf(report)], others);
     return { same: [...placed.values()].find(({ id }) => id === same), candidates };

@@ -43,7 +43,7 @@ export const worstReported = (problems: ReportedProblem[]): LinkProblem | null =
 export const problemFor = (account: AccountAddress, problems: ReportedProblem[]): LinkProblem | null =>
   worstReported(problems.filter((problem) => concerns(problem, account)));
 
-/** Some servers ignore the dates asked for, so an entry counts as often as any one answer has it. */
+/** Oldest first. Some servers ignore the dates asked for, so an entry counts as often as any one answer has it. */
 function mergeEntries(answers: TimedEntry[][]): TimedEntry[] {
   const momentOf = ({ postedAt, cents, description }: TimedEntry): string =>
     `${postedAt} ${cents} ${description}`;
@@ -54,7 +54,7 @@ function mergeEntries(answers: TimedEntry[][]): TimedEntry[] {
       if (distinct.length > (merged.get(moment)?.length ?? 0)) merged.set(moment, distinct);
     }
   }
-  return [...merged.values()].flat();
+  return [...merged.values()].flat().sort((a, b) => a.postedAt - b.postedAt);
 }
 
 /** The first answer is the latest window's, and decides which accounts there are. */
