@@ -1,6 +1,5 @@
 import { gt, lte } from 'drizzle-orm';
 import type { Db } from '@/db/client';
-import type { Db } from '@/db/client';
 import { derivations, links } from '@/db/schema/links';
 import type { Job } from '@/lib/jobs/queue';
 import { runtime } from '@/lib/runtime';
