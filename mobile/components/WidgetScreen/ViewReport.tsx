@@ -1,8 +1,7 @@
-import type { Report } from '@family-office/core/schemas/reports';
 import { PERIODS } from '@family-office/core/schemas/widgets';
 import { PERIOD_LABELS } from '@family-office/core/views/labels';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FilterChips } from '@/components/Filters/FilterChips';
 import { Card } from '@/components/Kit/Card';
@@ -28,9 +27,11 @@ interface ViewReportProps {
   isOwn: boolean;
 }
 
-export function ViewReport({ explored, isOwn }: ViewReportProps): ReactElement {
+export const ViewReport = memo(function ViewReport({ explored, isOwn }: ViewReportProps) {
   const { report, settings, index, selectPeriod } = explored;
   const onEdit = isOwn ? () => router.push(editorHref({ viewId: settings.id })) : undefined;
+  // A new view's headline and chart paint first. Until its tables follow, the last view's are kept out of sight.
+  const tablesAreDue = useDeferredValue(settings.id, '') !== settings.id;
 
   return (
     <>
@@ -40,10 +41,12 @@ export function ViewReport({ explored, isOwn }: ViewReportProps): ReactElement {
       </Card>
       <FilterChips view={settings} onPress={onEdit} wrap />
       {report && <WarningNotices warnings={warningsAt(report, index)} onEditFilters={onEdit} />}
-      {report && !emptinessOf(report) && <Tables explored={explored} report={report} />}
+      <View style={[styles.page, tablesAreDue && styles.hidden]}>
+        <Tables explored={explored} isDue={tablesAreDue} />
+      </View>
     </>
   );
-}
+});
 
 function Overview({ explored, onEdit }: { explored: ExploredReport; onEdit?: () => void }): ReactElement {
   const { report, index, selectIndex } = explored;
@@ -56,25 +59,30 @@ function Overview({ explored, onEdit }: { explored: ExploredReport; onEdit?: () 
   }
   const emptiness = emptinessOf(report);
   if (emptiness) return <EmptyReport report={report} emptiness={emptiness} onEdit={onEdit} />;
+  const height = report.widgetType === 'net_worth' ? LOW_CHART_HEIGHT : CHART_HEIGHT;
   return (
     <>
       <PeriodHeadline report={report} index={index} />
       <AssetsAndLiabilities report={report} index={index} />
-<ReportChart report={report} height={report.widgetType === 'net_worth' ? LOW_CHART_HEIGHT : CHART_HEIGHT} detailed selected={index} onSelect={selectIndex} />
+      <ReportChart report={report} height={height} detailed selected={index} onSelect={selectIndex} />
     </>
   );
 }
 
 /** Market value leads with the periods, and every other widget with the selected period's breakdown. */
-function Tables({ explored, report }: { explored: ExploredReport; report: Report }): ReactElement {
-  const { settings, index, selectIndex } = explored;
-  const periods = <PeriodsTable report={report} selected={index} onSelect={selectIndex} />;
-  const periodsLead = report.widgetType === 'market_value';
-  return (
-    <>
-      {periodsLead && periods}
-      <Breakdown key={settings.id} explored={explored} report={report} />
-      {!periodsLead && periods}
-    </>
-  );
-}
+const Tables = memo(
+  function Tables({ explored, isDue }: { explored: ExploredReport; isDue: boolean }) {
+    const { report, index, selectIndex } = explored;
+    if (isDue || !report || emptinessOf(report)) return null;
+    const periods = <PeriodsTable report={report} selected={index} onSelect={selectIndex} />;
+    const periodsLead = report.widgetType === 'market_value';
+    return (
+      <>
+        {periodsLead && periods}
+        <Breakdown explored={explored} report={report} />
+        {!periodsLead && periods}
+      </>
+    );
+  },
+  (_last, next) => next.isDue,
+);

@@ -8,6 +8,7 @@ const HEADLINE_HEIGHT = 76;
 
 export const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: spacing.md },
+  hidden: { display: 'none' },
   headlineCard: { gap: spacing.md },
   overviewPlaceholder: { minHeight: HEADLINE_HEIGHT + spacing.md + CHART_HEIGHT, justifyContent: 'center' },
   table: { paddingBottom: spacing.sm },

@@ -1,7 +1,7 @@
 import { PERIOD_COUNT } from '@family-office/core/calendar/periods';
 import type { View } from '@family-office/core/schemas/views';
 import type { Period } from '@family-office/core/schemas/widgets';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useReport, type ReportState } from './useReport';
 
 export interface ExploredReport extends ReportState {
@@ -23,15 +23,16 @@ export function useExploredReport(view: View): ExploredReport {
   if (!isCurrent) setChoice(opening);
   const { period, index } = isCurrent ? choice : opening;
 
-  const settings = { ...view, period };
-  return {
-    ...useReport(settings),
-    settings,
-    index,
-    selectIndex: useCallback(
-      (to) => setChoice((last) => (last.index === to ? last : { ...last, index: to })),
-      [],
-    ),
-    selectPeriod: (to) => setChoice((last) => ({ ...last, period: to, index: LATEST })),
-  };
+  const settings = useMemo(() => ({ ...view, period }), [view, period]);
+  const { report, error, refetch } = useReport(settings);
+  const selectIndex = useCallback(
+    (to: number) => setChoice((last) => (last.index === to ? last : { ...last, index: to })),
+    [],
+  );
+  const selectPeriod = useCallback((to: Period) => setChoice((last) => ({ ...last, period: to, index: LATEST })), []);
+
+  return useMemo(
+    () => ({ report, error, refetch, settings, index, selectIndex, selectPeriod }),
+    [report, error, refetch, settings, index, selectIndex, selectPeriod],
+  );
 }

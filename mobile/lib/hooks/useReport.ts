@@ -11,12 +11,24 @@ export interface ReportState {
 
 /** A view's report. Home's copy serves while it is the fresher one, so a card opens at once, and offline. */
 export function useReport(settings: ReportSettings): ReportState {
-  const own = useGetReportQuery(reportRequestOf(settings));
-  const home = reportsApi.endpoints.getHome.useQueryState(settings.portfolioId);
+  const request = reportRequestOf(settings);
+  // Selected narrowly, so that a refresh redraws nothing until it brings something new.
+  const { refetch, ...own } = useGetReportQuery(request, {
+    selectFromResult: ({ currentData, fulfilledTimeStamp, error, isFetching }) => ({
+      report: currentData,
+      arrivedAt: fulfilledTimeStamp ?? 0,
+      error: isFetching ? undefined : error,
+    }),
+  });
+  const { onHome } = reportsApi.endpoints.getHome.useQueryState(settings.portfolioId, {
+    selectFromResult: ({ currentData, fulfilledTimeStamp = 0 }) => ({
+      onHome:
+        !own.report || fulfilledTimeStamp > own.arrivedAt
+          ? currentData?.items.find(({ view }) => haveSameReport(view, settings))?.report
+          : undefined,
+    }),
+  });
 
-  const onHome = home.currentData?.items.find(({ view }) => haveSameReport(view, settings))?.report;
-  const homeIsFresher = (home.fulfilledTimeStamp ?? 0) > (own.fulfilledTimeStamp ?? 0);
-  const report = onHome && (homeIsFresher || !own.currentData) ? onHome : own.currentData;
-
-  return { report, error: report || own.isFetching ? undefined : own.error, refetch: own.refetch };
+  const report = onHome ?? own.report;
+  return { report, error: report ? undefined : own.error, refetch };
 }

@@ -1,12 +1,14 @@
 import type { View } from '@family-office/core/schemas/views';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
 import { reportRequestOf } from '@/lib/reports/request';
 import { reportsApi } from '@/store/endpoints/reports';
 import { useKnownViews } from './useKnownViews';
 import { useView } from './useViews';
 
 const NEIGHBOUR_FRESH_SECONDS = 60;
+/** What the new page does not need waits until it has slid in. */
+const AFTER_SLIDE_MS = 250;
 
 export interface ViewPager {
   view: View | undefined;
@@ -21,9 +23,24 @@ export interface ViewPager {
   show: (viewId: string) => void;
 }
 
+/** The view on show. The address follows it afterwards, because a change of address redraws every open screen. */
+function useShownId(): [string, (viewId: string) => void] {
+  const { viewId: routeId } = useLocalSearchParams<{ viewId: string }>();
+  const navigation = useNavigation<{ setParams(params: { viewId: string }): void }>();
+  const [shownId, show] = useState(routeId);
+
+  useEffect(() => {
+    if (shownId === routeId) return;
+    const timer = setTimeout(() => navigation.setParams({ viewId: shownId }), AFTER_SLIDE_MS);
+    return () => clearTimeout(timer);
+  }, [navigation, routeId, shownId]);
+
+  return [shownId, show];
+}
+
 /** The view that the route names, among the others of its widget. */
 export function useViewPager(): ViewPager {
-  const { viewId } = useLocalSearchParams<{ viewId: string }>();
+  const [viewId, show] = useShownId();
   const found = useView(viewId);
   const own = useKnownViews();
   const ownView = own.find(({ id }) => id === viewId);
@@ -34,17 +51,11 @@ export function useViewPager(): ViewPager {
 
   const prefetch = reportsApi.usePrefetch('getReport', { ifOlderThan: NEIGHBOUR_FRESH_SECONDS });
   useEffect(() => {
-    for (const neighbour of [previous, next]) if (neighbour) prefetch(reportRequestOf(neighbour));
+    const timer = setTimeout(() => {
+      for (const neighbour of [next, previous]) if (neighbour) prefetch(reportRequestOf(neighbour));
+    }, AFTER_SLIDE_MS);
+    return () => clearTimeout(timer);
   }, [next, prefetch, previous]);
 
-  const show = useCallback((id: string) => router.setParams({ viewId: id }), []);
-  return {
-    ...found,
-    view: ownView ?? found.view,
-    isOwn: ownView !== undefined,
-    siblings,
-    previous,
-    next,
-    show,
-  };
+  return { ...found, view: ownView ?? found.view, isOwn: ownView !== undefined, siblings, previous, next, show };
 }
