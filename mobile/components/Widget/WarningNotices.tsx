@@ -7,17 +7,18 @@ import { dataRemedyOf, detailOf, isGrave, WARNING_TITLES } from '@/lib/reports/w
 
 interface WarningNoticesProps {
   warnings: Warning[];
+  benchmark?: string;
   onEditFilters?: () => void;
 }
 
 /** Each warning in full, with the way to put it right for those who may. */
-export function WarningNotices({ warnings, onEditFilters }: WarningNoticesProps): ReactElement {
+export function WarningNotices({ warnings, benchmark, onEditFilters }: WarningNoticesProps): ReactElement {
   const { canEdit } = usePortfolio();
 
   function actionFor(warning: Warning): { label: string; onPress: () => void } | undefined {
     if (warning.code === 'filter_target_missing')
       return onEditFilters && { label: 'Edit', onPress: onEditFilters };
-    const remedy = canEdit ? dataRemedyOf(warning) : undefined;
+    const remedy = canEdit ? dataRemedyOf(warning, benchmark) : undefined;
     return remedy && { label: remedy.label, onPress: () => router.push(remedy.href) };
   }
 

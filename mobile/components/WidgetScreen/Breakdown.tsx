@@ -16,7 +16,7 @@ import { Headline } from '@/components/Widget/Headline';
 import { WorkingsButton } from '@/components/Workings/WorkingsButton';
 import type { ExploredReport } from '@/lib/hooks/useExploredReport';
 import { drillHref, rowTargetOf } from '@/lib/reports/drillTarget';
-import { groupsInOrder, groupsOverlap } from '@/lib/reports/groups';
+import { groupsInOrder, noteOnTotal } from '@/lib/reports/groups';
 import { periodAt } from '@/lib/reports/periods';
 import { ShareBar } from './ShareBar';
 import { styles } from './style';
@@ -41,6 +41,7 @@ export function Breakdown({ explored: { settings, index }, report }: BreakdownPr
   const groups = groupsInOrder(report, period);
   const open = (group?: ReportGroup): void =>
     router.push(drillHref(rowTargetOf(settings, report, index, group)));
+  const note = noteOnTotal(report, period);
   const periodName = formatPeriod(period.start, report.period);
 
   return (
@@ -93,9 +94,7 @@ export function Breakdown({ explored: { settings, index }, report }: BreakdownPr
           onPress={() => open()}
         />
       </View>
-      {groupsOverlap(report) && (
-        <Text variant="caption">Groupings may overlap. The total counts each {report.coverage.unit} once.</Text>
-      )}
+      {note && <Text variant="caption">{note}</Text>}
       <WorkingsButton target={rowTargetOf(settings, report, index)} figures={total} window={period} rates={period.rates} />
     </Card>
   );

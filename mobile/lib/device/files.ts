@@ -37,3 +37,12 @@ export async function saveTextFile(name: string, text: string): Promise<void> {
     dialogTitle: name,
   });
 }
+
+/** Shared tables and pictures stay in the cache, since the receiving app may read them later. Never throws. */
+export function forgetSharedFiles(): void {
+  try {
+    for (const entry of Paths.cache.list()) if (/\.(csv|png)$/.test(entry.name)) entry.delete();
+  } catch {
+    // The system empties the cache in time, and signing out must go on.
+  }
+}

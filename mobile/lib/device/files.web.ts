@@ -25,3 +25,6 @@ export async function saveTextFile(name: string, text: string): Promise<void> {
   download(name, url);
   URL.revokeObjectURL(url);
 }
+
+/** A download belongs to the user, and the app keeps no copy. */
+export function forgetSharedFiles(): void {}

@@ -1,3 +1,4 @@
+import { parseCents } from '@family-office/core/money/decimal';
 import { assetClassSchema } from '@family-office/core/schemas/holdings';
 import type { Report, ReportGroup, ReportPeriod } from '@family-office/core/schemas/reports';
 import type { GroupBy } from '@family-office/core/schemas/widgets';
@@ -30,3 +31,11 @@ export function groupsInOrder({ widgetType }: Report, { groups }: ReportPeriod):
 
 /** A holding may be in several groupings, so those are not parts of one whole. */
 export const groupsOverlap = ({ groupBy }: Report): boolean => groupBy === 'custom';
+
+/** Why the groups' amounts do not add up to the total, if they do not. */
+export function noteOnTotal(report: Report, { groups, total }: ReportPeriod): string | undefined {
+  const sum = groups.reduce((cents, { value }) => cents + parseCents(value ?? '0'), 0n);
+  if (groups.length === 0 || sum === parseCents(total.value ?? '0')) return undefined;
+  if (groupsOverlap(report)) return `Groupings may overlap. The total counts each ${report.coverage.unit} once.`;
+  return report.widgetType === 'performance' ? undefined : 'Each row is rounded to the cent after conversion.';
+}

@@ -1,8 +1,11 @@
 import { formatAmount } from '@family-office/core/format/amounts';
-import type { Figures } from '@family-office/core/schemas/reports';
+import type { Figures, Report, ReportPeriod } from '@family-office/core/schemas/reports';
+import type { Warning } from '@family-office/core/schemas/warnings';
 import fc from 'fast-check';
 import { stacked, valueAxisOf } from '@/components/Charts/plot';
 import { fileNameOf } from './fileName';
+import { noteOnTotal } from './groups';
+import { badgesOf, dataRemedyOf, warningsAt } from './warnings';
 import { sumsOf } from './workings';
 
 const SEEDED = { seed: 1, numRuns: 500 };
@@ -61,6 +64,34 @@ describe('workings', () => {
       ['Start value 100.00', 'Change 600.00', 'End value 700.00'],
     ]);
   });
+});
+
+describe('warnings', () => {
+  const warning = (code: Warning['code'], periods: number[]): Warning => ({ code, periods, message: '', count: 1, items: [] });
+  const warnings = [warning('missing_fx', [2]), warning('missing_fx', [11]), warning('stale_link', [11]), warning('awaiting_valuation', [9])];
+  const badgesAt = (index: number) => badgesOf(warningsAt({ warnings } as Report, index)).map(({ label }) => label);
+
+  test('follow the selected period, but a missing rate shows in all', () => {
+    expect(badgesAt(11)).toEqual(['2 rates missing', 'Link out of date']);
+    expect(badgesAt(9)).toEqual(['2 rates missing', 'Awaiting valuation']);
+  });
+
+  test('lead to where they are put right', () => {
+    const waiting = { ...warning('awaiting_valuation', [9]), items: [{ kind: 'holding' as const, id: 'fund', name: 'Fund' }] };
+    expect(dataRemedyOf(waiting)?.href).toEqual({ pathname: '/data/valuation', params: { holdingId: 'fund' } });
+    expect(dataRemedyOf(warning('benchmark_unavailable', []), 'SPX')?.href).toMatchObject({ params: { symbol: 'SPX' } });
+    expect(dataRemedyOf(warning('stale_link', [11]))?.href).toBe('/data/accounts');
+  });
+});
+
+test.each([
+  ['account', '3.00', undefined],
+  ['account', '3.01', 'Each row is rounded to the cent after conversion.'],
+  ['custom', '2.00', 'Groupings may overlap. The total counts each holding once.'],
+])('groups by %s of 1.00 and 2.00 with a total of %s are noted as: %s', (groupBy, value, note) => {
+  const report = { widgetType: 'net_worth', groupBy, coverage: { unit: 'holding' } } as Report;
+  const period = { total: { value }, groups: [{ value: '1.00' }, { value: '2.00' }] } as ReportPeriod;
+  expect(noteOnTotal(report, period)).toBe(note);
 });
 
 describe('charts', () => {

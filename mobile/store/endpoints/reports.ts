@@ -6,6 +6,7 @@ import type {
 } from '@family-office/core/schemas/drillDowns';
 import type { Home } from '@family-office/core/schemas/home';
 import type { Report } from '@family-office/core/schemas/reports';
+import type { ApiRequest } from '@/lib/api/http';
 import type { ReportRequest } from '@/lib/reports/request';
 import { api } from '@/store/api';
 
@@ -24,27 +25,19 @@ type Cursor = string | null;
 
 const DRILL_PAGE_SIZE = 50;
 
-function drillDown<Request extends ReportRequest>(list: string) {
-  return {
-    infiniteQueryOptions: {
-      initialPageParam: null,
-      getNextPageParam: (page: Page<unknown>) => page.nextCursor,
-    },
-    query: ({
-      queryArg: { widgetType, ...params },
-      pageParam,
-    }: {
-      queryArg: Request;
-      pageParam: Cursor;
-    }) => ({
-      path: `/reports/${widgetType}/${list}`,
-      params: { ...params, limit: DRILL_PAGE_SIZE, cursor: pageParam ?? undefined },
-    }),
-    providesTags: ['reports' as const],
-    // Drill-downs are many and seldom reopened, so they leave the device's cache to the reports.
-    keepUnusedDataFor: 0,
-  };
-}
+const DRILL_DOWN = {
+  infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page: Page<unknown>) => page.nextCursor },
+  providesTags: ['reports' as const],
+  // Drill-downs are many and seldom reopened, so they leave the device's cache to the reports.
+  keepUnusedDataFor: 0,
+};
+
+const pageOf =
+  (list: string) =>
+  ({ queryArg: { widgetType, ...params }, pageParam }: { queryArg: ReportRequest; pageParam: Cursor }): ApiRequest => ({
+    path: `/reports/${widgetType}/${list}`,
+    params: { ...params, limit: DRILL_PAGE_SIZE, cursor: pageParam ?? undefined },
+  });
 
 export const reportsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -56,10 +49,10 @@ export const reportsApi = api.injectEndpoints({
       query: ({ widgetType, ...params }) => ({ path: `/reports/${widgetType}`, params }),
       providesTags: ['reports'],
     }),
-    getRowHoldings: build.infiniteQuery<HoldingsDrill, RowRequest, Cursor>(drillDown('holdings')),
-    getRowTransactions: build.infiniteQuery<TransactionsDrill, RowRequest, Cursor>(drillDown('transactions')),
+    getRowHoldings: build.infiniteQuery<HoldingsDrill, RowRequest, Cursor>({ ...DRILL_DOWN, query: pageOf('holdings') }),
+    getRowTransactions: build.infiniteQuery<TransactionsDrill, RowRequest, Cursor>({ ...DRILL_DOWN, query: pageOf('transactions') }),
     getHoldingValuations: build.infiniteQuery<ValuationsDrill, HoldingRequest, Cursor>(
-      drillDown('valuations'),
+      { ...DRILL_DOWN, query: pageOf('valuations') },
     ),
     exportReport: build.mutation<string, ReportRequest>({
       query: ({ widgetType, ...params }) => ({

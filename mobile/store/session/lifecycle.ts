@@ -4,6 +4,7 @@ import { deleteTokens, readTokens, writeTokens } from '@/lib/api/tokens';
 import { canIdentifyOwner } from '@/lib/device/biometrics';
 import { readServerAddress, saveServerAddress } from '@/lib/device/serverAddress';
 import { readHabits } from '@/lib/storage/habits';
+import { forgetSharedFiles } from '@/lib/device/files';
 import { vaultOf } from '@/lib/storage/vault';
 import type { AppThunk } from '@/store';
 import { api } from '@/store/api';
@@ -89,6 +90,7 @@ const end =
     if (!userId) return undefined;
     dispatch(sessionEnded({ notice }));
     dispatch(api.util.resetApiState());
+    forgetSharedFiles();
 
     const tokens = await readTokens();
     // Another browser tab may have signed someone else in since.
