@@ -76,7 +76,7 @@ test('Widget detail selects a period, shares its picture and drills down to valu
   await press('How this is worked out');
   expect(await screen.findByText(/^Simple Dietz: /)).toBeOnTheScreen();
   expect(screen.getAllByTestId('working')[0]).toHaveTextContent('Start value$100,000.00');
-  await press('Dismiss');
+  fireEvent.press(screen.getByLabelText('Dismiss', { includeHiddenElements: true }));
 
   await press('Share');
   const picture = within(await screen.findByTestId('shared-picture'));

@@ -95,7 +95,12 @@ export function Breakdown({ explored: { settings, index }, report }: BreakdownPr
         />
       </View>
       {note && <Text variant="caption">{note}</Text>}
-      <WorkingsButton target={rowTargetOf(settings, report, index)} figures={total} window={period} rates={period.rates} />
+      <WorkingsButton
+        target={rowTargetOf(settings, report, index)}
+        figures={total}
+        window={period}
+        rates={period.rates}
+      />
     </Card>
   );
 }

@@ -40,7 +40,13 @@ export const ViewReport = memo(function ViewReport({ explored, isOwn }: ViewRepo
         <Segments label="Period" options={PERIOD_OPTIONS} value={settings.period} onChange={selectPeriod} />
       </Card>
       <FilterChips view={settings} onPress={onEdit} wrap />
-      {report && <WarningNotices warnings={warningsAt(report, index)} benchmark={report.benchmark ?? undefined} onEditFilters={onEdit} />}
+      {report && (
+        <WarningNotices
+          warnings={warningsAt(report, index)}
+          benchmark={report.benchmark ?? undefined}
+          onEditFilters={onEdit}
+        />
+      )}
       <View style={[styles.page, tablesAreDue && styles.hidden]}>
         <Tables explored={explored} isDue={tablesAreDue} />
       </View>

@@ -29,7 +29,10 @@ export function useExploredReport(view: View): ExploredReport {
     (to: number) => setChoice((last) => (last.index === to ? last : { ...last, index: to })),
     [],
   );
-  const selectPeriod = useCallback((to: Period) => setChoice((last) => ({ ...last, period: to, index: LATEST })), []);
+  const selectPeriod = useCallback(
+    (to: Period) => setChoice((last) => ({ ...last, period: to, index: LATEST })),
+    [],
+  );
 
   return useMemo(
     () => ({ report, error, refetch, settings, index, selectIndex, selectPeriod }),

@@ -57,5 +57,13 @@ export function useViewPager(): ViewPager {
     return () => clearTimeout(timer);
   }, [next, prefetch, previous]);
 
-  return { ...found, view: ownView ?? found.view, isOwn: ownView !== undefined, siblings, previous, next, show };
+  return {
+    ...found,
+    view: ownView ?? found.view,
+    isOwn: ownView !== undefined,
+    siblings,
+    previous,
+    next,
+    show,
+  };
 }

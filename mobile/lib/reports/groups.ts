@@ -36,6 +36,9 @@ export const groupsOverlap = ({ groupBy }: Report): boolean => groupBy === 'cust
 export function noteOnTotal(report: Report, { groups, total }: ReportPeriod): string | undefined {
   const sum = groups.reduce((cents, { value }) => cents + parseCents(value ?? '0'), 0n);
   if (groups.length === 0 || sum === parseCents(total.value ?? '0')) return undefined;
-  if (groupsOverlap(report)) return `Groupings may overlap. The total counts each ${report.coverage.unit} once.`;
-  return report.widgetType === 'performance' ? undefined : 'Each row is rounded to the cent after conversion.';
+  if (groupsOverlap(report))
+    return `Groupings may overlap. The total counts each ${report.coverage.unit} once.`;
+  return report.widgetType === 'performance'
+    ? undefined
+    : 'Each row is rounded to the cent after conversion.';
 }

@@ -67,9 +67,21 @@ describe('workings', () => {
 });
 
 describe('warnings', () => {
-  const warning = (code: Warning['code'], periods: number[]): Warning => ({ code, periods, message: '', count: 1, items: [] });
-  const warnings = [warning('missing_fx', [2]), warning('missing_fx', [11]), warning('stale_link', [11]), warning('awaiting_valuation', [9])];
-  const badgesAt = (index: number) => badgesOf(warningsAt({ warnings } as Report, index)).map(({ label }) => label);
+  const warning = (code: Warning['code'], periods: number[]): Warning => ({
+    code,
+    periods,
+    message: '',
+    count: 1,
+    items: [],
+  });
+  const warnings = [
+    warning('missing_fx', [2]),
+    warning('missing_fx', [11]),
+    warning('stale_link', [11]),
+    warning('awaiting_valuation', [9]),
+  ];
+  const badgesAt = (index: number) =>
+    badgesOf(warningsAt({ warnings } as Report, index)).map(({ label }) => label);
 
   test('follow the selected period, but a missing rate shows in all', () => {
     expect(badgesAt(11)).toEqual(['2 rates missing', 'Link out of date']);
@@ -77,9 +89,17 @@ describe('warnings', () => {
   });
 
   test('lead to where they are put right', () => {
-    const waiting = { ...warning('awaiting_valuation', [9]), items: [{ kind: 'holding' as const, id: 'fund', name: 'Fund' }] };
-    expect(dataRemedyOf(waiting)?.href).toEqual({ pathname: '/data/valuation', params: { holdingId: 'fund' } });
-    expect(dataRemedyOf(warning('benchmark_unavailable', []), 'SPX')?.href).toMatchObject({ params: { symbol: 'SPX' } });
+    const waiting = {
+      ...warning('awaiting_valuation', [9]),
+      items: [{ kind: 'holding' as const, id: 'fund', name: 'Fund' }],
+    };
+    expect(dataRemedyOf(waiting)?.href).toEqual({
+      pathname: '/data/valuation',
+      params: { holdingId: 'fund' },
+    });
+    expect(dataRemedyOf(warning('benchmark_unavailable', []), 'SPX')?.href).toMatchObject({
+      params: { symbol: 'SPX' },
+    });
     expect(dataRemedyOf(warning('stale_link', [11]))?.href).toBe('/data/accounts');
   });
 });

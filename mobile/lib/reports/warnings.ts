@@ -49,11 +49,15 @@ export interface Remedy {
 }
 
 /** Where someone who may edit the data can put a warning right. */
-export function dataRemedyOf({ code, base, quote, date, items: [item] }: Warning, symbol?: string): Remedy | undefined {
+export function dataRemedyOf(
+  { code, base, quote, date, items: [item] }: Warning,
+  symbol?: string,
+): Remedy | undefined {
   if (code === 'missing_fx' || code === 'stale_fx') {
     return { label: 'Add rate', href: { pathname: '/data/rate', params: { base, quote, date } } };
   }
-  if (code === 'benchmark_unavailable') return { label: 'Add closes', href: { pathname: '/data/benchmark', params: { symbol } } };
+  if (code === 'benchmark_unavailable')
+    return { label: 'Add closes', href: { pathname: '/data/benchmark', params: { symbol } } };
   if (code === 'stale_link') return { label: 'Check', href: '/data/accounts' };
   if (code === 'filter_target_missing' || item?.kind !== 'holding') return undefined;
   return { label: 'Add value', href: { pathname: '/data/valuation', params: { holdingId: item.id } } };

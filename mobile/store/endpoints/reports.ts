@@ -26,7 +26,10 @@ type Cursor = string | null;
 const DRILL_PAGE_SIZE = 50;
 
 const DRILL_DOWN = {
-  infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page: Page<unknown>) => page.nextCursor },
+  infiniteQueryOptions: {
+    initialPageParam: null,
+    getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+  },
   providesTags: ['reports' as const],
   // Drill-downs are many and seldom reopened, so they leave the device's cache to the reports.
   keepUnusedDataFor: 0,
@@ -34,7 +37,13 @@ const DRILL_DOWN = {
 
 const pageOf =
   (list: string) =>
-  ({ queryArg: { widgetType, ...params }, pageParam }: { queryArg: ReportRequest; pageParam: Cursor }): ApiRequest => ({
+  ({
+    queryArg: { widgetType, ...params },
+    pageParam,
+  }: {
+    queryArg: ReportRequest;
+    pageParam: Cursor;
+  }): ApiRequest => ({
     path: `/reports/${widgetType}/${list}`,
     params: { ...params, limit: DRILL_PAGE_SIZE, cursor: pageParam ?? undefined },
   });
@@ -49,11 +58,18 @@ export const reportsApi = api.injectEndpoints({
       query: ({ widgetType, ...params }) => ({ path: `/reports/${widgetType}`, params }),
       providesTags: ['reports'],
     }),
-    getRowHoldings: build.infiniteQuery<HoldingsDrill, RowRequest, Cursor>({ ...DRILL_DOWN, query: pageOf('holdings') }),
-    getRowTransactions: build.infiniteQuery<TransactionsDrill, RowRequest, Cursor>({ ...DRILL_DOWN, query: pageOf('transactions') }),
-    getHoldingValuations: build.infiniteQuery<ValuationsDrill, HoldingRequest, Cursor>(
-      { ...DRILL_DOWN, query: pageOf('valuations') },
-    ),
+    getRowHoldings: build.infiniteQuery<HoldingsDrill, RowRequest, Cursor>({
+      ...DRILL_DOWN,
+      query: pageOf('holdings'),
+    }),
+    getRowTransactions: build.infiniteQuery<TransactionsDrill, RowRequest, Cursor>({
+      ...DRILL_DOWN,
+      query: pageOf('transactions'),
+    }),
+    getHoldingValuations: build.infiniteQuery<ValuationsDrill, HoldingRequest, Cursor>({
+      ...DRILL_DOWN,
+      query: pageOf('valuations'),
+    }),
     exportReport: build.mutation<string, ReportRequest>({
       query: ({ widgetType, ...params }) => ({
         path: `/reports/${widgetType}/table`,

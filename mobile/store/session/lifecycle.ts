@@ -96,7 +96,11 @@ const end =
     // Another browser tab may have signed someone else in since.
     if (tokens?.userId === userId) {
       await deleteTokens();
-      const request = { method: 'POST', path: '/auth/sign-out', body: { refreshToken: tokens.refreshToken } } as const;
+      const request = {
+        method: 'POST',
+        path: '/auth/sign-out',
+        body: { refreshToken: tokens.refreshToken },
+      } as const;
       // Signing out must work offline too; the server's session then runs out by itself.
       send(getState().connection.serverUrl, request, tokens.token).catch(() => undefined);
     }
