@@ -26,7 +26,8 @@ export interface Sandbox {
 
 export async function startSandbox({ port, dataDir, now = Date.now }: SandboxOptions): Promise<Sandbox> {
   const grants = new Grants(dataDir, now);
-  const server = createServer().listen(port, '127.0.0.1');
+  // Its callers share this process, so after a busy spell they would reuse a connection just as it timed out.
+  const server = createServer({ keepAliveTimeout: 0 }).listen(port, '127.0.0.1');
   await once(server, 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 

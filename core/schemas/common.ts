@@ -10,7 +10,7 @@ export const MAX_NAME_LENGTH = 120;
 export const idSchema = z.guid('Must be an id').toLowerCase();
 
 // PostgreSQL cannot store NUL or half of a surrogate pair.
-const UNSTORABLE = /[\0\p{Surrogate}]/u;
+export const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
 export const textSchema = (maxLength: number): z.ZodString =>
   z

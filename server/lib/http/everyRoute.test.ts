@@ -1,5 +1,6 @@
 // These find the routes by themselves. A route that names a new kind of record needs one in testing/everyRecord.ts.
 import { randomUUID } from 'node:crypto';
+import { MAX_IMPORT_BYTES } from '@family-office/core/schemas/imports';
 import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { tablesInOrder } from '@/host/backupFormat';
@@ -17,7 +18,7 @@ import {
   type Hints,
   type Route,
 } from '@/testing/exampleRequests';
-import { JSON_BODY_LIMIT, RAW_BODY_LIMIT } from './input';
+import { JSON_BODY_LIMIT } from './input';
 import { allRoutes } from './routeTable';
 
 const api = await startApi();
@@ -194,7 +195,7 @@ describe('bad input', () => {
         expect.soft(await statusFor(body), `${nameOf(route)} ${body.slice(0, 20)}`).toBe(400);
       expect
         .soft(
-          await statusFor(new Uint8Array((route.rawBody ? RAW_BODY_LIMIT : JSON_BODY_LIMIT) + 1)),
+          await statusFor(new Uint8Array((route.rawBody ? MAX_IMPORT_BYTES : JSON_BODY_LIMIT) + 1)),
           nameOf(route),
         )
         .toBe(413);

@@ -1,14 +1,12 @@
+import { UNSTORABLE } from '@family-office/core/schemas/common';
 import type { z } from 'zod';
 import { invalid, tooLarge, type FieldErrors } from './errors';
 
 const MEGABYTE = 1024 * 1024;
 export const JSON_BODY_LIMIT = MEGABYTE;
-export const RAW_BODY_LIMIT = 50 * MEGABYTE;
 const MAX_DEPTH = 16;
 const MAX_FIELD_ERRORS = 20;
 const CUT_SHORT = 'The request ended before its body was complete.';
-/** NUL and unpaired surrogates, which PostgreSQL cannot store. */
-const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
 export async function readBytes(request: Request, limit: number): Promise<Buffer> {
   const refusal = `The request is larger than ${limit / MEGABYTE} MB.`;

@@ -1,3 +1,4 @@
+import { MAX_IMPORT_BYTES } from '@family-office/core/schemas/imports';
 import type { z } from 'zod';
 import type { Db } from '@/db/client';
 import { lockPortfolio, lockUser } from '@/db/locks';
@@ -13,7 +14,7 @@ import {
 } from './definition';
 import { asApiError, errorResponse, SERVER_FAULT } from './errors';
 import { firstAnswer, requestKey, storeAnswer } from './idempotency';
-import { RAW_BODY_LIMIT, readBytes, readJson, validate } from './input';
+import { readBytes, readJson, validate } from './input';
 import { findTarget, type Place, type PortfolioTarget } from './portfolioSource';
 
 type AnyDefinition = RouteDescription & { handler(context: object): unknown };
@@ -112,7 +113,7 @@ async function respond(definition: AnyDefinition, request: Request, params: unkn
     params: definition.params && validate(definition.params, input.params),
     query: definition.query && validate(definition.query, input.query),
     body: definition.body && validate(definition.body, input.body),
-    bytes: definition.rawBody ? await readBytes(request, RAW_BODY_LIMIT) : NO_BYTES,
+    bytes: definition.rawBody ? await readBytes(request, MAX_IMPORT_BYTES) : NO_BYTES,
     afterCommit: (task: () => unknown) => tasks.push(task),
   };
 

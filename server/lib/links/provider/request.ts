@@ -35,7 +35,8 @@ export async function request(method: 'GET' | 'POST', url: URL, limits: Limits):
   try {
     const response = await fetch(url.origin + url.pathname + url.search, {
       method,
-      headers: basicCredentials(url),
+      // A kept connection may have been closed while this process was busy, and a claim cannot be sent twice.
+      headers: { ...basicCredentials(url), connection: 'close' },
       redirect: 'manual',
       cache: 'no-store',
       signal: AbortSignal.timeout(limits.timeoutMs),
