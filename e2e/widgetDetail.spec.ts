@@ -87,6 +87,15 @@ test('touch selects a period, the benchmark stands beside it, and chips and swip
   await expect(page.getByText('View 1 of 2')).toBeVisible();
   await radio(page, 'Broker alone').tap();
   await expect(page.getByText('View 2 of 2')).toBeVisible();
+
+  // A mouse swipe that begins on a row does not open it.
+  const row = await centreOf(groups(page).first());
+  await page.mouse.move(row.x - 70, row.y);
+  await page.mouse.down();
+  await page.mouse.move(row.x + 70, row.y, { steps: 10 });
+  await page.mouse.up();
+  await expect(page).toHaveURL(`/app/widget/${viewId}`);
+  await expect(page.getByText('View 1 of 2')).toBeVisible();
 });
 
 test('a row opens what adds up to it, shows its workings, and can be saved as a view', async ({

@@ -17,7 +17,7 @@ export interface PeriodChartProps {
   height: number;
   /** What a screen reader says of each period that can be selected. */
   descriptions?: string[];
-  gridLines?: boolean;
+  /** Grid lines come with them. */
   labels?: { periods: string[]; value: (value: number, ticks: number[]) => string };
   selected?: number;
   onSelect?: (index: number) => void;
@@ -28,7 +28,7 @@ export interface PeriodChartProps {
  * each touch, and bring its axes, containers and labels into the bundle.
  */
 export function PeriodChart(props: PeriodChartProps): ReactElement {
-  const { shape, series, smallestStep, height, descriptions, gridLines, labels, selected, onSelect } = props;
+  const { shape, series, smallestStep, height, descriptions, labels, selected, onSelect } = props;
   const [measuredWidth, setMeasuredWidth] = useState(useCardWidth());
 
   const axis = useMemo(
@@ -39,7 +39,7 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
   const width = measuredWidth - (valueLabels ? widthOfLabels(valueLabels.map(({ text }) => text)) : 0);
   const plotHeight = height - (labels ? PERIOD_LABELS_HEIGHT : 0);
   const columns = series[0]?.values.length ?? 0;
-  const edgeToEdge = shape === 'area' && !gridLines;
+  const edgeToEdge = shape === 'area' && selected === undefined;
   const plot = useMemo(
     () => plotOf(axis, columns, width, plotHeight, edgeToEdge),
     [axis, columns, width, plotHeight, edgeToEdge],
@@ -78,11 +78,11 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
                 fill={colors.accentSoft}
               />
             )}
-            {gridLines &&
+            {labels &&
               axis.ticks.map((tick) => (
                 <Line key={tick} x2={width} y1={plot.y(tick)} y2={plot.y(tick)} stroke={colors.hairline} />
               ))}
-            {!gridLines && series.every(({ values }) => values[0] === null) && (
+            {!labels && series.every(({ values }) => values[0] === null) && (
               <Line x2={width} y1={floor} y2={floor} stroke={colors.hairline} />
             )}
             {shape === 'bars' ? (

@@ -20,7 +20,7 @@ function percentTick(value: number, ticks: number[]): string {
 interface ReportChartProps {
   report: Report;
   height: number;
-  /** Adds grid lines and axis labels. Stealth takes the labels away again. */
+  /** Stacks groups, and adds axes. Stealth takes the axes away, since even a bare grid marks round amounts. */
   detailed?: boolean;
   selected?: number;
   onSelect?: (index: number) => void;
@@ -29,7 +29,7 @@ interface ReportChartProps {
 export function ReportChart({ report, detailed, ...chart }: ReportChartProps): ReactElement {
   const { stealth } = useStealth();
   const amountText = useAmountText();
-  const series = useMemo(() => seriesOf(report), [report]);
+  const series = useMemo(() => seriesOf(report, detailed), [report, detailed]);
   const { widgetType, currency, benchmark, periods, period: kind } = report;
   const showsReturns = widgetType === 'performance';
 
@@ -50,7 +50,6 @@ export function ReportChart({ report, detailed, ...chart }: ReportChartProps): R
       descriptions={
         chart.onSelect && periods.map((period) => `${periodTitle(period, kind)}: ${figuresOf(period)}`)
       }
-      gridLines={detailed}
       labels={
         detailed && !stealth
           ? {
@@ -70,7 +69,7 @@ export function ReportChart({ report, detailed, ...chart }: ReportChartProps): R
           {drawing}
         </View>
       )}
-      {detailed && <Legend series={series} />}
+      <Legend series={series} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Kit/Text';
 import { useAmountText } from '@/lib/hooks/useAmountText';
+import { useStealth } from '@/lib/hooks/useStealth';
 import { benchmarkText } from '@/lib/reports/benchmark';
 import { emptinessOf } from '@/lib/reports/emptiness';
 import { briefPeriodTitle, latestIndex, periodAt } from '@/lib/reports/periods';
@@ -42,6 +43,7 @@ export function ReportSummary(props: SummaryProps): ReactElement {
 
 function NetWorthSummary({ report, brief }: SummaryProps): ReactElement {
   const amountText = useAmountText();
+  const { stealth } = useStealth();
   const index = latestIndex(report);
   const { total, groups } = periodAt(report, index);
   const { groupBy, currency } = report;
@@ -49,7 +51,7 @@ function NetWorthSummary({ report, brief }: SummaryProps): ReactElement {
     <>
       <Headline testID="headline" variant="hero" report={report} figures={total} />
       <FactLine>
-        {total.change && <Change report={report} index={index} />}
+        {total.change && <Change report={report} index={index} withPercent={stealth} />}
         {isNonZero(total.liabilities) &&
           `Liabilities\u00a0${amountText(total.liabilities.replace('-', ''), currency, { form: 'whole' })}`}
       </FactLine>

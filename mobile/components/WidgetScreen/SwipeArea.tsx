@@ -1,6 +1,7 @@
 import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Platform, View } from 'react-native';
+import { Animated, Platform } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { ignoreClickOfDrag } from '@/lib/device/dragClick';
 import { feelTick } from '@/lib/device/haptics';
 import { styles } from './style';
 
@@ -24,7 +25,6 @@ interface SwipeAreaProps {
 /** Turns the page on a sideways swipe. Only one page is ever drawn, however many there are. */
 export function SwipeArea({ position, onPrevious, onNext, children }: SwipeAreaProps): ReactElement {
   const [offset] = useState(() => new Animated.Value(0));
-  const [swiping, setSwiping] = useState(false);
   const shown = useRef(position);
 
   useLayoutEffect(() => {
@@ -41,12 +41,11 @@ export function SwipeArea({ position, onPrevious, onNext, children }: SwipeAreaP
     .runOnJS(true)
     .activeOffsetX([-SWIPE_START, SWIPE_START])
     .failOffsetY([-SCROLL_START, SCROLL_START])
-    .onStart(() => setSwiping(true))
-    .onFinalize(() => setSwiping(false))
     .onUpdate(({ translationX }) =>
       offset.setValue(translationX * (turnFor(translationX) ? 1 : END_RESISTANCE)),
     )
     .onEnd(({ translationX, velocityX }, finished) => {
+      ignoreClickOfDrag();
       const meant =
         Math.abs(translationX) > TURN_DISTANCE || velocityX * Math.sign(translationX) > FLICK_SPEED;
       const turn = finished && meant && turnFor(translationX);
@@ -58,10 +57,7 @@ export function SwipeArea({ position, onPrevious, onNext, children }: SwipeAreaP
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <Animated.View collapsable={false} style={[styles.page, { transform: [{ translateX: offset }] }]}>
-        {/* A mouse that lets go over a row would otherwise press it. */}
-        <View pointerEvents={swiping ? 'none' : 'auto'} style={styles.page}>
-          {children}
-        </View>
+        {children}
       </Animated.View>
     </GestureDetector>
   );

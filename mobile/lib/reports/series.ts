@@ -34,11 +34,11 @@ function stackOf(report: Report): Series[] | undefined {
   );
 }
 
-export function seriesOf(report: Report): Series[] {
+export function seriesOf(report: Report, mayStack = false): Series[] {
   const { widgetType, periods } = report;
   const color = COLORS[widgetType];
   if (widgetType !== 'performance') {
-    const stack = widgetType === 'market_value' ? stackOf(report) : undefined;
+    const stack = mayStack && widgetType === 'market_value' ? stackOf(report) : undefined;
     return stack ?? [{ color, values: periods.map(({ total }) => plotted(total.value)) }];
   }
   const returns = { color, values: periods.map(({ total }) => plotted(total.return)) };
