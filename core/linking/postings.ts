@@ -46,6 +46,11 @@ export function makeTransfer(posting: Posting, transferKey: string): void {
   posting.transferKey = transferKey;
 }
 
+/** Whether the target is something that this feed values, and not a holding kept by hand beside it. */
+export const leadsInto = ({ accountId, handover }: Feed, target: TransferTarget): boolean =>
+  target.accountId === accountId &&
+  (!target.holdingId || (handover?.holdings.some(({ id }) => id === target.holdingId) ?? false));
+
 interface Mention {
   key: string;
   /** The text without the position's name. */
@@ -95,7 +100,11 @@ export function readPostings(feed: Feed, choices: ReadonlyMap<string, PayeeChoic
     const target = entry.transfer ?? choice?.transfer ?? null;
     const onBalance = feed.type !== 'brokerage' || isFlow(reading);
     return {
-      ...reading,
+      // Spelled out, because a spread here was the slowest line of a large import.
+      kind: reading.kind,
+      category: reading.category,
+      household: reading.household,
+      wording: reading.wording,
       feed,
       entry,
       key: entry.id,
@@ -104,7 +113,7 @@ export function readPostings(feed: Feed, choices: ReadonlyMap<string, PayeeChoic
       note: entry.description || entry.payee,
       holdingKey: onBalance ? BALANCE_KEY : (mention?.key ?? null),
       // A payee's rule also meets that payee's entries in the account that it points to.
-      target: target?.accountId === feed.accountId && !target.holdingId ? null : target,
+      target: target && leadsInto(feed, target) ? null : target,
       chosenCategory: choice?.category ?? null,
       transferKey: null,
     };

@@ -3,7 +3,7 @@ import { absolute } from '../money/decimal';
 import { groupBy, lowest } from './collections';
 import { followsEntries } from './dayEndValues';
 import type { Feed } from './model';
-import { type Posting, isFlow, makeTransfer } from './postings';
+import { type Posting, isFlow, leadsInto, makeTransfer } from './postings';
 
 const TRANSFER_DAYS = 4;
 /** The user has said that it is a transfer, so its other side is looked for further away. */
@@ -63,8 +63,7 @@ function pairUnmarked(postings: Posting[], pair: (a: Posting, b: Posting) => voi
 
 /** The linked account that holds a marked posting's other side, unless that side is kept by hand. */
 export function linkedTargetOf({ target, date }: Posting, feeds: Iterable<Feed>): Feed | undefined {
-  if (!target || target.holdingId) return undefined;
-  const feed = [...feeds].find(({ accountId }) => accountId === target.accountId);
+  const feed = [...feeds].find((each) => target && leadsInto(each, target));
   return date > (feed?.handover?.keptUntil ?? '') ? feed : undefined;
 }
 

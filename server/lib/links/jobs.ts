@@ -1,4 +1,4 @@
-import { gt, lte } from 'drizzle-orm';
+import { type SQL, and, gt, lte, notInArray } from 'drizzle-orm';
 import type { Db } from '@/db/client';
 import { derivations, links } from '@/db/schema/links';
 import type { Job } from '@/lib/jobs/queue';
@@ -29,11 +29,11 @@ export const finishImportJob: Job<{ portfolioId: string }> = {
   run: ({ portfolioId }) => betweenFileImports(portfolioId, (db) => reconcile(db, portfolioId)),
 };
 
-function portfoliosBehind(db: Db): Promise<{ portfolioId: string }[]> {
+function portfoliosBehind(db: Db, condition?: SQL): Promise<{ portfolioId: string }[]> {
   return db
     .select({ portfolioId: derivations.portfolioId })
     .from(derivations)
-    .where(gt(derivations.asked, derivations.applied));
+    .where(and(gt(derivations.asked, derivations.applied), condition));
 }
 
 /** For start-up, so that no report rests on an import that a crash cut short. The schedule retries a failure. */
@@ -58,7 +58,12 @@ export const queueDueLinksJob: Job = {
       .from(links)
       .where(lte(links.nextSyncAt, new Date()));
     for (const data of due) await jobs.send(syncLinkJob, data, { singletonKey: data.linkId });
-    for (const data of await portfoliosBehind(db))
+    // A sync that is running brings the ledger up to date itself, and reports what that changed.
+    const syncing = db
+      .select({ id: links.portfolioId })
+      .from(links)
+      .where(gt(links.leaseExpiresAt, new Date()));
+    for (const data of await portfoliosBehind(db, notInArray(derivations.portfolioId, syncing)))
       await jobs.send(finishImportJob, data, { singletonKey: data.portfolioId });
   },
 };

@@ -1,4 +1,5 @@
 import type { ImportedRow, PayeeRule } from '@family-office/core/schemas/importedRows';
+import type { Transaction } from '@family-office/core/schemas/transactions';
 import { describe, expect, test } from 'vitest';
 import { entries, feeds, links } from '@/db/schema/links';
 import { eq } from 'drizzle-orm';
@@ -39,6 +40,13 @@ describe('the same account under new ids', () => {
     expect(await office.transactions()).toEqual(transactions);
     const filtered = await office.report('net_worth', { filters: { account: { in: [accounts[1]!.id] } } });
     expect(filtered.periods[11]!.total.value).toBe('950.00');
+  });
+
+  test('a re-link that is called off leaves the link as it was', async () => {
+    const { office, link } = await linkedTo(checking('100'));
+    await office.owner.create(`/links/${link.id}/relink`);
+    await office.owner.delete(`/links/${link.id}/relink`);
+    expect([await office.links(), await office.accounts()]).toMatchObject([[link], [{ linkStatus: 'ok' }]]);
   });
 
   test('linking the same bank twice, with two tokens or within one, counts it once', async () => {
@@ -315,6 +323,31 @@ describe('joining an account kept by hand', () => {
     expect(await office.value()).toBe('500000.00');
     await syncOn('2026-06-29');
     expect([await office.value(), (await office.gains()).total]).toEqual(['510000.00', '0.00']);
+  });
+
+  test('a payee’s rule that led to the debt kept by hand goes on to its link, and doubles no payment', async () => {
+    const paid = (month: string, amount: string) => entry(`2026-${month}-02`, amount, 'Mortgage payment');
+    const { office, customer, syncOn } = await linkedTo(checking('9000', paid('06', '-3000')), {
+      name: 'Mortgage',
+      balance: '397000',
+      entries: [paid('06', '3000')],
+    });
+    const { accountId, holdingIds } = await office.keepByHand('Loan', [
+      { assetClass: 'other', values: { '2026-05-31': '-400000' } },
+    ]);
+    const payment = (await office.transactions()).find(({ accountName }) => accountName === 'Checking');
+    await mark(office, payment!.id, { transfer: { accountId, holdingId: holdingIds[0] }, always: true });
+    await office.review('Mortgage', { joinAccountId: accountId });
+
+    Object.assign(customer.accounts[1]!, {
+      balance: '394000',
+      entries: [paid('06', '3000'), paid('07', '3000')],
+    });
+    await syncOn('2026-07-03', checking('6000', paid('06', '-3000'), paid('07', '-3000')));
+    expect(await monthlyGains(office)).toEqual(['0.00', '0.00', '0.00']);
+    expect((await office.list<Transaction>('/transactions', { accountId })).map(summaryOf)).toEqual(
+      Array(2).fill('contribution 3000.00'),
+    );
   });
 
   test('it is refused for another currency, and for an account that is linked', async () => {

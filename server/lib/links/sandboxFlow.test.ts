@@ -1,6 +1,9 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { startSandbox } from '@family-office/sandbox/start';
 import { obtainSetupToken } from '@family-office/sandbox/testing/setupToken';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { goTo, openOffice, startOnFixedDay } from './testing/office';
 
 const api = await startOnFixedDay({});
@@ -36,6 +39,22 @@ test('check 12: the sandbox’s accounts arrive as linked, and a repeat sync add
   const { syncs } = await office.sync();
   expect(Object.values(syncs[0]!.changes)).toEqual([0, 0, 0, 0, 0, 0]);
   expect(await office.transactions()).toEqual(imported);
+});
+
+test('a link survives the sandbox restarting on another port', async () => {
+  const dataDir = await mkdtemp(join(tmpdir(), 'sandbox-'));
+  async function whileRunning<Result>(work: (url: string) => Promise<Result>): Promise<Result> {
+    const { url, close } = await startSandbox({ port: 0, dataDir });
+    api.runtime.aggregator.url = url;
+    return work(url).finally(close);
+  }
+  onTestFinished(async () => {
+    api.runtime.aggregator.url = sandbox.url;
+    await rm(dataDir, { recursive: true });
+  });
+  const office = await openOffice(api);
+  await whileRunning(async (url) => office.link(await obtainSetupToken(url)));
+  expect((await whileRunning(() => office.sync())).status).toBe('ok');
 });
 
 test('the session leads to the sandbox through this server’s own address', async () => {

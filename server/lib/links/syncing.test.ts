@@ -160,6 +160,12 @@ describe('signals', () => {
     },
   );
 
+  test('credentials that the secret key no longer opens ask for a re-link', async () => {
+    const { office, link } = await linkedTo(checking('100'));
+    await api.db.update(links).set({ sealedAccess: 'under another key' }).where(eq(links.id, link.id));
+    expect(await office.sync()).toMatchObject({ status: 'needs_reauth', problem: { code: 'token_refused' } });
+  });
+
   test('a passing failure is retried with growing waits, first within the sync and then by the schedule', async () => {
     const { office, customer } = await linkedTo(checking('100'));
     const failures = [page, { status: 502 }];

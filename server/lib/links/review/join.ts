@@ -8,6 +8,7 @@ import { entries, feeds, payeeRules } from '@/db/schema/links';
 import { conflict, found, invalidField } from '@/lib/http/errors';
 import { createOwnAccount, moveFeed } from '../ledger/accounts';
 import { readSnapshots } from '../ledger/load';
+import { readWritten } from '../ledger/written';
 import type { StoredFeed } from '../records';
 
 /** Transfers that were marked as going to one account now go to the account that it has become. */
@@ -51,12 +52,19 @@ export async function joinFeed(
   const { type, flipBalance } = settingsOf(feed);
   const balance = feed.balance ?? 0n;
   const symbols = await tx.select().from(holdings).where(eq(holdings.accountId, account.id));
-  const handover = planHandover(account, new Map(symbols.map(({ id, symbol }) => [id, symbol])), {
-    type,
-    currency: feed.currency,
-    balance: flipBalance ? -balance : balance,
-    positions: history.toReversed().flatMap(({ positions }) => positions),
-  });
+  // The other sides that this feed's own transfers put there are about to go.
+  const written = await readWritten(tx, feed.id);
+  const transactions = account.transactions.filter(({ id }) => !(id in written.transactions));
+  const handover = planHandover(
+    { ...account, transactions },
+    new Map(symbols.map(({ id, symbol }) => [id, symbol])),
+    {
+      type,
+      currency: feed.currency,
+      balance: flipBalance ? -balance : balance,
+      positions: history.toReversed().flatMap(({ positions }) => positions),
+    },
+  );
   if (feed.accountId && !feed.handover)
     await redirectTransfers(tx, feed.portfolioId, feed.accountId, account.id);
   return moveFeed(tx, feed, account.id, handover);
