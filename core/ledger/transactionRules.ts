@@ -1,5 +1,7 @@
 import type { TransactionKind } from '../schemas/transactions';
 
+export const TRANSFER_CATEGORY = 'Transfer';
+
 export const isIncomeOrExpense = (kind: TransactionKind): boolean => kind === 'income' || kind === 'expense';
 
 export const isTrade = (kind: TransactionKind): boolean => kind === 'buy' || kind === 'sell';

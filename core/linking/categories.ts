@@ -1,3 +1,4 @@
+import { TRANSFER_CATEGORY } from '../ledger/transactionRules';
 import type { AccountType } from '../schemas/accounts';
 import type { TransactionKind } from '../schemas/transactions';
 import { anyOf } from './text';
@@ -11,7 +12,6 @@ export interface Reading {
   wording: 'known' | 'transfer' | 'unknown';
 }
 
-export const TRANSFER_CATEGORY = 'Transfer';
 export const TRADE_CATEGORY = 'Trade';
 export const LOAN_CATEGORY = 'Loan payments';
 export const SALARY_CATEGORY = 'Salary';

@@ -1,9 +1,9 @@
 import type { Day } from '../calendar/days';
-import { isIncomeOrExpense } from '../ledger/transactionRules';
+import { TRANSFER_CATEGORY, isIncomeOrExpense } from '../ledger/transactionRules';
 import { absolute, formatCents } from '../money/decimal';
 import type { TransferTarget } from '../schemas/importedRows';
 import type { TransactionKind } from '../schemas/transactions';
-import { type Reading, TRANSFER_CATEGORY, readEntry } from './categories';
+import { type Reading, readEntry } from './categories';
 import { groupBy, lowest } from './collections';
 import { BALANCE_KEY, type Entry, type Feed, type PayeeChoice, type Position } from './model';
 import { compareText, payeeKey, plainText } from './text';

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { isIncomeOrExpense, transactionProblems } from '@family-office/core/ledger/transactionRules';
+import {
+  TRANSFER_CATEGORY,
+  isIncomeOrExpense,
+  transactionProblems,
+} from '@family-office/core/ledger/transactionRules';
 import type {
   CreateTransaction,
   Transaction,
@@ -13,7 +17,7 @@ import { editedFieldsAfter } from './edits';
 import { resolveGrouping } from './groupings';
 import { type Scope, ownAccount, refuseFuture, requireHoldingInAccount } from './scope';
 import { getTransaction } from './transactionQueries';
-import { TRANSFER_CATEGORY, checkedOtherSides, deleteWithOtherSides, followChange } from './transfers';
+import { checkedOtherSides, deleteWithOtherSides, followChange } from './transfers';
 import { storeValuation } from './valuations';
 
 async function check(

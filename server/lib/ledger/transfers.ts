@@ -10,8 +10,6 @@ import { type Scope, ownAccount, requireHoldingInAccount } from './scope';
 
 type Stored = typeof transactions.$inferSelect;
 
-export const TRANSFER_CATEGORY = 'Transfer';
-
 const byHand = eq(transactions.source, 'manual');
 
 export async function checkedOtherSides(
