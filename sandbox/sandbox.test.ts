@@ -57,6 +57,12 @@ describe('the protocol', () => {
     expect((await fetch(`${sandbox.url}/consent`, { method: 'POST', body })).status).toBe(403);
   });
 
+  it('reads a form that a proxy sends in chunks, and refuses an oversized one', async () => {
+    const send = (form: string) => fetch(`${sandbox.url}/create`, { method: 'POST', body: new Blob([form]).stream(), duplex: 'half' });
+    expect(await (await send('username=demo&password=sandbox')).text()).toContain('Share your accounts?');
+    expect((await send('x'.repeat(5000))).status).toBe(413);
+  });
+
   it('lets a token be claimed once, within an hour', async () => {
     const [token, late] = [await obtainSetupToken(sandbox.url), await obtainSetupToken(sandbox.url)];
     expect([(await claim(token)).status, (await claim(token)).status]).toEqual([200, 403]);

@@ -4,7 +4,6 @@ import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
 import { getRequestListener } from '@hono/node-server';
 import { Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { Grants } from './grants';
 import { pageRoutes } from './pages/routes';
 import { protocolRoutes } from './protocol';
@@ -32,7 +31,6 @@ export async function startSandbox({ port, dataDir, now = Date.now }: SandboxOpt
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   const app = new Hono()
-    .use(bodyLimit({ maxSize: 4096, onError: (context) => context.text('Request too large', 413) }))
     .route('/', pageRoutes(grants, url))
     .route('/', protocolRoutes(grants, url, now));
   // The sandbox shares a process with the main server, whose Request and Response must stay Node's own.

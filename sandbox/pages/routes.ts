@@ -1,4 +1,5 @@
 import { Hono, type Context } from 'hono';
+import { HTTPException } from 'hono/http-exception';
 import { findUser, PASSWORD, type SandboxUser } from '../bank/users';
 import type { Grants } from '../grants';
 import { HANDOFF_SCRIPT, STYLESHEET } from './assets';
@@ -7,8 +8,20 @@ import { cancelledPage, consentPage, signInPage, tokenPage } from './templates';
 const POLICY =
   "default-src 'none'; style-src 'self'; script-src 'self'; form-action 'self'; frame-ancestors 'none'";
 
+const MAX_FORM_BYTES = 4096;
+
+// Hono's bodyLimit fails on a chunked body unless Node's own Request is replaced.
+async function readForm(context: Context): Promise<URLSearchParams> {
+  let bytes = Buffer.alloc(0);
+  for await (const chunk of context.req.raw.body ?? []) {
+    bytes = Buffer.concat([bytes, chunk]);
+    if (bytes.length > MAX_FORM_BYTES) throw new HTTPException(413, { message: 'Request too large' });
+  }
+  return new URLSearchParams(bytes.toString());
+}
+
 async function signedInUser(context: Context): Promise<SandboxUser | undefined> {
-  const form = new URLSearchParams(await context.req.text());
+  const form = await readForm(context);
   return form.get('password') === PASSWORD
     ? findUser((form.get('username') ?? '').trim().toLowerCase())
     : undefined;
