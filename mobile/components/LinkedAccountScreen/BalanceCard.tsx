@@ -16,6 +16,11 @@ import { useProviderWords } from '@/lib/hooks/useProviderWords';
 import { healthBadge } from '@/lib/linking/health';
 import { useStopFollowingAccountMutation } from '@/store/endpoints/links';
 
+function titleOf({ state, awaitingTakeover }: LinkedAccount): string {
+  if (state !== 'included') return 'Not counted';
+  return awaitingTakeover ? 'At the provider' : 'In net worth';
+}
+
 export function BalanceCard({ account }: { account: LinkedAccount }): ReactElement {
   const { state, balance, balanceDate, currency, problem, holdingCount, transactionCount } = account;
   const words = useProviderWords();
@@ -31,17 +36,36 @@ export function BalanceCard({ account }: { account: LinkedAccount }): ReactEleme
     <>
       {problem && <Banner title={badge.label} message={words.problem(problem)} />}
       {problem?.code === 'account_missing' && canChange && (
-        <Button variant="secondary" label="Stop syncing it, and keep it by hand" loading={isLoading} onPress={keepByHand} />
+        <Button
+          variant="secondary"
+          label="Stop syncing it, and keep it by hand"
+          loading={isLoading}
+          onPress={keepByHand}
+        />
       )}
-      <Card title={state === 'included' ? 'In net worth' : 'Not counted'} accessory={<Badge {...badge} />}>
-        <Amount variant="figure" value={balance} currency={currency} tone={state === 'included' ? 'primary' : 'secondary'} />
-        <Text variant="caption">{balanceDate ? `Balance of ${formatDay(balanceDate, 'long')}` : 'No balance yet'}</Text>
+      <Card title={titleOf(account)} accessory={<Badge {...badge} />}>
+        <Amount
+          variant="figure"
+          value={balance}
+          currency={currency}
+          tone={state === 'included' ? 'primary' : 'secondary'}
+        />
+        <Text variant="caption">
+          {balanceDate ? `Balance of ${formatDay(balanceDate, 'long')}` : 'No balance yet'}
+        </Text>
         {state === 'included' && (
           <Text variant="caption">
             {formatCount(holdingCount, 'holding')} · {formatCount(transactionCount, 'transaction')}
           </Text>
         )}
       </Card>
+      {account.awaitingTakeover && (
+        <Banner
+          tone="info"
+          title="Your own value still counts"
+          message="The provider’s balance takes over once it is dated after the last value that you entered."
+        />
+      )}
       {state === 'undecided' && <SameAccountQuestion account={account} />}
     </>
   );
