@@ -18,6 +18,13 @@ import { styles } from './style';
 const TYPE_CHOICES = ACCOUNT_TYPES.map((value) => ({ value, label: accountTypeAppearance[value].label }));
 const CLASS_CHOICES = ASSET_CLASSES.map((value) => ({ value, label: ASSET_CLASS_LABELS[value] }));
 
+function joinDetail({ joined, awaitingTakeover }: LinkedAccount): string {
+  if (awaitingTakeover) return 'The value that you entered stands until the bank reports a later balance';
+  return joined
+    ? 'Its earlier history is the one that you entered'
+    : 'Keeps that history, and counts nothing twice';
+}
+
 /** Each correction is saved at once, so that the balance above shows what it did. */
 export function CorrectionCards({ account }: { account: LinkedAccount }): ReactElement {
   const { correct, saving, disabled } = useAccountCorrection(account.id);
@@ -49,7 +56,13 @@ export function CorrectionCards({ account }: { account: LinkedAccount }): ReactE
     <>
       {account.state === 'included' && (
         <Card style={styles.stack}>
-          <Choices label="Type" options={TYPE_CHOICES} value={shown.type} disabled={disabled} onChange={(type) => correct({ type })} />
+          <Choices
+            label="Type"
+            options={TYPE_CHOICES}
+            value={shown.type}
+            disabled={disabled}
+            onChange={(type) => correct({ type })}
+          />
           {account.unexplainedRemainder !== null && (
             <Choices
               label="The rest of the balance is"
@@ -61,27 +74,57 @@ export function CorrectionCards({ account }: { account: LinkedAccount }): ReactE
             />
           )}
           <View>
-            <SwitchRow title="Reverse the balance" subtitle="When a debt shows as wealth, or the other way" value={shown.flipBalance} disabled={disabled} onValueChange={(flipBalance) => correct({ flipBalance })} />
-            <SwitchRow title="Reverse the transactions" subtitle="When spending shows as income" value={shown.flipTransactions} disabled={disabled} onValueChange={(flipTransactions) => correct({ flipTransactions })} />
+            <SwitchRow
+              title="Reverse the balance"
+              subtitle="When a debt shows as wealth, or the other way"
+              value={shown.flipBalance}
+              disabled={disabled}
+              onValueChange={(flipBalance) => correct({ flipBalance })}
+            />
+            <SwitchRow
+              title="Reverse the transactions"
+              subtitle="When spending shows as income"
+              value={shown.flipTransactions}
+              disabled={disabled}
+              onValueChange={(flipTransactions) => correct({ flipTransactions })}
+            />
           </View>
         </Card>
       )}
       <Card>
         {account.state === 'included' && (
           <>
-            <Row title="Advisor" subtitle={shown.advisor ?? 'None'} chevron disabled={disabled} onPress={() => setSheet('advisor')} />
+            <Row
+              title="Advisor"
+              subtitle={shown.advisor ?? 'None'}
+              chevron
+              disabled={disabled}
+              onPress={() => setSheet('advisor')}
+            />
             <Row
               title={account.joined ? 'Joined to your own account' : 'Join to an account kept by hand'}
-              subtitle={account.joined ? 'Its earlier history is the one that you entered' : 'Keeps that history, and counts nothing twice'}
+              subtitle={joinDetail(account)}
               chevron
               disabled={disabled}
               onPress={account.joined ? part : () => setSheet('join')}
             />
           </>
         )}
-        <SwitchRow title="Count this account" subtitle="Turn off to leave it out" value={shown.included} disabled={disabled} onValueChange={include} />
+        <SwitchRow
+          title="Count this account"
+          subtitle="Turn off to leave it out"
+          value={shown.included}
+          disabled={disabled}
+          onValueChange={include}
+        />
       </Card>
-      <AdvisorSheet key={account.advisor} visible={sheet === 'advisor'} advisor={account.advisor} correct={correct} onClose={close} />
+      <AdvisorSheet
+        key={account.advisor}
+        visible={sheet === 'advisor'}
+        advisor={account.advisor}
+        correct={correct}
+        onClose={close}
+      />
       {sheet === 'join' && <JoinSheet account={account} correct={correct} onClose={close} />}
     </>
   );

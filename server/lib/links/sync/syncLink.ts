@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { dayInZone } from '@family-office/core/calendar/days';
-import type { SyncProgress, SyncTrigger } from '@family-office/core/schemas/links';
+import type { SyncTrigger } from '@family-office/core/schemas/links';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '@/db/client';
 import { memberships, users } from '@/db/schema/identity';
@@ -18,18 +18,6 @@ import { type Outcome, finishSync } from './outcome';
 import { recordReport } from './record';
 import { accountReports } from './reports';
 
-const PROGRESS_EVERY_MS = 500;
-
-/** Each report is a commit, so they come no faster than the app asks for them. */
-function progressReporter(lease: Lease): (progress: SyncProgress) => Promise<void> {
-  let reportedAt = -Infinity;
-  return async (progress) => {
-    if (performance.now() - reportedAt < PROGRESS_EVERY_MS) return;
-    reportedAt = performance.now();
-    await lease.update({ progress });
-  };
-}
-
 /** Each step is a short transaction that is safe to repeat, so a crash at any point loses and doubles nothing. */
 async function runSteps(db: Db, lease: Lease, timeZone: string, outcome: Outcome): Promise<void> {
   const { link } = lease;
@@ -44,18 +32,17 @@ async function runSteps(db: Db, lease: Lease, timeZone: string, outcome: Outcome
   const reports = accountReports([latest, ...earlier], await feedsOfLink(db, link.id));
   await letOthersRun();
   outcome.reports = await lease.write((tx) => identifyAccounts(tx, link, reports));
-  const reportProgress = progressReporter(lease);
   const today = dayInZone(new Date(), timeZone);
   for (const [done, [feedId, report]] of [...outcome.reports].entries()) {
     await letOthersRun();
-    await reportProgress({ step: 'recording', done, total: outcome.reports.size });
+    await lease.update({ progress: { step: 'recording', done, total: outcome.reports.size } });
     await lease.write(async (tx) => {
       await recordReport(tx, await storedFeed(tx, feedId), report, today);
       await askForDerivation(tx, link.portfolioId);
     });
   }
   outcome.changes = await reconcile(db, link.portfolioId, (done, total) =>
-    reportProgress({ step: 'importing', done, total }),
+    lease.update({ progress: { step: 'importing', done, total } }),
   );
 }
 
