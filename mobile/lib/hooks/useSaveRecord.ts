@@ -19,17 +19,23 @@ export interface RecordSaver<Row> {
 }
 
 /** Creates a record, or sends what changed in an existing one. */
-export function useSaveRecord<Name extends Collection>(collection: Name, existing?: Records[Name]): RecordSaver<Records[Name]> {
+export function useSaveRecord<Name extends Collection>(
+  collection: Name,
+  existing?: Records[Name],
+): RecordSaver<Records[Name]> {
   const write = useWrite();
   const portfolioId = usePortfolio().id;
   const [id] = useState(() => existing?.id ?? newId());
-  const { path, tag } = COLLECTIONS[collection];
+  const { path, createPath = path, tag } = COLLECTIONS[collection];
 
   async function save({ label, body, derived }: Saving<Records[Name]>): Promise<SaveOutcome> {
     const edit = { resource: tag, recordId: id, label };
     if (!existing) {
       const created = { ...body, id, portfolioId };
-      return write({ ...edit, method: 'POST', path, body: created, preview: { ...created, ...derived } }, { inForm: true });
+      return write(
+        { ...edit, method: 'POST', path: createPath, body: created, preview: { ...created, ...derived } },
+        { inForm: true },
+      );
     }
     const changes = changedFields(existing, body);
     if (Object.keys(changes).length === 0) return { status: 'saved' };

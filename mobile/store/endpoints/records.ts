@@ -24,7 +24,10 @@ export interface Records {
 export type Collection = keyof Records;
 export type AnyRecord = Records[Collection];
 
-export const COLLECTIONS: Record<Collection, { path: string; tag: Tag; pageSize: number }> = {
+export const COLLECTIONS: Record<
+  Collection,
+  { path: string; createPath?: string; tag: Tag; pageSize: number }
+> = {
   // Accounts are grouped on the device, which takes all of them.
   accounts: { path: '/accounts', tag: 'accounts', pageSize: 500 },
   holdings: { path: '/holdings', tag: 'holdings', pageSize: 100 },
@@ -33,7 +36,7 @@ export const COLLECTIONS: Record<Collection, { path: string; tag: Tag; pageSize:
   groupings: { path: '/groupings', tag: 'groupings', pageSize: 100 },
   fxRates: { path: '/fx-rates', tag: 'fxRates', pageSize: 50 },
   benchmarks: { path: '/benchmarks', tag: 'benchmarks', pageSize: 500 },
-  benchmarkCloses: { path: '/benchmark-closes', tag: 'benchmarks', pageSize: 50 },
+  benchmarkCloses: { path: '/benchmark-closes', createPath: '/benchmarks', tag: 'benchmarks', pageSize: 50 },
 };
 
 /** A list's query parameters. Most are also fields of its rows. */
@@ -57,13 +60,22 @@ function pageRequest({ collection, params }: ListRequest, cursor: string | null 
   };
 }
 
-export const recordPath = ({ collection, id }: RecordRequest): string => `${COLLECTIONS[collection].path}/${encodeURIComponent(id)}`;
+export const recordPath = ({ collection, id }: RecordRequest): string =>
+  `${COLLECTIONS[collection].path}/${encodeURIComponent(id)}`;
 
-const providesTags = (_answer: unknown, _error: unknown, { collection }: { collection: Collection }): Tag[] => [COLLECTIONS[collection].tag];
+const providesTags = (
+  _answer: unknown,
+  _error: unknown,
+  { collection }: { collection: Collection },
+): Tag[] => [COLLECTIONS[collection].tag];
 
 const pagedList = {
-  infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page: Page<unknown>) => page.nextCursor },
-  query: ({ queryArg, pageParam }: { queryArg: ListRequest; pageParam: string | null }) => pageRequest(queryArg, pageParam),
+  infiniteQueryOptions: {
+    initialPageParam: null,
+    getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+  },
+  query: ({ queryArg, pageParam }: { queryArg: ListRequest; pageParam: string | null }) =>
+    pageRequest(queryArg, pageParam),
   providesTags,
 };
 
@@ -71,9 +83,19 @@ export const recordsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listRecords: build.infiniteQuery<Page<AnyRecord>, ListRequest, string | null>(pagedList),
     /** Apart from `listRecords`, so that searches do not crowd the offline cache. */
-    searchRecords: build.infiniteQuery<Page<AnyRecord>, ListRequest, string | null>({ ...pagedList, keepUnusedDataFor: 30 }),
-    lookUpRecords: build.query<Page<AnyRecord>, ListRequest>({ query: (request) => pageRequest(request), keepUnusedDataFor: 0 }),
-    getRecord: build.query<AnyRecord, RecordRequest>({ query: (request) => ({ path: recordPath(request) }), providesTags, keepUnusedDataFor: 30 }),
+    searchRecords: build.infiniteQuery<Page<AnyRecord>, ListRequest, string | null>({
+      ...pagedList,
+      keepUnusedDataFor: 30,
+    }),
+    lookUpRecords: build.query<Page<AnyRecord>, ListRequest>({
+      query: (request) => pageRequest(request),
+      keepUnusedDataFor: 0,
+    }),
+    getRecord: build.query<AnyRecord, RecordRequest>({
+      query: (request) => ({ path: recordPath(request) }),
+      providesTags,
+      keepUnusedDataFor: 30,
+    }),
     getHistorySummary: build.query<HistorySummary, RecordRequest>({
       query: (request) => ({ path: `${recordPath(request)}/summary` }),
       providesTags,
