@@ -425,6 +425,7 @@ CREATE UNIQUE INDEX "groupings_unique_name" ON "groupings" USING btree ("portfol
 CREATE INDEX "holdings_by_account" ON "holdings" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "holdings_by_name" ON "holdings" USING btree ("portfolio_id",lower("name"),"id");--> statement-breakpoint
 CREATE INDEX "transactions_by_date" ON "transactions" USING btree ("portfolio_id","date","id");--> statement-breakpoint
+CREATE INDEX "transactions_by_words" ON "transactions" USING gin (to_tsvector('simple', translate(coalesce("note", '') || ' ' || coalesce("category", ''), './-@:<>&+~', '          ')));--> statement-breakpoint
 CREATE INDEX "transactions_by_account" ON "transactions" USING btree ("account_id","date","id");--> statement-breakpoint
 CREATE INDEX "transactions_by_holding" ON "transactions" USING btree ("holding_id") WHERE "transactions"."holding_id" is not null;--> statement-breakpoint
 CREATE INDEX "transactions_by_grouping" ON "transactions" USING btree ("grouping_id") WHERE "transactions"."grouping_id" is not null;--> statement-breakpoint

@@ -7,7 +7,7 @@ export const equalsIfGiven = (column: Column, value: string | undefined): SQL | 
 export const searchWords = (search: string | undefined): string[] =>
   search?.split(/\s+/).filter(Boolean) ?? [];
 
-export const containing = (word: string): string => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+const containing = (word: string): string => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 
 /** Every word of the search is somewhere in the columns. */
 export function matchesSearch(search: string | undefined, columns: SQLWrapper[]): SQL | undefined {

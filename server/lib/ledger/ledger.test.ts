@@ -244,7 +244,7 @@ test('nothing of another portfolio can be referred to, even by a member of both'
 test('pages hold each row once, and search takes its words as text', async () => {
   const { owner, portfolioId, addHolding, entry, list } = await office();
   const { id: holdingId } = await addHolding('Étoile Fund');
-  const notes = ['Roof 100% done', 'Roof tiles', 'School fees', "O'Neill_1", 'Boiler'];
+  const notes = ['Roof 100% done', 'Roof tiles, SHOP.EXAMPLE', 'School fees', "O'Neill_1", 'Boiler'];
   for (const note of notes)
     await owner.create('/transactions', entry({ note, holdingId: note === 'Boiler' ? holdingId : null }));
 
@@ -258,9 +258,12 @@ test('pages hold each row once, and search takes its words as text', async () =>
   expect(seen.sort()).toEqual([...notes].sort());
 
   const found = async (search) => (await list('/transactions', { search })).map((row) => row.note).sort();
-  expect(await found('roof')).toEqual(['Roof 100% done', 'Roof tiles']);
-  expect(await found('til ROOF')).toEqual(['Roof tiles']);
+  expect(await found('roof')).toEqual(['Roof 100% done', 'Roof tiles, SHOP.EXAMPLE']);
+  expect(await found('til ROOF')).toEqual(['Roof tiles, SHOP.EXAMPLE']);
   expect(await found("o'neill")).toEqual(["O'Neill_1"]);
+  expect(await found('%')).toEqual([]);
+  expect(await found('shop.examp')).toEqual(['Roof tiles, SHOP.EXAMPLE']);
+  expect(await list('/transactions', { search: 'roof', limit: 1 })).toHaveLength(1);
   expect(await found('Étoile')).toEqual(['Boiler']);
   expect(await found('brokerage school')).toEqual(['School fees']);
   expect((await owner.get('/transactions', { portfolioId, cursor: 'nonsense' })).status).toBe(400);

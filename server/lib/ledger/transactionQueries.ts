@@ -3,9 +3,10 @@ import type { Transaction, TransactionsQuery } from '@family-office/core/schemas
 import { type SQL, and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { accounts, groupings, holdings, transactions } from '@/db/schema/ledger';
 import { found } from '@/lib/http/errors';
-import { type PageRequest, keyset } from '@/lib/http/paging';
-import { equalsIfGiven, matchesSearch } from './conditions';
+import { type Keyset, type PageRequest, keyset } from '@/lib/http/paging';
+import { equalsIfGiven } from './conditions';
 import type { Scope } from './scope';
+import { pageOfMatches } from './transactionSearch';
 
 const { editedFields, fileFingerprint, ...columns } = getTableColumns(transactions);
 
@@ -18,12 +19,15 @@ const names = {
   grouping: nameOf<string | null>(groupings, sql`${transactions}.grouping_id`),
 };
 
+const newestFirst = (request: PageRequest): Keyset =>
+  keyset([transactions.date, transactions.id], 'desc', request);
+
 export async function findTransactions(
   { db, portfolioId }: Omit<Scope, 'today'>,
   condition: SQL | undefined,
   request: PageRequest,
 ): Promise<Page<Transaction>> {
-  const paging = keyset([transactions.date, transactions.id], 'desc', request);
+  const paging = newestFirst(request);
   const rows = await db
     .select({ ...columns, ...names, position: paging.position })
     .from(transactions)
@@ -33,15 +37,17 @@ export async function findTransactions(
   return paging.page(rows);
 }
 
-export function listTransactions(scope: Scope, query: TransactionsQuery): Promise<Page<Transaction>> {
+export async function listTransactions(scope: Scope, query: TransactionsQuery): Promise<Page<Transaction>> {
   const condition = and(
     equalsIfGiven(transactions.accountId, query.accountId),
     equalsIfGiven(transactions.holdingId, query.holdingId),
     equalsIfGiven(transactions.transferId, query.transferId),
     equalsIfGiven(transactions.kind, query.kind),
-    matchesSearch(query.search, [transactions.note, transactions.category, ...Object.values(names)]),
   );
-  return findTransactions(scope, condition, query);
+  if (!query.search) return findTransactions(scope, condition, query);
+  const paging = newestFirst(query);
+  const listed = and(eq(transactions.portfolioId, scope.portfolioId), condition, paging.afterCursor);
+  return findTransactions(scope, await pageOfMatches(scope, query.search, listed, paging), query);
 }
 
 export async function getTransaction(scope: Scope, id: string): Promise<Transaction> {
