@@ -26,6 +26,7 @@ export interface BookTransaction {
   category: string | null;
   groupingId: string | null;
   household: boolean;
+  note: string | null;
 }
 
 export interface BookAccount {

@@ -8,7 +8,7 @@ import { type DrillRequest, nextCursorOf, openRow, originalOf } from './openRow'
 import { amountText, apportion, descending } from './precise';
 import { convert } from './rates';
 import { rangesOf } from './report';
-import { choicesOf } from './selection';
+import { NOT_CHOSEN } from './selection';
 import { indexOn } from './series';
 import { type Tally, emptyRow, isIdle } from './tally';
 
@@ -36,15 +36,13 @@ export function drillHoldings(book: Book, request: DrillRequest): HoldingsDrill 
   const { gauge, selection, now, previous, reading, heading } = openRow(book, request);
   const [rowsNow, rowsBefore] = [rowsIn(gauge, now.window), rowsIn(gauge, previous.window)];
   const nothing = emptyRow();
-  const lines = choicesOf(selection)
-    .map(({ member: { account, holding }, index }): Line => {
-      const before = request.widgetType === 'performance' ? null : rowsBefore(account)[index];
-      return {
-        account,
-        holding: holding!,
-        row: rowsNow(account)[index] ?? nothing,
-        before: before ?? nothing,
-      };
+  const lines = selection.accounts
+    .flatMap(({ account, cellOf }) => {
+      const rows = rowsNow(account);
+      const earlier = request.widgetType === 'performance' ? [] : rowsBefore(account);
+      return account.holdings.flatMap((holding, index): Line[] =>
+        cellOf[index] === NOT_CHOSEN ? [] : [{ account, holding, row: rows[index] ?? nothing, before: earlier[index] ?? nothing }],
+      );
     })
     .filter(({ row, before }) => !isIdle(row) || row.leftOut > 0 || before.value !== 0n)
     .sort(

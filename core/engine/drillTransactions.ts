@@ -1,32 +1,30 @@
 import { formatCents } from '../money/decimal';
-import type { DrillTransaction, TransactionsDrill } from '../schemas/drillDowns';
-import type { Book } from './book';
-import { rangeIn, streamsOf } from './members';
+import type { TransactionsDrill } from '../schemas/drillDowns';
+import type { Book, BookTransaction } from './book';
+import { type Member, rangeIn, streamsOf } from './members';
 import { type DrillRequest, nextCursorOf, openRow, originalOf } from './openRow';
 import { apportion } from './precise';
-import { applyRate } from './rates';
-
-/** A book holds no notes, since no figure depends on them. */
-export type TransactionLines = Omit<TransactionsDrill, 'items'> & { items: Omit<DrillTransaction, 'note'>[] };
+import { type Rate, applyRate } from './rates';
+import { NOT_CHOSEN } from './selection';
 
 /** The transactions behind a row of income or expenses, rounded so that they add up to it. */
 export function drillTransactions(
   book: Book,
   request: DrillRequest & { widgetType: 'income' | 'expenses' },
-): TransactionLines {
+): TransactionsDrill {
   const { gauge, selection, now, heading } = openRow(book, request);
-  const lines = selection.accounts
-    .flatMap(({ account, choices }) => {
-      const streams = streamsOf[request.widgetType](account);
-      const chosen = new Map(choices.map(({ index, member }) => [index, member]));
-      const [from, to] = rangeIn(streams, now.window);
-      return streams.transactions.slice(from, to).flatMap((transaction, place) => {
-        const member = chosen.get(streams.memberIndexes[from + place]!);
-        return member
-          ? { transaction, member, rate: gauge.rateOn(transaction.currency, transaction.day) }
-          : [];
-      });
-    })
+  const found: { transaction: BookTransaction; member: Member; rate: Rate | null }[] = [];
+  for (const { account, members, cellOf } of selection.accounts) {
+    const streams = streamsOf[request.widgetType](account);
+    const [from, to] = rangeIn(streams, now.window);
+    for (let place = from; place < to; place += 1) {
+      const transaction = streams.transactions[place]!;
+      const index = streams.memberIndexes[place]!;
+      if (cellOf[index] === NOT_CHOSEN) continue;
+      found.push({ transaction, member: members[index]!, rate: gauge.rateOn(transaction.currency, transaction.day) });
+    }
+  }
+  const lines = found
     .sort(({ transaction: a }, { transaction: b }) => b.day - a.day || (a.id < b.id ? 1 : -1));
   const rounded = apportion(
     lines.map(({ transaction, rate }) => (rate ? applyRate(transaction.cents, rate) : 0n)),
@@ -40,6 +38,7 @@ export function drillTransactions(
     accountName: member.account.name,
     holdingName: member.holding?.name ?? null,
     category: transaction.category,
+    note: transaction.note,
   }));
   return { ...heading, items, nextCursor: nextCursorOf(request, lines.length) };
 }

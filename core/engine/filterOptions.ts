@@ -4,7 +4,7 @@ import type { WidgetType } from '../schemas/widgets';
 import { ID_DIMENSIONS, isIdDimension, namedValues, withRule } from '../views/filterRules';
 import type { Book } from './book';
 import { type Key, compareNames, keysIn, labelOf } from './dimensions';
-import { coverageOf, select, weightsOf } from './selection';
+import { NOT_CHOSEN, coverageOf, select, weightsOf } from './selection';
 import { NEVER } from './series';
 
 export interface OptionsRequest {
@@ -22,11 +22,12 @@ function countByKey(
 ): Map<Key, number> {
   const keysOf = keysIn(book, dimension);
   const counts = new Map<Key, number>();
-  for (const { account, choices } of select(book, { widgetType, groupBy: null, filters }).accounts) {
+  for (const { account, members, cellOf } of select(book, { widgetType, groupBy: null, filters }).accounts) {
     const weightOf = weightsOf(account, widgetType, NEVER);
-    for (const { member, index } of choices) {
+    members.forEach((member, index) => {
+      if (cellOf[index] === NOT_CHOSEN) return;
       for (const key of keysOf(member)) counts.set(key, (counts.get(key) ?? 0) + weightOf(index));
-    }
+    });
   }
   return counts;
 }

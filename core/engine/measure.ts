@@ -1,14 +1,15 @@
 import { dayFromNumber, dayNumber } from '../calendar/days';
 import { type DayRange, monthsBefore } from '../calendar/periods';
-import type { WidgetType } from '../schemas/widgets';
+import { type WidgetType, sumsTransactions } from '../schemas/widgets';
 import { type Book, type BookAccount, derived } from './book';
 import type { Key } from './dimensions';
-import { type Measuring, returnRows, valueRows } from './holdingRows';
+import { returnRows, valueRows } from './holdingRows';
 import { firstValuedDay } from './legs';
 import { type Member, membersOf, streamRows, streamsFor } from './members';
-import { type RateOn, type RateUse, editionOn, mergeUses, ratesInto } from './rates';
-import type { Selection } from './selection';
+import { type RateOn, type RateUse, editionOn, ratesInto } from './rates';
+import { NOT_CHOSEN, type Selection } from './selection';
 import { NEVER, type Window } from './series';
+import { Adder, type Table, tableOf } from './tables';
 import { type Row, type Rows, type Tally, addTo, emptyRow } from './tally';
 
 /** One widget's way of measuring a book, in one currency. */
@@ -17,6 +18,8 @@ export interface Gauge {
   widgetType: WidgetType;
   currency: string;
   rateOn: RateOn;
+  /** How many rows a window has, with a few more for each account's upkeep. */
+  size: number;
 }
 
 export interface Measurement {
@@ -33,6 +36,7 @@ export const gaugeOf = (book: Book, widgetType: WidgetType, currency: string): G
   widgetType,
   currency,
   rateOn: ratesInto(book, currency),
+  size: book.accounts.reduce((sum, account) => sum + membersOf(account, widgetType).length + 3, 0),
 });
 
 export const windowOf = ({ start, end }: DayRange): Window => ({
@@ -48,56 +52,48 @@ export const firstDataDay = derived((book: Book): number =>
   ),
 );
 
-/** Each member's converted figures in a window. They depend on no filter or grouping, so views share them. */
-export function rowsIn(gauge: Gauge, window: Window): (account: BookAccount) => Rows {
-  const { book, widgetType, currency, rateOn } = gauge;
+/** Works out each member's converted figures in a window. */
+export function rowsIn({ widgetType, rateOn }: Gauge, window: Window): (account: BookAccount) => Rows {
   const streams = streamsFor(widgetType);
-  const kind = streams || widgetType === 'performance' ? widgetType : 'value';
+  const measuring = { ...window, rateOn, staleBefore: dayNumber(monthsBefore(dayFromNumber(window.end), 12)) };
+  if (streams) return (account) => streamRows(streams(account), measuring);
+  return (account) => (widgetType === 'performance' ? returnRows : valueRows)(account, measuring);
+}
+
+/** The same rows, packed and kept. They depend on no filter or grouping, so all views share them. */
+function tablesIn(gauge: Gauge, window: Window): (account: BookAccount) => Table {
+  const { book, widgetType, currency, size } = gauge;
+  const kind = sumsTransactions(widgetType) || widgetType === 'performance' ? widgetType : 'value';
   const key = `${kind} ${currency} ${window.before} ${window.end} ${editionOn(book.rates, window.end)}`;
-  const size = book.accounts.reduce((sum, account) => sum + membersOf(account, widgetType).length, 0);
-  const known = book.remember(key, size, () => new WeakMap<BookAccount, Rows>());
-  let measuring: Measuring | undefined;
+  const known = book.remember(key, size, () => new WeakMap<BookAccount, Table>());
+  let rowsOf: ReturnType<typeof rowsIn> | undefined;
   return (account) => {
-    let rows = known.get(account);
-    if (rows) return rows;
-    measuring ??= { ...window, rateOn, staleBefore: dayNumber(monthsBefore(dayFromNumber(window.end), 12)) };
-    if (streams) rows = streamRows(streams(account), measuring);
-    else rows = (kind === 'value' ? valueRows : returnRows)(account, measuring);
-    known.set(account, rows);
-    return rows;
+    let table = known.get(account);
+    if (!table) known.set(account, (table = tableOf((rowsOf ??= rowsIn(gauge, window))(account))));
+    return table;
   };
 }
 
-function needsWarning({ awaitsValuation, staleValuation, rates }: Row): boolean {
-  if (awaitsValuation || staleValuation) return true;
-  for (const use of rates) if (use.missingOn !== NEVER || use.staleOn !== NEVER) return true;
-  return false;
-}
-
 export function measure(gauge: Gauge, selection: Selection, window: Window): Measurement {
-  const rowsOf = rowsIn(gauge, window);
-  const cells = selection.cells.map(emptyRow);
-  const rates: RateUse[] = [];
+  const tableFor = tablesIn(gauge, window);
+  const adder = new Adder(selection.cells.length);
   const flagged: Measurement['flagged'] = [];
-  for (const { account, choices } of selection.accounts) {
-    const rows = rowsOf(account);
-    for (const { member, index, cell } of choices) {
-      const row = rows[index];
-      if (!row) continue;
-      addTo(cells[cell]!, row);
-      mergeUses(rates, row.rates);
-      if (needsWarning(row)) flagged.push({ member, row });
+  for (const { account, members, cellOf } of selection.accounts) {
+    const table = tableFor(account);
+    adder.add(table, cellOf);
+    for (const { index, row } of table.special) {
+      if (cellOf[index] !== NOT_CHOSEN) flagged.push({ member: members[index]!, row });
     }
   }
 
   const total = emptyRow();
   const groups = new Map<Key, Tally>();
-  cells.forEach((cell, index) => {
+  adder.finish().forEach((cell, index) => {
     addTo(total, cell);
     for (const key of selection.cells[index]!) {
       if (!groups.has(key)) groups.set(key, emptyRow());
       addTo(groups.get(key)!, cell);
     }
   });
-  return { window, total, groups, rates, flagged };
+  return { window, total, groups, rates: adder.rates, flagged };
 }

@@ -7,7 +7,7 @@ import { type Key, labelOf } from './dimensions';
 import { type Reading, figuresOf, ratesUsed } from './figures';
 import { type Gauge, type Measurement, gaugeOf, measure, windowOf } from './measure';
 import { type ReportRequest, rangesOf, readingOf } from './report';
-import { type Selection, choicesOf, coverageOf, narrow, select } from './selection';
+import { type Selection, chosenCount, coverageOf, narrow, select } from './selection';
 import { NEVER } from './series';
 import { type Findings, findInMeasurement, findStaleLinks, missingTargets, warningsOf } from './warnings';
 
@@ -36,7 +36,7 @@ function filtersOfRow(book: Book, request: DrillRequest, row: Selection): Filter
   // "In this grouping but not in that one" cannot be said in one rule, nor can a cash view filter by class.
   if (groupBy === 'asset_class' && request.widgetType === 'cash') return filters;
   if (!filters[groupBy] || ruleValues(filters[groupBy]).includes(group)) return narrowed;
-  const same = choicesOf(select(book, { ...request, filters: narrowed })).length === choicesOf(row).length;
+  const same = chosenCount(select(book, { ...request, filters: narrowed })) === chosenCount(row);
   return same ? narrowed : null;
 }
 

@@ -78,7 +78,9 @@ function findRate(rates: BookRates, from: string, to: string, day: number): Rate
   }
   if (!best) return null;
   const stale = day - best.day > SHORTEST_MONTH && best.day < dayNumber(monthsBefore(dayFromNumber(day), 1));
-  return { top: best.top * CENT, bottom: best.bottom, day: best.day, stale };
+  const top = best.top * CENT;
+  const [whole, bottom] = top % best.bottom === 0n ? [top / best.bottom, 1n] : [top, best.bottom];
+  return { top: whole, bottom, day: best.day, stale };
 }
 
 /** Finds rates into one currency, each once. Make one for a report. */
@@ -95,7 +97,7 @@ export function ratesInto(book: Book, target: string): RateOn {
 }
 
 export const applyRate = (cents: bigint, rate: Rate): bigint =>
-  rate === SAME_CURRENCY ? cents * CENT : (cents * rate.top) / rate.bottom;
+  rate.bottom === 1n ? cents * rate.top : (cents * rate.top) / rate.bottom;
 
 /** How one currency was converted. Each day is NEVER if there is none. */
 export interface RateUse {

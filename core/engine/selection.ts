@@ -12,16 +12,12 @@ export interface Subject {
   filters: Filters;
 }
 
-export interface Choice {
-  member: Member;
-  /** Its place among its account's members. */
-  index: number;
-  cell: number;
-}
+export const NOT_CHOSEN = -1;
 
 /** The members that pass the filters. Those with the same groups share a cell, which is summed once. */
 export interface Selection {
-  accounts: { account: BookAccount; choices: Choice[] }[];
+  /** Those with a chosen member, each with all of its members and their cells. */
+  accounts: { account: BookAccount; members: Member[]; cellOf: Int32Array }[];
   /** The groups of each cell. */
   cells: (readonly Key[])[];
 }
@@ -51,20 +47,23 @@ function signatureOf(book: Book, groupBy: GroupBy | null): (member: Member) => K
   return groupBy === 'custom' ? groupingKeys(book) : KEY_OF[groupBy];
 }
 
+const anyChosen = (cellOf: Int32Array): boolean => cellOf.some((cell) => cell !== NOT_CHOSEN);
+
 export function select(book: Book, { widgetType, groupBy, filters }: Subject): Selection {
   const tests = FILTER_DIMENSIONS.flatMap((dimension) => testOf(book, dimension, filters));
   const signature = signatureOf(book, groupBy);
   const cells = new Map<Key | readonly Key[], number>();
   const accounts: Selection['accounts'] = [];
   for (const account of book.accounts) {
-    const choices: Choice[] = [];
-    membersOf(account, widgetType).forEach((member, index) => {
-      if (!suits(widgetType, member) || !tests.every((test) => test(member))) return;
+    const members = membersOf(account, widgetType);
+    const cellOf = new Int32Array(members.length).fill(NOT_CHOSEN);
+    members.forEach((member, index) => {
+      if (!suits(widgetType, member)) return;
+      for (const test of tests) if (!test(member)) return;
       const groups = signature(member);
-      if (!cells.has(groups)) cells.set(groups, cells.size);
-      choices.push({ member, index, cell: cells.get(groups)! });
+      cellOf[index] = cells.get(groups) ?? cells.set(groups, cells.size).size - 1;
     });
-    if (choices.length > 0) accounts.push({ account, choices });
+    if (anyChosen(cellOf)) accounts.push({ account, members, cellOf });
   }
   // A view of chosen groupings shows those alone, since any that overlap them would show only in part.
   const shown = groupBy === 'custom' && filters.custom && 'in' in filters.custom ? filters.custom.in : null;
@@ -84,12 +83,13 @@ export function narrow({ accounts, cells }: Selection, key: Key): Selection {
   return {
     cells,
     accounts: accounts
-      .map(({ account, choices }) => ({ account, choices: choices.filter(({ cell }) => inGroup[cell]) }))
-      .filter(({ choices }) => choices.length > 0),
+      .map((each) => ({ ...each, cellOf: each.cellOf.map((cell) => (inGroup[cell] ? cell : NOT_CHOSEN)) }))
+      .filter(({ cellOf }) => anyChosen(cellOf)),
   };
 }
 
-export const choicesOf = ({ accounts }: Selection): Choice[] => accounts.flatMap(({ choices }) => choices);
+export const chosenCount = ({ accounts }: Selection): number =>
+  accounts.reduce((count, { cellOf }) => count + cellOf.filter((cell) => cell !== NOT_CHOSEN).length, 0);
 
 /** How many holdings, or transactions up to a day, each of an account's members stands for. */
 export function weightsOf(
@@ -114,13 +114,14 @@ export function coverageOf(book: Book, widgetType: WidgetType, selection: Select
   let matched = 0;
   let accounts = 0;
   const currencies = new Set<string>();
-  for (const { account, choices } of selection.accounts) {
+  for (const { account, members, cellOf } of selection.accounts) {
     const weightOf = weightsOf(account, widgetType, day);
     const before = matched;
-    for (const { member, index } of choices) {
+    members.forEach(({ currency }, index) => {
+      if (cellOf[index] === NOT_CHOSEN || weightOf(index) === 0) return;
       matched += weightOf(index);
-      if (weightOf(index) > 0) currencies.add(member.currency);
-    }
+      currencies.add(currency);
+    });
     if (matched > before) accounts += 1;
   }
   const unit = sumsTransactions(widgetType) ? 'transaction' : 'holding';

@@ -95,6 +95,7 @@ export function bookOf({ accounts, rates = {}, groupings = {}, benchmarks = {} }
           category: transaction.category ?? null,
           groupingId: transaction.grouping ?? null,
           household: transaction.household ?? false,
+          note: null,
         }))
         .sort((a, b) => a.day - b.day),
     })),

@@ -87,13 +87,14 @@ export async function readTransactions(
   const { rows } = await db.execute<TransactionColumns>(sql`
     select json_agg(id) as id, json_agg(${dayNumberOf('date')}) as day, json_agg(kind) as kind,
       string_agg(amount::text, ',') as digits, json_agg(currency) as currency, json_agg(holding_id) as "holdingId",
-      json_agg(category) as category, json_agg(grouping_id) as "groupingId", json_agg(household) as household
+      json_agg(category) as category, json_agg(grouping_id) as "groupingId", json_agg(household) as household,
+      json_agg(note) as note
     from (
       select * from transactions
       where account_id = ${accountId} and date between ${dateOf(from)} and ${dateOf(to)} order by date, id
     ) r`);
   const columns = rows[0]!;
-  // One copy of each repeated text saves a third of a book's memory.
+  // One copy of each repeated text keeps a book small.
   const seen = new Map<string | null, string | null>();
   const shared = <Text extends string | null>(text: Text): Text =>
     (seen.get(text) ?? seen.set(text, text).get(text)) as Text;
@@ -107,5 +108,6 @@ export async function readTransactions(
     category: shared(columns.category[index]!),
     groupingId: shared(columns.groupingId[index]!),
     household: columns.household[index]!,
+    note: columns.note[index]!,
   }));
 }

@@ -7,7 +7,7 @@ export type AccountRecord = Omit<BookAccount, 'holdings' | 'transactions'>;
 export type HoldingRecord = Omit<BookHolding, 'valuations'> & { accountId: string };
 
 /** As one JSON value, which the embedded database hands over far faster than rows. */
-export async function readAll<Row>(db: Db, query: SQL): Promise<Row[]> {
+async function readAll<Row>(db: Db, query: SQL): Promise<Row[]> {
   const { rows } = await db.execute<{ found: Row[] | null }>(
     sql`select json_agg(r) as found from (${query}) r`,
   );

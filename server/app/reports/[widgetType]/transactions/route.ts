@@ -1,3 +1,4 @@
+import { drillTransactions } from '@family-office/core/engine/drillTransactions';
 import {
   drillQuerySchema,
   transactionsDrillParamsSchema,
@@ -5,7 +6,7 @@ import {
 } from '@family-office/core/schemas/drillDowns';
 import { portfolioIn } from '@/lib/http/portfolioSource';
 import { route } from '@/lib/http/route';
-import { readTransactionLines } from '@/lib/reports/transactionLines';
+import { bookOf, drillRequest } from '@/lib/reports/requests';
 
 export const GET = route({
   summary: 'List the transactions behind a row of income or expenses',
@@ -14,5 +15,9 @@ export const GET = route({
   params: transactionsDrillParamsSchema,
   query: drillQuerySchema,
   response: transactionsDrillSchema,
-  handler: (context) => readTransactionLines(context.db, context, context.params.widgetType, context.query),
+  async handler(context) {
+    const { widgetType } = context.params;
+    const request = { ...drillRequest(context, widgetType, context.query), widgetType };
+    return drillTransactions(await bookOf(context), request);
+  },
 });
