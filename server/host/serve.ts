@@ -9,6 +9,7 @@ import { asApiError, SERVER_FAULT, unavailable } from '@/lib/http/errors';
 import { undoUnfinishedImports } from '@/lib/imports/journal';
 import { allJobs } from '@/lib/jobs/allJobs';
 import { finishInterruptedSyncs } from '@/lib/links/jobs';
+import { warmBooks } from '@/lib/reports/book/warmUp';
 import { runtime } from '@/lib/runtime';
 import { IN_MEMORY, type Settings } from '@/lib/settings';
 import { startRuntime } from '@/lib/startRuntime';
@@ -105,6 +106,7 @@ export async function serve(settings: Settings): Promise<RunningServer> {
   const origin = await listen(server, settings);
   const sandbox = aggregator.isSandbox ? await launchSandbox(settings) : undefined;
   aggregator.url ??= sandbox?.url;
+  await warmBooks(runtime());
   await jobs.start(allJobs);
   listener = routeByPath(api, sandbox);
 

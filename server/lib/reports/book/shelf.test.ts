@@ -6,6 +6,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { startApi } from '@/testing/api';
 import { KEPT_REVISIONS } from './changes';
 import { createShelf, type Shelf } from './shelf';
+import { warmBooks } from './warmUp';
 
 const api = await startApi();
 const { db } = api;
@@ -127,6 +128,15 @@ describe('a book in memory', () => {
     const again = await current(shelf);
     expect(again).not.toBe(first);
     expect(contentOf(again)).toEqual(contentOf(first));
+  });
+
+  it("reads signed-in members' books ahead at a start", async () => {
+    const shelf = createShelf(db);
+    await warmBooks({ ...api.runtime, shelf });
+    const queries = vi.spyOn(db, 'execute');
+    await current(shelf);
+    expect(queries).toHaveBeenCalledTimes(1);
+    queries.mockRestore();
   });
 
   it('tries again after a failed read', async () => {

@@ -1,4 +1,4 @@
-import type { Book, Remember } from '@family-office/core/engine/book';
+import { type Book, type BookAccount, type Remember, derived } from '@family-office/core/engine/book';
 import { NO_RATES } from '@family-office/core/engine/rates';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '@/db/client';
@@ -7,8 +7,16 @@ import { KEPT_REVISIONS, readChanges } from './changes';
 
 const MEGABYTE = 2 ** 20;
 
-/** Measured on the benchmark's large office, with what the engine derives from each. */
-const BYTES = { book: 10_000, holding: 1_500, valuation: 12, transaction: 400, rate: 36, row: 250 };
+/** Estimates, which include what the engine derives from each. */
+const BYTES = {
+  book: 10_000,
+  holding: 1_500,
+  valuation: 12,
+  transaction: 400,
+  letter: 2,
+  rate: 36,
+  row: 140,
+};
 const NOT_LOADED = -1;
 const TRIES_WITHOUT_A_SNAPSHOT = 2;
 
@@ -22,12 +30,15 @@ export interface Shelf {
   open(portfolioId: string, revision: number): Promise<Book>;
 }
 
+const sizeOfAccount = derived(({ holdings, transactions }: BookAccount): number => {
+  let bytes = BYTES.holding * (holdings.length + 1);
+  for (const { valuations } of holdings) bytes += BYTES.valuation * valuations.days.length;
+  for (const { note } of transactions) bytes += BYTES.transaction + BYTES.letter * (note?.length ?? 0);
+  return bytes;
+});
+
 function sizeOf({ accounts, benchmarks, rates }: Book): number {
-  let bytes = BYTES.book;
-  for (const { holdings, transactions } of accounts) {
-    bytes += BYTES.holding * (holdings.length + 1) + BYTES.transaction * transactions.length;
-    for (const { valuations } of holdings) bytes += BYTES.valuation * valuations.days.length;
-  }
+  let bytes = accounts.reduce((sum, account) => sum + sizeOfAccount(account), BYTES.book);
   for (const { days } of [...rates.pairs.values(), ...benchmarks.map(({ closes }) => closes)]) {
     bytes += BYTES.rate * days.length;
   }
@@ -56,7 +67,7 @@ const covers = (edition: Edition, revision: number): boolean =>
   edition.revision >= revision && edition.revision - revision <= KEPT_REVISIONS;
 
 /** Holds the books of the portfolios in use, and the engine's converted rows, each within a number of bytes. */
-export function createShelf(db: Db, limits = { books: 256 * MEGABYTE, rows: 128 * MEGABYTE }): Shelf {
+export function createShelf(db: Db, limits = { books: 256 * MEGABYTE, rows: 96 * MEGABYTE }): Shelf {
   // A book larger than the limit is held alone, since reading it for every report would be worse.
   const editions = new LRUCache<string, Edition>({
     maxSize: limits.books,
