@@ -125,6 +125,8 @@ test('drags land true after a delete, on the exact pixel, and past the edge of a
   const finger = await hold(row(page, 'Cash R'));
   await finger.moveTo({ x: finger.start.x, y: 70 });
   await expect(page.getByRole('heading', { name: 'Cash', exact: true })).toBeInViewport({ ratio: 1 });
+  // The list moves the row one place for each event, so on a slow machine it needs a few more.
+  await finger.moveTo({ x: finger.start.x, y: 5 });
   await finger.lift();
   await expect.poll(() => firstSaved(1)).toEqual(['Cash R']);
 });

@@ -82,10 +82,16 @@ function layOver(views: ListedView[], edit: QueuedEdit): ListedView[] {
   return insertAt(views, { ...arrival.view, pending: !edit.sent }, positionOf(views, edit.action, arrival));
 }
 
+const settledCopies = new WeakMap<View, ListedView>();
+
+/** The same object each time, so that an edit redraws only the rows and cards that it changes. */
+function settled(view: View): ListedView {
+  const copy = settledCopies.get(view) ?? { ...view, pending: false };
+  settledCopies.set(view, copy);
+  return copy;
+}
+
 /** The server's views as they will be once the queued edits have reached it. */
 export function withQueuedEdits(views: readonly View[], edits: readonly QueuedEdit[]): ListedView[] {
-  return edits.reduce(
-    layOver,
-    views.map((view) => ({ ...view, pending: false })),
-  );
+  return edits.reduce(layOver, views.map(settled));
 }
