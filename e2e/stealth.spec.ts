@@ -1,0 +1,211 @@
+import { obtainSetupToken } from '@family-office/sandbox/testing/setupToken';
+import type { Page } from '@playwright/test';
+import { readdirSync } from 'node:fs';
+import { AMOUNT_SHAPES, watchTexts } from './support/amountWatch';
+import type { ApiClient } from './support/apiClient';
+import { standInUrl } from './support/faultSwitch';
+import { expect, test } from './support/fixtures';
+
+const MASK = '•••••';
+const TELLTALE = /(?<![\d.])(7,?531|8,?642)/;
+/** Exchange rates and an index's closes are public, so these screens may show plain numbers. */
+const PUBLIC_FIGURES = ['/data/benchmark', '/data/rates'];
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const visible = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
+const looksLikeAmount = (text: string): boolean =>
+  TELLTALE.test(text) || AMOUNT_SHAPES.some((shape) => shape.test(text));
+
+/** Every screen behind sign-in, by its route file, so that a new screen cannot be left out of the walk. */
+function allScreens(): string[] {
+  return readdirSync('mobile/app/(signed-in)', { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx') && file !== 'index.tsx')
+    .map((file) => `/${file}`.replace(/\/\(.*?\)|(\/index)?\.tsx$/g, ''))
+    .sort();
+}
+
+/** Adds a holding and a transaction with telltale figures, a missing rate and a link. Answers each screen's queries. */
+async function plantTelltales(api: ApiClient, portfolioId: string): Promise<Record<string, string[]>> {
+  const first = async (path: string) => (await api.get<{ items: { id: string }[] }>(path)).items[0]!.id;
+  const ofPortfolio = (path: string) => first(`${path}?portfolioId=${portfolioId}&limit=1`);
+
+  const account = await api.post('/accounts', {
+    portfolioId,
+    name: 'Telltale',
+    currency: 'SEK',
+    advisor: 'Ask',
+  });
+  const holding = await api.post('/holdings', {
+    accountId: account.id,
+    name: 'A telltale fund',
+    assetClass: 'equity',
+    quantity: '8642',
+    firstValue: { asOf: '2024-01-31', marketValue: '7531' },
+  });
+  const transaction = await api.post('/transactions', {
+    accountId: account.id,
+    holdingId: holding.id,
+    date: '2024-02-01',
+    kind: 'income',
+    amount: '7531',
+  });
+  const { sessionId } = await api.post('/links/session', { portfolioId });
+  const { link, accounts } = await api.post<{
+    link: { id: string; accounts: { id: string }[] };
+    accounts: { id: string }[];
+  }>('/links/complete', {
+    sessionId,
+    setupToken: await obtainSetupToken(`${standInUrl()}/sandbox`),
+  });
+  const imported = await first(`/transactions?accountId=${accounts[0]!.id}`);
+  const benchmark = await ofPortfolio('/benchmarks');
+
+  return {
+    '/views/edit': [`viewId=${await ofPortfolio('/views')}`],
+    '/data/account': [`id=${account.id}`, `id=${accounts[0]!.id}`],
+    '/data/edit-account': [`id=${account.id}`],
+    '/data/holding': [`id=${holding.id}`],
+    '/data/edit-holding': [`id=${holding.id}`],
+    '/data/close-holding': [`id=${holding.id}`],
+    '/data/valuation': [
+      `id=${await first(`/valuations?holdingId=${holding.id}`)}`,
+      `holdingId=${holding.id}&date=2024-01-31`,
+    ],
+    '/data/transaction': [`id=${transaction.id}`, `id=${imported}`],
+    '/data/grouping': [`id=${await ofPortfolio('/groupings')}`],
+    '/data/benchmark': [`id=${benchmark}`],
+    '/data/edit-benchmark': [`id=${benchmark}`],
+    '/data/label': ['dimension=advisor&name=Ask'],
+    '/links/[linkId]': [`linkId=${link.id}&review=1`],
+    '/links/account': [`linkId=${link.id}&id=${link.accounts[0]!.id}`],
+    '/links/transaction': [`id=${imported}`],
+  };
+}
+
+/** Moves within the running app, which is many times quicker than loading it again. */
+async function goTo(page: Page, screen: string, query = ''): Promise<void> {
+  const path = screen.replace(/\[(\w+)\]/, (_part, name) => new URLSearchParams(query).get(name) ?? '');
+  await page.evaluate(async (address) => {
+    history.pushState(null, '', address);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise(requestAnimationFrame);
+  }, `/app${path}?${query}`);
+}
+
+test('check 7: Stealth masks every amount on Home and Widget detail, and percentages stay', async ({
+  page,
+  sampleFamily,
+  openApp,
+}) => {
+  const textsSince = await watchTexts(page);
+  await openApp(sampleFamily);
+  const headline = visible(page, 'headline').first();
+  await expect(headline).toHaveText(/^\$[\d,]+$/);
+  expect((await textsSince()).some(looksLikeAmount)).toBe(true);
+
+  await button(page, 'Turn Stealth on').tap();
+  await expect(headline).toHaveText(MASK);
+  await page.reload();
+  await expect(headline).toHaveText(MASK);
+  await expect(visible(page, 'figure-row').first()).toContainText(new RegExp(`${MASK}.*\\d%`));
+
+  await headline.tap();
+  await expect(visible(page, 'headline-card').getByTestId('headline')).toHaveText(MASK);
+  await expect(visible(page, 'breakdown')).toContainText(/\d%/);
+  expect((await textsSince()).filter(looksLikeAmount)).toEqual([]);
+});
+
+test('under Stealth no screen ever holds an amount, in text, fields, labels or toasts', async ({
+  page,
+  network,
+  api,
+  sampleFamily,
+  openApp,
+}) => {
+  test.slow();
+  const queries = await plantTelltales(api, sampleFamily.id);
+  const views = await api.list<{ id: string; name: string }>(`/views?portfolioId=${sampleFamily.id}`);
+  await api.put('/me', { stealthDefault: true, displayName: 'Ada' });
+  const textsSince = await watchTexts(page);
+  const inFlight = new Set<unknown>();
+  page.on('request', (request) => request.resourceType() === 'xhr' && inFlight.add(request));
+  page.on('requestfinished', (request) => inFlight.delete(request));
+  page.on('requestfailed', (request) => inFlight.delete(request));
+
+  const leaks: string[] = [];
+  async function inspect(place: string): Promise<void> {
+    // An answer can lead to another request, so it takes two quiet frames in a row.
+    for (let quiet = 0; quiet < 2; quiet = inFlight.size === 0 ? quiet + 1 : 0) {
+      await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))));
+    }
+    await expect(
+      page.getByText(/Couldn't load|no longer|not found/i).filter({ visible: true }),
+      place,
+    ).toHaveCount(0);
+    const isLeak = PUBLIC_FIGURES.includes(place)
+      ? (text: string) => /[$€£]|7,?531\.00/.test(text)
+      : looksLikeAmount;
+    leaks.push(
+      ...(await textsSince())
+        .filter((text) => !text.includes('@') && isLeak(text))
+        .map((text) => `${place}: ${text}`),
+    );
+  }
+
+  async function visit(screens: string[]): Promise<void> {
+    for (const screen of screens) {
+      for (const query of queries[screen] ?? ['']) {
+        await goTo(page, screen, query);
+        await inspect(screen);
+        expect(page.url(), 'the screen did not redirect').toContain(screen.replace(/\[.*/, ''));
+      }
+    }
+  }
+
+  await openApp(sampleFamily);
+  await expect(visible(page, 'headline').first()).toHaveText(MASK);
+  await inspect('launch');
+
+  for (const view of views.slice(0, 6)) {
+    await goTo(page, '/widget/[viewId]', `viewId=${view.id}`);
+    await expect(visible(page, 'headline-card')).toBeVisible();
+    await inspect(view.name);
+    await button(page, 'Share').tap();
+    await expect(page.getByRole('dialog')).toContainText(view.name);
+    await page.keyboard.press('Escape');
+    // Early in a month, income and expenses may have no rows yet.
+    if (view !== views[0] && (await visible(page, 'figure-row').count()) === 0) continue;
+    await visible(page, 'figure-row').first().tap();
+    await expect(visible(page, 'opened-row')).toBeVisible();
+    await inspect(`behind ${view.name}`);
+    if (view === views[0]) await visible(page, 'drill-list').getByTestId('item-amount').first().tap();
+    await inspect(`a holding of ${view.name}`);
+    await button(page, 'How this is worked out').tap();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await page.keyboard.press('Escape');
+  }
+
+  await visit(
+    allScreens().filter((screen) => !['/widget/[viewId]', '/drill', ...PUBLIC_FIGURES].includes(screen)),
+  );
+
+  await goTo(page, '/data/files');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a file').tap();
+  const csv =
+    'account,holding,date,value\nTelltale,New one,2024-03-31,7531\nTelltale,New one,2024-04-30,8642.123\nTelltale,New one,8642,7531\n';
+  await (await chooser).setFiles({ name: 'values.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  await expect(page.getByText(/Line 4/)).toBeVisible();
+  await inspect('import preview');
+
+  await goTo(page, '/data/transaction', queries['/data/transaction']![0]);
+  network.fail(403, { method: 'DELETE' });
+  await button(page, /^Delete/).tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).tap();
+  await expect(page.getByText(/change undone/)).toBeVisible();
+  await inspect('a refused delete');
+
+  // Last, so that their late rows are not taken for the next screen's.
+  await visit(PUBLIC_FIGURES);
+  expect(leaks).toEqual([]);
+});
