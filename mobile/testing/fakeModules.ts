@@ -100,3 +100,9 @@ jest.mock('expo-background-task', () => ({
 }));
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));

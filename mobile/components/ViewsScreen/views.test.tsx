@@ -2,6 +2,8 @@ import type { View } from '@family-office/core/schemas/views';
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
+// Loaded ahead, so that compiling the charts on a cold cache does not eat into a test's patience.
+import '@/components/ViewEditorScreen';
 import {
   addMember,
   createFamily,
@@ -163,7 +165,7 @@ describe('the view editor', () => {
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
     await screen.findByRole('checkbox', { name: 'Unassigned, 1 holding' });
     fireEvent.changeText(screen.getByLabelText('Search'), 'north');
-    await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(1));
+    await waitFor(() => expect(screen.getAllByRole('checkbox').length).toBe(1));
     await press('Northgate, 1 holding', 'checkbox');
     await expectPreview('$100');
     await press('All but these', 'radio');
