@@ -102,11 +102,14 @@ describe('the device cache', () => {
     await launchApp();
     await figuresShow();
     expect(currentPath()).toBe('/home');
-    network.restore();
 
     const [holding] = await api.list(`/holdings?portfolioId=${portfolio.id}`);
     const revalue = (asOf: string, marketValue: string) =>
       api.post('/valuations', { holdingId: holding?.id, asOf, marketValue });
+    await revalue('2020-02-15', '1500000');
+    network.restore();
+    await screen.findAllByText('$1,500,000');
+
     await setAirplaneMode(true);
     await screen.findByText(/^Offline – as of /);
     await revalue('2020-02-29', '2000000');

@@ -20,6 +20,7 @@ export async function baseQuery(
   const userId = selectUserId(state());
   if (!userId) return { error: NO_SESSION };
 
+  const beganOffline = !state().connection.online;
   const result: ApiResult = await sendAsUser(state().connection.serverUrl, userId, request).then(
     (data) => ({ data }),
     (error: unknown) => ({ error: toApiError(error) }),
@@ -28,7 +29,11 @@ export async function baseQuery(
 
   const { error } = result;
   const answered = error?.message !== UNREACHABLE.message;
-  if (answered !== state().connection.online) dispatch(answered ? connectionRestored() : connectionLost());
-  if (error && [401, 403, 404].includes(error.status)) dispatch(requestRefused({ error, path: request.path }));
+  const { online } = state().connection;
+  if (!answered && online) dispatch(connectionLost());
+  // An answer that was already on its way when the network went proves nothing.
+  if (answered && !online && beganOffline) dispatch(connectionRestored());
+  if (error && [401, 403, 404].includes(error.status))
+    dispatch(requestRefused({ error, path: request.path }));
   return result;
 }

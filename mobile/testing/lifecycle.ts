@@ -9,8 +9,8 @@ beforeEach(resetDevice);
 // A real server answers when it likes, so updates outside act() are the norm here and not a mistake.
 const printError = console.error;
 console.error = (...parts: unknown[]) => {
-  if (!String(parts[0]).includes('not wrapped in act')) printError(...parts);
+  if (!/not wrapped in act|not configured to support act/.test(String(parts[0]))) printError(...parts);
 };
 
-// Redux tells its subscribers on the next frame, which must come before Jest takes the environment away.
-afterAll(() => new Promise((resolve) => setTimeout(resolve, 50)));
+// Redux tells its subscribers on the next frame. The preset's frames read Jest's clock, which fails a run once a file has ended.
+globalThis.requestAnimationFrame = (draw) => setTimeout(() => draw(Date.now())) as unknown as number;
