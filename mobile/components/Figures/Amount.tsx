@@ -12,7 +12,7 @@ interface AmountProps extends AmountStyle, Omit<TextProps, 'children'> {
 export function Amount({ value, currency, form, signed, tone, ...props }: AmountProps): ReactElement {
   const text = useAmountText()(value, currency, { form, signed });
   return (
-    <Text tone={tone ?? (signed ? toneOf(text) : undefined)} {...props}>
+    <Text tabular tone={tone ?? (signed ? toneOf(text) : undefined)} {...props}>
       {text}
     </Text>
   );

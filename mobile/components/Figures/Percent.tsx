@@ -12,7 +12,7 @@ interface PercentProps extends PercentOptions, Omit<TextProps, 'children'> {
 export function Percent({ value, signed, decimals, tone, ...props }: PercentProps): ReactElement {
   const text = formatPercent(value, { signed, decimals });
   return (
-    <Text tone={tone ?? (signed ? toneOf(text) : undefined)} {...props}>
+    <Text tabular tone={tone ?? (signed ? toneOf(text) : undefined)} {...props}>
       {text}
     </Text>
   );

@@ -22,9 +22,15 @@ export function SwitchRow({ title, subtitle, ...control }: SwitchRowProps): Reac
       accessible={false}
       tabIndex={-1}
       onPress={control.disabled ? undefined : () => control.onValueChange(!control.value)}
-      accessory={<Switch {...control} accessibilityLabel={title} style={styles.switch} />}
+      accessory={
+        <Switch
+          {...control}
+          accessibilityLabel={title}
+          style={[styles.switch, control.disabled && styles.disabled]}
+        />
+      }
     />
   );
 }
 
-const styles = StyleSheet.create({ switch: { marginLeft: spacing.md } });
+const styles = StyleSheet.create({ switch: { marginLeft: spacing.md }, disabled: { opacity: 0.35 } });

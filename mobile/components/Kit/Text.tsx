@@ -19,9 +19,11 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: TextTone;
   medium?: boolean;
+  /** For figures that line up. Not for words, since it widens hyphens too. */
+  tabular?: boolean;
 }
 
-export function Text({ variant = 'body', tone, medium, style, ...props }: TextProps): ReactElement {
+export function Text({ variant = 'body', tone, medium, tabular, style, ...props }: TextProps): ReactElement {
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'hero' ? 1.2 : 1.8}
@@ -30,6 +32,7 @@ export function Text({ variant = 'body', tone, medium, style, ...props }: TextPr
         styles.base,
         variants[variant],
         medium && styles.medium,
+        tabular && styles.tabular,
         tone && { color: toneColors[tone] },
         style,
       ]}
@@ -38,7 +41,8 @@ export function Text({ variant = 'body', tone, medium, style, ...props }: TextPr
 }
 
 const styles = StyleSheet.create({
-  base: { color: colors.text, fontFamily: fonts.regular, fontVariant: ['tabular-nums'] },
+  base: { color: colors.text, fontFamily: fonts.regular },
+  tabular: { fontVariant: ['tabular-nums'] },
   medium: { fontFamily: fonts.medium },
 });
 
