@@ -3,5 +3,5 @@ import { defineConfig } from 'drizzle-kit';
 export default defineConfig({
   dialect: 'postgresql',
   schema: './db/schema/*.ts',
-  out: process.env.MIGRATIONS_OUT ?? './db/migrations',
+  out: './db/migrations',
 });
