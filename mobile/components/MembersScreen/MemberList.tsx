@@ -1,7 +1,6 @@
 import type { Member } from '@family-office/core/schemas/members';
 import type { ReactElement } from 'react';
 import { Avatar } from '@/components/Kit/Avatar';
-import { Badge } from '@/components/Kit/Badge';
 import { Card } from '@/components/Kit/Card';
 import { Row } from '@/components/Kit/Row';
 import { ErrorState, LoadingState } from '@/components/Kit/States';
@@ -17,7 +16,8 @@ export function MemberList({ portfolioId }: { portfolioId: string }): ReactEleme
   const myId = useMe().id;
   const online = useOnline();
   const openMenu = useMemberMenu();
-  if (!members) return error ? <ErrorState message={errorMessage(error)} onRetry={refetch} /> : <LoadingState />;
+  if (!members)
+    return error ? <ErrorState message={errorMessage(error)} onRetry={refetch} /> : <LoadingState />;
 
   const owners = members.filter(({ role }) => role === 'owner');
   // A portfolio always has an owner, so its only one can be neither demoted nor removed.
@@ -30,9 +30,8 @@ export function MemberList({ portfolioId }: { portfolioId: string }): ReactEleme
           key={member.id}
           leading={<Avatar name={memberName(member)} />}
           title={member.userId === myId ? `${memberName(member)} (you)` : memberName(member)}
-          subtitle={member.status === 'invited' ? 'Invited, not accepted yet' : member.email}
+          subtitle={`${ROLE_LABELS[member.role]} · ${member.status === 'invited' ? 'Invited' : member.email}`}
           accessibilityLabel={`${member.email}, ${ROLE_LABELS[member.role]}${member.status === 'invited' ? ', invited' : ''}`}
-          trailing={<Badge label={ROLE_LABELS[member.role]} />}
           chevron={canChange(member)}
           onPress={canChange(member) ? () => openMenu(member) : undefined}
         />

@@ -21,12 +21,12 @@ const UNREACHABLE: FlowFailure = {
 };
 
 const REFUSALS: Partial<Record<LinkErrorCode, Omit<FlowFailure, 'message'>>> = {
-  link_session_expired: { title: 'This session has expired', remedy: 'restart' },
+  link_session_expired: { title: 'Session expired', remedy: 'restart' },
   link_session_used: { title: 'This session is already used', remedy: 'restart' },
-  link_token_invalid: { title: 'That is not a setup token', remedy: 'restart' },
+  link_token_invalid: { title: 'Check the token', remedy: 'restart' },
   link_token_used: { title: 'That token was already used', remedy: 'restart' },
-  link_provider_down: { title: 'The provider is not answering', remedy: 'resend' },
-  link_payment_required: { title: 'The provider wants payment', remedy: 'resend' },
+  link_provider_down: { title: 'Provider unavailable', remedy: 'resend' },
+  link_payment_required: { title: 'Payment needed', remedy: 'resend' },
 };
 
 export function describeFailure({ status, code, message }: ApiError): FlowFailure {
