@@ -32,7 +32,13 @@ test('the owner invites, changes a role and removes', async ({ portfolio, openAp
   expect(await guest.api.list('/portfolios')).toEqual([]);
 });
 
-test('in a browser the daily report shows while the app is open', async ({ page, api, portfolio, openApp, network }) => {
+test('in a browser the daily report shows while the app is open', async ({
+  page,
+  api,
+  portfolio,
+  openApp,
+  network,
+}) => {
   await page.clock.install();
   await openApp(portfolio, { path: '/settings' });
   await expect(page.getByText('This device has no biometrics')).toBeVisible();
@@ -41,7 +47,9 @@ test('in a browser the daily report shows while the app is open', async ({ page,
   const time = new Date(Date.now() + 12 * 3_600_000).toISOString().slice(11, 16);
   await page.getByLabel('Report time').fill(time);
   await page.getByRole('switch', { name: 'Daily report' }).tap();
-  await expect.poll(() => api.get(`/notification-prefs?portfolioId=${portfolio.id}`)).toMatchObject({ daily: true, weekly: false, sendAtLocal: time });
+  await expect
+    .poll(() => api.get(`/notification-prefs?portfolioId=${portfolio.id}`))
+    .toMatchObject({ daily: true, weekly: false, sendAtLocal: time });
   await expect.poll(() => network.requests).toContain('GET /digests/daily');
   // Refreshes run one after another, so once the next has begun the daily report is scheduled.
   await page.getByRole('switch', { name: 'Weekly report' }).tap();

@@ -58,7 +58,8 @@ describe('the protocol', () => {
   });
 
   it('reads a form that a proxy sends in chunks, and refuses an oversized one', async () => {
-    const send = (form: string) => fetch(`${sandbox.url}/create`, { method: 'POST', body: new Blob([form]).stream(), duplex: 'half' });
+    const send = (form: string) =>
+      fetch(`${sandbox.url}/create`, { method: 'POST', body: new Blob([form]).stream(), duplex: 'half' });
     expect(await (await send('username=demo&password=sandbox')).text()).toContain('Share your accounts?');
     expect((await send('x'.repeat(5000))).status).toBe(413);
   });

@@ -30,9 +30,7 @@ export async function startSandbox({ port, dataDir, now = Date.now }: SandboxOpt
   await once(server, 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
-  const app = new Hono()
-    .route('/', pageRoutes(grants, url))
-    .route('/', protocolRoutes(grants, url, now));
+  const app = new Hono().route('/', pageRoutes(grants, url)).route('/', protocolRoutes(grants, url, now));
   // The sandbox shares a process with the main server, whose Request and Response must stay Node's own.
   server.on('request', getRequestListener(app.fetch, { overrideGlobalObjects: false }));
 

@@ -41,7 +41,9 @@ export function drillHoldings(book: Book, request: DrillRequest): HoldingsDrill 
       const rows = rowsNow(account);
       const earlier = request.widgetType === 'performance' ? [] : rowsBefore(account);
       return account.holdings.flatMap((holding, index): Line[] =>
-        cellOf[index] === NOT_CHOSEN ? [] : [{ account, holding, row: rows[index] ?? nothing, before: earlier[index] ?? nothing }],
+        cellOf[index] === NOT_CHOSEN
+          ? []
+          : [{ account, holding, row: rows[index] ?? nothing, before: earlier[index] ?? nothing }],
       );
     })
     .filter(({ row, before }) => !isIdle(row) || row.leftOut > 0 || before.value !== 0n)

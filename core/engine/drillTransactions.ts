@@ -21,11 +21,16 @@ export function drillTransactions(
       const transaction = streams.transactions[place]!;
       const index = streams.memberIndexes[place]!;
       if (cellOf[index] === NOT_CHOSEN) continue;
-      found.push({ transaction, member: members[index]!, rate: gauge.rateOn(transaction.currency, transaction.day) });
+      found.push({
+        transaction,
+        member: members[index]!,
+        rate: gauge.rateOn(transaction.currency, transaction.day),
+      });
     }
   }
-  const lines = found
-    .sort(({ transaction: a }, { transaction: b }) => b.day - a.day || (a.id < b.id ? 1 : -1));
+  const lines = found.sort(
+    ({ transaction: a }, { transaction: b }) => b.day - a.day || (a.id < b.id ? 1 : -1),
+  );
   const rounded = apportion(
     lines.map(({ transaction, rate }) => (rate ? applyRate(transaction.cents, rate) : 0n)),
   );

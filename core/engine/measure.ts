@@ -55,7 +55,11 @@ export const firstDataDay = derived((book: Book): number =>
 /** Works out each member's converted figures in a window. */
 export function rowsIn({ widgetType, rateOn }: Gauge, window: Window): (account: BookAccount) => Rows {
   const streams = streamsFor(widgetType);
-  const measuring = { ...window, rateOn, staleBefore: dayNumber(monthsBefore(dayFromNumber(window.end), 12)) };
+  const measuring = {
+    ...window,
+    rateOn,
+    staleBefore: dayNumber(monthsBefore(dayFromNumber(window.end), 12)),
+  };
   if (streams) return (account) => streamRows(streams(account), measuring);
   return (account) => (widgetType === 'performance' ? returnRows : valueRows)(account, measuring);
 }

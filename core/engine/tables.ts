@@ -62,7 +62,8 @@ export function tableOf(rows: Rows): Table {
     if (row && !isPlain(row)) special.push({ index, row });
     if (!row || special.at(-1)?.row === row) return null;
     fields = Math.max(fields, amountsOf(row).findLastIndex(Boolean) + 1);
-    for (const use of row.rates) rates.push(index, parseInt(use.currency, CODE_BASE), use.earliest, use.latest);
+    for (const use of row.rates)
+      rates.push(index, parseInt(use.currency, CODE_BASE), use.earliest, use.latest);
     return row;
   });
 
@@ -75,7 +76,9 @@ export function tableOf(rows: Rows): Table {
     if (!row) return;
     numbers[at + 1] = row.measured;
     numbers[at + 2] = row.count;
-    amountsOf(row).forEach((amount, field) => amount && pack(amount, numbers, at + FIRST_PIECE + field * PIECES));
+    amountsOf(row).forEach(
+      (amount, field) => amount && pack(amount, numbers, at + FIRST_PIECE + field * PIECES),
+    );
   });
   return { numbers, width, special };
 }

@@ -14,7 +14,8 @@ export interface ClosingDraft extends MoneyDraft {
 
 type Valued = Pick<Holding, 'latestValue'>;
 
-export const isClosed = ({ latestValue }: Valued): boolean => latestValue !== null && Number(latestValue) === 0;
+export const isClosed = ({ latestValue }: Valued): boolean =>
+  latestValue !== null && Number(latestValue) === 0;
 
 export const isDebt = ({ latestValue }: Valued): boolean => Number(latestValue) < 0;
 
@@ -37,5 +38,8 @@ export const closingSchema = (today: Day, holding: Holding): z.ZodType<CloseHold
     if (date === holding.firstValuedOn) refuse('date', 'Must be after the day of its first value');
     if (draft.writeOff) return { date, proceeds: null };
     const amount = read('amount', positiveAmountSchema);
-    return { date, proceeds: { amount: isDebt(holding) ? `-${amount}` : amount, counterpart: readCounterpart(reader) } };
+    return {
+      date,
+      proceeds: { amount: isDebt(holding) ? `-${amount}` : amount, counterpart: readCounterpart(reader) },
+    };
   });

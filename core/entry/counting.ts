@@ -52,9 +52,15 @@ const MONEY_IN: readonly TransactionKind[] = ['income', 'contribution', 'buy'];
 function timedLegs({ kind, household, refund }: CountedEntry, { holding, cash }: EntrySetting): Leg[] {
   const moneyIn = MONEY_IN.includes(kind) !== refund;
   if (isTrade(kind)) {
-    return holding && holding.id !== cash?.id ? [{ on: holding, moneyIn }, { on: cash, moneyIn: !moneyIn }] : [];
+    return holding && holding.id !== cash?.id
+      ? [
+          { on: holding, moneyIn },
+          { on: cash, moneyIn: !moneyIn },
+        ]
+      : [];
   }
-  if (isIncomeOrExpense(kind) && !household) return holding && cash && holding.id !== cash.id ? [{ on: cash, moneyIn }] : [];
+  if (isIncomeOrExpense(kind) && !household)
+    return holding && cash && holding.id !== cash.id ? [{ on: cash, moneyIn }] : [];
   return [{ on: holding ?? cash, moneyIn }];
 }
 
@@ -68,7 +74,11 @@ function openingOf({ on }: Leg, account: ValuedSpan): ValuedSpan {
   return on?.alreadyOwned && on.firstValuedOn !== null ? on : account;
 }
 
-function historyNote(leg: Leg, { date }: CountedEntry, { account, today }: EntrySetting): CountingNote | null {
+function historyNote(
+  leg: Leg,
+  { date }: CountedEntry,
+  { account, today }: EntrySetting,
+): CountingNote | null {
   const { name, firstValuedOn } = openingOf(leg, account);
   if (firstValuedOn !== null && date > firstValuedOn) return null;
   const earlierValue: Fix = { type: 'valuation', holdingId: leg.on?.id ?? null, date: addDays(date, -1) };
@@ -105,7 +115,9 @@ function waitingNote(leg: Leg, { date }: CountedEntry, { account }: EntrySetting
 
 /** Points out a flow dated on or before an opening value, or after the latest valuation. Empty when it counts at once. */
 export function countingNotes(entry: CountedEntry, setting: EntrySetting): CountingNote[] {
-  const notes = timedLegs(entry, setting).flatMap((leg) => historyNote(leg, entry, setting) ?? waitingNote(leg, entry, setting) ?? []);
+  const notes = timedLegs(entry, setting).flatMap(
+    (leg) => historyNote(leg, entry, setting) ?? waitingNote(leg, entry, setting) ?? [],
+  );
   return notes.filter((note, index) => notes.findIndex(({ title }) => title === note.title) === index);
 }
 
@@ -116,6 +128,12 @@ export function withValueOn(setting: EntrySetting, holdingId: string, day: Day):
     firstValuedOn: span.firstValuedOn !== null && span.firstValuedOn < day ? span.firstValuedOn : day,
     lastValuedOn: span.lastValuedOn !== null && span.lastValuedOn > day ? span.lastValuedOn : day,
   });
-  const ifValued = (holding: CountedHolding | null): CountedHolding | null => (holding?.id === holdingId ? extended(holding) : holding);
-  return { ...setting, account: extended(setting.account), holding: ifValued(setting.holding), cash: ifValued(setting.cash) };
+  const ifValued = (holding: CountedHolding | null): CountedHolding | null =>
+    holding?.id === holdingId ? extended(holding) : holding;
+  return {
+    ...setting,
+    account: extended(setting.account),
+    holding: ifValued(setting.holding),
+    cash: ifValued(setting.cash),
+  };
 }

@@ -19,7 +19,10 @@ const historyCounts = (summary: HistorySummary): [number, string][] => [
 ];
 
 /** The summary is undefined when the server cannot be asked. */
-export function accountLoss(account: Pick<Account, 'holdingCount' | 'source'>, summary?: HistorySummary): string {
+export function accountLoss(
+  account: Pick<Account, 'holdingCount' | 'source'>,
+  summary?: HistorySummary,
+): string {
   const loss = summary
     ? alsoDeleted([[account.holdingCount, 'holding'], ...historyCounts(summary)])
     : 'This also deletes all its holdings, valuations and transactions.';
@@ -27,12 +30,16 @@ export function accountLoss(account: Pick<Account, 'holdingCount' | 'source'>, s
 }
 
 export function holdingLoss(summary?: HistorySummary): string {
-  const loss = summary ? alsoDeleted(historyCounts(summary)) : 'This also deletes all its valuations and transactions.';
+  const loss = summary
+    ? alsoDeleted(historyCounts(summary))
+    : 'This also deletes all its valuations and transactions.';
   return `${loss} Past periods change too. If it was sold, close it instead, which keeps its history.`;
 }
 
 export function transactionLoss({ source, transferId }: Pick<Transaction, 'source' | 'transferId'>): string {
-  const others = transferId ? 'Its other sides that were entered by hand go too.' : 'Nothing else goes with it.';
+  const others = transferId
+    ? 'Its other sides that were entered by hand go too.'
+    : 'Nothing else goes with it.';
   return `${others} Valuations stay as they are.${source === 'linked' ? ' Later syncs will not bring it back.' : ''}`;
 }
 
@@ -40,5 +47,7 @@ export function affectedViewsText(names: string[]): string {
   const quoted = names.slice(0, MAX_NAMED_VIEWS).map((name) => `“${name}”`);
   const rest = names.length - quoted.length;
   const named = listOf(rest > 0 ? [...quoted, `${rest} more`] : quoted);
-  return names.length === 1 ? `Your view ${named} names it, and will say that it is gone.` : `Your views ${named} name it, and will say that it is gone.`;
+  return names.length === 1
+    ? `Your view ${named} names it, and will say that it is gone.`
+    : `Your views ${named} name it, and will say that it is gone.`;
 }

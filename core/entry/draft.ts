@@ -13,9 +13,12 @@ export interface DraftReader<Draft> {
  * Turns a form's draft into a request's body. Which questions a form asks depends on its other answers, so only
  * the fields that `toBody` reads are checked, each by the schema that the server uses for it.
  */
-export function draftSchema<Draft, Body>(toBody: (reader: DraftReader<Draft>) => Body): z.ZodType<Body, Draft> {
+export function draftSchema<Draft, Body>(
+  toBody: (reader: DraftReader<Draft>) => Body,
+): z.ZodType<Body, Draft> {
   return z.custom<Draft>().transform((draft, context) => {
-    const refuse = (name: string, message: string): void => context.addIssue({ code: 'custom', path: [name], message });
+    const refuse = (name: string, message: string): void =>
+      context.addIssue({ code: 'custom', path: [name], message });
     return toBody({
       draft,
       refuse,
@@ -28,7 +31,8 @@ export function draftSchema<Draft, Body>(toBody: (reader: DraftReader<Draft>) =>
   });
 }
 
-export const pastDaySchema = (today: Day): z.ZodType<Day> => daySchema.refine((day) => day <= today, FUTURE_DAY_MESSAGE);
+export const pastDaySchema = (today: Day): z.ZodType<Day> =>
+  daySchema.refine((day) => day <= today, FUTURE_DAY_MESSAGE);
 
 export const chosenSchema = (message: string): z.ZodType<string> => z.string(message).min(1, message);
 

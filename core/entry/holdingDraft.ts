@@ -46,7 +46,8 @@ export function holdingDraftOf(today: Day, account?: Account, holding?: Holding)
 }
 
 /** Cash is not bought, so its first value is always an opening balance. */
-export const asksHowAcquired = (draft: Pick<HoldingDraft, 'assetClass'>): boolean => draft.assetClass !== 'cash';
+export const asksHowAcquired = (draft: Pick<HoldingDraft, 'assetClass'>): boolean =>
+  draft.assetClass !== 'cash';
 
 export const isPurchase = (draft: Pick<HoldingDraft, 'assetClass' | 'alreadyOwned'>): boolean =>
   asksHowAcquired(draft) && draft.alreadyOwned === false;
@@ -65,18 +66,26 @@ function readDetails({ draft, read, refuse }: DraftReader<HoldingDraft>): Holdin
   };
 }
 
-function readPurchase(reader: DraftReader<HoldingDraft>, today: Day): Pick<HoldingBody, 'purchase' | 'firstValue'> {
+function readPurchase(
+  reader: DraftReader<HoldingDraft>,
+  today: Day,
+): Pick<HoldingBody, 'purchase' | 'firstValue'> {
   const { draft, read, refuse } = reader;
   const purchase = {
     date: read('boughtOn', pastDaySchema(today)),
     amount: read('price', positiveAmountSchema),
     counterpart: draft.accountHasCash ? undefined : readCounterpart(reader),
   };
-  if (draft.marketValue === '') return { purchase, firstValue: { asOf: purchase.date, marketValue: purchase.amount } };
+  if (draft.marketValue === '')
+    return { purchase, firstValue: { asOf: purchase.date, marketValue: purchase.amount } };
 
-  const firstValue = { asOf: read('asOf', pastDaySchema(today)), marketValue: read('marketValue', amountSchema) };
+  const firstValue = {
+    asOf: read('asOf', pastDaySchema(today)),
+    marketValue: read('marketValue', amountSchema),
+  };
   // A value before the buy would be an opening balance, and the money would count twice.
-  if (firstValue.asOf < purchase.date) refuse('asOf', `Cannot be before it was bought, on ${formatDay(purchase.date)}`);
+  if (firstValue.asOf < purchase.date)
+    refuse('asOf', `Cannot be before it was bought, on ${formatDay(purchase.date)}`);
   return { purchase, firstValue };
 }
 
@@ -86,10 +95,14 @@ export const newHoldingSchema = (today: Day): z.ZodType<HoldingBody, HoldingDraf
     const details = readDetails(reader);
     if (isPurchase(draft)) return { ...details, alreadyOwned: false, ...readPurchase(reader, today) };
     if (asksHowAcquired(draft) && draft.alreadyOwned === null) refuse('alreadyOwned', 'Choose one');
-    const firstValue = { asOf: read('asOf', pastDaySchema(today)), marketValue: read('marketValue', amountSchema) };
+    const firstValue = {
+      asOf: read('asOf', pastDaySchema(today)),
+      marketValue: read('marketValue', amountSchema),
+    };
     return { ...details, alreadyOwned: true, firstValue };
   });
 
-export const editedHoldingSchema = draftSchema(
-  (reader: DraftReader<HoldingDraft>): HoldingBody => ({ ...readDetails(reader), alreadyOwned: reader.draft.alreadyOwned === true }),
-);
+export const editedHoldingSchema = draftSchema((reader: DraftReader<HoldingDraft>): HoldingBody => ({
+  ...readDetails(reader),
+  alreadyOwned: reader.draft.alreadyOwned === true,
+}));

@@ -35,13 +35,18 @@ export function readOtherAccount({ draft, read, refuse }: DraftReader<MoneyDraft
     type: 'account',
     accountId,
     holdingId: draft.otherHoldingId,
-    ...(exchanged && { received: { amount: read('otherAmount', positiveAmountSchema), currency: draft.otherCurrency } }),
+    ...(exchanged && {
+      received: { amount: read('otherAmount', positiveAmountSchema), currency: draft.otherCurrency },
+    }),
   };
 }
 
 /** Undefined when the money stayed within the account. */
 export function readCounterpart(reader: DraftReader<MoneyDraft>): Counterpart | undefined {
-  const place = reader.read('money', chosenSchema('Choose one, so that it is not taken for a gain or a loss'));
+  const place = reader.read(
+    'money',
+    chosenSchema('Choose one, so that it is not taken for a gain or a loss'),
+  );
   if (place === 'account') return readOtherAccount(reader);
   return place === 'outside' ? { type: 'outside' } : undefined;
 }

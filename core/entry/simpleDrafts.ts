@@ -4,10 +4,20 @@ import { createAccountSchema } from '../schemas/accounts';
 import { currencySchema } from '../schemas/common';
 import { amountSchema, rateSchema } from '../schemas/decimals';
 import { createGroupingSchema } from '../schemas/groupings';
-import { benchmarkSymbolSchema, SAME_CURRENCY_MESSAGE, type CreateBenchmarkClose, type CreateFxRate } from '../schemas/marketData';
+import {
+  benchmarkSymbolSchema,
+  SAME_CURRENCY_MESSAGE,
+  type CreateBenchmarkClose,
+  type CreateFxRate,
+} from '../schemas/marketData';
 import { chosenSchema, draftSchema, pastDaySchema, type DraftReader } from './draft';
 
-export const accountDraftSchema = createAccountSchema.pick({ name: true, institution: true, currency: true, advisor: true });
+export const accountDraftSchema = createAccountSchema.pick({
+  name: true,
+  institution: true,
+  currency: true,
+  advisor: true,
+});
 export type AccountDraft = z.input<typeof accountDraftSchema>;
 export type AccountBody = z.output<typeof accountDraftSchema>;
 

@@ -5,7 +5,12 @@ import type { Account } from '../schemas/accounts';
 import { currencySchema } from '../schemas/common';
 import { amountSchema } from '../schemas/decimals';
 import type { Holding } from '../schemas/holdings';
-import { createTransactionSchema, type CreateTransaction, type Transaction, type TransactionKind } from '../schemas/transactions';
+import {
+  createTransactionSchema,
+  type CreateTransaction,
+  type Transaction,
+  type TransactionKind,
+} from '../schemas/transactions';
 import { chosenSchema, draftSchema, pastDaySchema, type DraftReader } from './draft';
 import { readCounterpart, readOtherAccount, UNANSWERED_MONEY, type MoneyDraft } from './moneyDraft';
 
@@ -98,7 +103,8 @@ export const newTransactionSchema = (today: Day): z.ZodType<TransactionBody, Tra
   draftSchema((reader: DraftReader<TransactionDraft>) => {
     const { draft, refuse } = reader;
     const entry = { ...readEntry(reader, today), newValue: readNewValue(reader) };
-    if (isTrade(entry.kind) && entry.holdingId === null) refuse('holdingId', 'Choose the holding that was traded');
+    if (isTrade(entry.kind) && entry.holdingId === null)
+      refuse('holdingId', 'Choose the holding that was traded');
     if (draft.kind === 'transfer') return { ...entry, counterpart: readOtherAccount(reader) };
     return asksWhereMoneyWent(draft) ? { ...entry, counterpart: readCounterpart(reader) } : entry;
   });

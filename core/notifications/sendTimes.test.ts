@@ -29,7 +29,9 @@ it('starts the daily report at the next 08:00, and asks for figures only of days
 });
 
 it('sends the weekly report on Monday, and nothing when both are off', () => {
-  expect(due({ weekly: true }, 'UTC', '2026-06-10T12:00Z')).toMatchObject([{ kind: 'weekly', day: '2026-06-15' }]);
+  expect(due({ weekly: true }, 'UTC', '2026-06-10T12:00Z')).toMatchObject([
+    { kind: 'weekly', day: '2026-06-15' },
+  ]);
   expect(due({ weekly: true }, 'UTC', '2026-06-15T09:00Z')).toMatchObject([{ day: '2026-06-22' }]);
   expect(due({}, 'UTC', '2026-06-15T09:00Z')).toEqual([]);
 });

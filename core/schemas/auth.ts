@@ -13,7 +13,10 @@ export const codeSchema = z
   .trim()
   .regex(/^\d{6}$/, 'Enter the six-digit code');
 
-export const passwordSchema = z.string('Enter your password').min(1, 'Enter your password').max(MAX_PASSWORD_LENGTH);
+export const passwordSchema = z
+  .string('Enter your password')
+  .min(1, 'Enter your password')
+  .max(MAX_PASSWORD_LENGTH);
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 
@@ -25,7 +28,10 @@ export const signInSchema = z
     /** The device's, for a new user. One that the server does not know is passed over. */
     timezone: z.string().max(100).optional(),
   })
-  .refine(({ code, password }) => (code === undefined) !== (password === undefined), 'Send a code or a password');
+  .refine(
+    ({ code, password }) => (code === undefined) !== (password === undefined),
+    'Send a code or a password',
+  );
 export type SignIn = z.infer<typeof signInSchema>;
 
 export const refreshSchema = z.object({ refreshToken: z.string().min(1).max(200) });

@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { createFields, currencySchema, idSchema, nameSchema, recordFields, timestampSchema, updateFields } from './common';
+import {
+  createFields,
+  currencySchema,
+  idSchema,
+  nameSchema,
+  recordFields,
+  timestampSchema,
+  updateFields,
+} from './common';
 
 /** From the most rights to the fewest. */
 export const ROLES = ['owner', 'editor', 'viewer'] as const;

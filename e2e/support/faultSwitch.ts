@@ -83,7 +83,8 @@ export async function openFaultSwitch(): Promise<FaultSwitch> {
     else if (rule.fault === 'lost-answer') passOn(request, response, true);
     else if (rule.fault === 'hang') held.push(() => response.destroyed || passOn(request, response));
     else {
-      const { status, ...error } = typeof rule.fault === 'object' ? rule.fault : { status: rule.fault, ...REFUSALS[rule.fault] };
+      const { status, ...error } =
+        typeof rule.fault === 'object' ? rule.fault : { status: rule.fault, ...REFUSALS[rule.fault] };
       response.writeHead(status, { 'Content-Type': 'application/json' });
       response.end(JSON.stringify({ error }));
     }

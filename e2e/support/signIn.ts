@@ -2,7 +2,11 @@ import type { Page } from '@playwright/test';
 import type { TestUser } from './apiClient';
 
 /** Leaves in the browser what signing in and opening a portfolio would. docs/device.md has the format. */
-export async function storeSession(page: Page, { session, api }: TestUser, portfolioId: string): Promise<void> {
+export async function storeSession(
+  page: Page,
+  { session, api }: TestUser,
+  portfolioId: string,
+): Promise<void> {
   const { user: signedIn, ...tokens } = session;
   const [user, portfolios] = await Promise.all([api.get('/me'), api.list('/portfolios')]);
   const portfolio = portfolios.find(({ id }) => id === portfolioId);

@@ -36,7 +36,9 @@ export function DataTabs(): ReactElement {
           options={{
             title,
             tabBarAccessibilityLabel: title,
-            tabBarIcon: ({ focused, color }) => <Icon name={focused ? chosenIcon : icon} size={22} color={color} />,
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? chosenIcon : icon} size={22} color={color} />
+            ),
           }}
         />
       ))}

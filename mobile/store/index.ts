@@ -1,4 +1,11 @@
-import { combineSlices, configureStore, type Store, type ThunkAction, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { api } from './api';
 import './cache/persistence';
 import { connectionSlice } from './connection';
@@ -24,7 +31,9 @@ export function createStore(): AppStore {
     reducer,
     // The development checks would walk every cached report on each action.
     middleware: (defaults) =>
-      defaults({ serializableCheck: false, immutableCheck: false }).prepend(listeners.middleware).concat(api.middleware),
+      defaults({ serializableCheck: false, immutableCheck: false })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
     devTools: false,
   });
 }

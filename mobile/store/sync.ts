@@ -14,7 +14,10 @@ export const syncNow = (): AppThunk => (dispatch) => {
 };
 
 export const probeServer = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const reached = await send(getState().connection.serverUrl, { path: '/health', timeoutMs: PROBE_TIMEOUT_MS }).then(
+  const reached = await send(getState().connection.serverUrl, {
+    path: '/health',
+    timeoutMs: PROBE_TIMEOUT_MS,
+  }).then(
     () => true,
     () => false,
   );

@@ -7,8 +7,14 @@ export { randomUUID } from 'node:crypto';
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
-const keyOf = (bytes: Buffer) => ({ bytes, encoded: async (encoding: BufferEncoding) => bytes.toString(encoding) });
-const sealedOf = (bytes: Buffer) => ({ bytes, combined: async (encoding: BufferEncoding) => bytes.toString(encoding) });
+const keyOf = (bytes: Buffer) => ({
+  bytes,
+  encoded: async (encoding: BufferEncoding) => bytes.toString(encoding),
+});
+const sealedOf = (bytes: Buffer) => ({
+  bytes,
+  combined: async (encoding: BufferEncoding) => bytes.toString(encoding),
+});
 
 export const AESEncryptionKey = {
   generate: async () => keyOf(randomBytes(32)),
@@ -26,5 +32,7 @@ export async function aesEncryptAsync(plain: Uint8Array, key: { bytes: Buffer })
 export async function aesDecryptAsync({ bytes }: { bytes: Buffer }, key: { bytes: Buffer }) {
   const decipher = createDecipheriv('aes-256-gcm', key.bytes, bytes.subarray(0, IV_BYTES));
   decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
-  return Uint8Array.from(Buffer.concat([decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()]));
+  return Uint8Array.from(
+    Buffer.concat([decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()]),
+  );
 }

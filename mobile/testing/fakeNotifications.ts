@@ -16,13 +16,16 @@ export async function getPermissionsAsync() {
 }
 
 export function requestPermissionsAsync() {
-  if (device.notifications.status === 'undetermined') device.notifications.status = device.notifications.answer;
+  if (device.notifications.status === 'undetermined')
+    device.notifications.status = device.notifications.answer;
   return getPermissionsAsync();
 }
 
 export const getAllScheduledNotificationsAsync = async () => [...device.notifications.scheduled.values()];
-export const scheduleNotificationAsync = async (request: NotificationRequest) => void device.notifications.scheduled.set(request.identifier, request);
-export const cancelScheduledNotificationAsync = async (id: string) => void device.notifications.scheduled.delete(id);
+export const scheduleNotificationAsync = async (request: NotificationRequest) =>
+  void device.notifications.scheduled.set(request.identifier, request);
+export const cancelScheduledNotificationAsync = async (id: string) =>
+  void device.notifications.scheduled.delete(id);
 export const dismissAllNotificationsAsync = async () => void (device.notifications.dismissals += 1);
 
 export function getLastNotificationResponse(): Response | null {

@@ -24,7 +24,8 @@ self.addEventListener('fetch', (event) => {
   const { origin, pathname } = new URL(request.url);
   if (request.method !== 'GET' || origin !== self.location.origin) return;
   if (request.mode === 'navigate' && /^\/(app(\/|$)|$)/.test(pathname)) event.respondWith(openPage(request));
-  else if (BUILD.files.includes(pathname)) event.respondWith(cached(pathname).then((file) => file ?? fetch(request)));
+  else if (BUILD.files.includes(pathname))
+    event.respondWith(cached(pathname).then((file) => file ?? fetch(request)));
 });
 
 function cached(path) {

@@ -4,5 +4,9 @@ import { migrationsFolder } from '@/lib/paths';
 
 /** Changes whenever a migration does. */
 export function schemaFingerprint(): string {
-  return hashToken(readMigrationFiles({ migrationsFolder }).map(({ hash }) => hash).join());
+  return hashToken(
+    readMigrationFiles({ migrationsFolder })
+      .map(({ hash }) => hash)
+      .join(),
+  );
 }

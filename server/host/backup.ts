@@ -13,7 +13,9 @@ const ROWS_PER_LINE = 2000;
 async function* backupLines(tx: Db, header: BackupHeader): AsyncGenerator<string> {
   yield `${JSON.stringify(header)}\n`;
   for (const table of await tablesInOrder(tx)) {
-    await tx.execute(sql`declare backup_rows cursor for select to_jsonb(r)::text as json from ${sql.identifier(table)} r`);
+    await tx.execute(
+      sql`declare backup_rows cursor for select to_jsonb(r)::text as json from ${sql.identifier(table)} r`,
+    );
     for (;;) {
       const { rows } = await tx.execute<{ json: string }>(sql.raw(`fetch ${ROWS_PER_LINE} from backup_rows`));
       if (rows.length === 0) break;
@@ -36,7 +38,12 @@ export async function writeBackup({ database, settings, secretKey }: Storage, fi
   const draft = `${file}.partial`;
   try {
     await database.db.transaction(
-      (tx) => pipeline(backupLines(tx, header), createGzip(), createWriteStream(draft, { mode: 0o600, flush: true })),
+      (tx) =>
+        pipeline(
+          backupLines(tx, header),
+          createGzip(),
+          createWriteStream(draft, { mode: 0o600, flush: true }),
+        ),
       { isolationLevel: 'repeatable read', accessMode: 'read only' },
     );
     await rename(draft, file);

@@ -13,7 +13,10 @@ import { hashToken } from '@/lib/auth/tokens';
 const SOCKET_NAME = 'server.sock';
 const MAX_SOCKET_PATH_BYTES = 100;
 
-async function withSocketPath<Result>(folder: string, use: (path: string) => Promise<Result>): Promise<Result> {
+async function withSocketPath<Result>(
+  folder: string,
+  use: (path: string) => Promise<Result>,
+): Promise<Result> {
   const realFolder = await realpath(folder);
   if (process.platform === 'win32') return use(`\\\\.\\pipe\\family-office-${hashToken(realFolder)}`);
   const path = join(realFolder, SOCKET_NAME);
@@ -54,7 +57,8 @@ export async function lockFolder(folder: string): Promise<Server> {
   try {
     const holder = await connectToHolder(folder);
     holder?.destroy();
-    if (holder) throw new Error(`Another process is already using ${folder}. Stop it, or set another DATA_DIR.`);
+    if (holder)
+      throw new Error(`Another process is already using ${folder}. Stop it, or set another DATA_DIR.`);
 
     await rm(join(folder, SOCKET_NAME), { force: true });
     const server = createServer().unref();

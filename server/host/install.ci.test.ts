@@ -13,7 +13,9 @@ test('the packed tarball installs elsewhere, serves, and keeps its data outside 
   await npm(packageFolder, 'pack', '--pack-destination', home);
   await npm(home, 'install', '--global', '--prefix', home, '--prefer-offline', `./${readdirSync(home)[0]}`);
   const command = join(home, 'bin', 'family-office');
-  expect((await runCommand(['--help'], { HOME: home }, command)).output).toMatch(/serve.*backup.*restore.*licence/s);
+  expect((await runCommand(['--help'], { HOME: home }, command)).output).toMatch(
+    /serve.*backup.*restore.*licence/s,
+  );
 
   const server = await startServer({ HOME: home }, command);
   const owner = server.withToken(await server.signIn('owner@example.com'));

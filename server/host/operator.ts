@@ -16,7 +16,9 @@ export type OperatorTask = { name: 'licence'; change: LicenceChange } | { name: 
 type Outcome = { message: string } | { failure: string };
 
 function perform(storage: Storage, task: OperatorTask): Promise<string> {
-  return task.name === 'licence' ? changeLicence(storage.database.db, task.change) : writeBackup(storage, task.file);
+  return task.name === 'licence'
+    ? changeLicence(storage.database.db, task.change)
+    : writeBackup(storage, task.file);
 }
 
 /** Only one process may open the embedded database, so the server takes tasks on the socket that is its lock. */
@@ -45,7 +47,10 @@ async function askServer(socket: Socket, task: OperatorTask): Promise<string> {
 
 export async function runOperatorTask(settings: Settings, task: OperatorTask): Promise<string> {
   if (!settings.DATABASE_URL) {
-    if (!existsSync(databaseFolder(settings))) throw new Error(`There is no database in ${settings.DATA_DIR}. Set DATA_DIR or DATABASE_URL as for the server.`);
+    if (!existsSync(databaseFolder(settings)))
+      throw new Error(
+        `There is no database in ${settings.DATA_DIR}. Set DATA_DIR or DATABASE_URL as for the server.`,
+      );
     const server = await connectToHolder(settings.DATA_DIR);
     if (server) return askServer(server, task);
   }

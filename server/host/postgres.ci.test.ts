@@ -41,17 +41,30 @@ test("a write through one instance shows in the other's next report, and a repea
   const { id: portfolioId } = await here.create('/portfolios', { name: 'Shared', baseCurrency: 'USD' });
   const { id: accountId } = await here.create('/accounts', { portfolioId, name: 'Bank', currency: 'USD' });
   const holding = { accountId, name: 'Cash', assetClass: 'cash', currency: 'USD' };
-  const [one, other] = await Promise.all([here, there].map((client) => client.create('/holdings', holding, { idempotencyKey: 'key' })));
+  const [one, other] = await Promise.all(
+    [here, there].map((client) => client.create('/holdings', holding, { idempotencyKey: 'key' })),
+  );
   expect(other).toEqual(one);
 
-  for (const [day, writer, reader] of [[1, here, there], [2, there, here], [3, here, there]] as const) {
-    await writer.create('/valuations', { holdingId: one.id, asOf: `2024-01-0${day}`, marketValue: `${day}00.00` });
-    expect((await reader.read('/reports/net_worth', { portfolioId })).periods[11].total.value).toBe(`${day}00.00`);
+  for (const [day, writer, reader] of [
+    [1, here, there],
+    [2, there, here],
+    [3, here, there],
+  ] as const) {
+    await writer.create('/valuations', {
+      holdingId: one.id,
+      asOf: `2024-01-0${day}`,
+      marketValue: `${day}00.00`,
+    });
+    expect((await reader.read('/reports/net_worth', { portfolioId })).periods[11].total.value).toBe(
+      `${day}00.00`,
+    );
   }
 });
 
 test('the instances share rate limits and licences', async () => {
-  const guess = async (turn: number) => (await (turn % 2 ? here : there).post('/auth/sign-in', { email: EMAIL, password: 'guess' })).status;
+  const guess = async (turn: number) =>
+    (await (turn % 2 ? here : there).post('/auth/sign-in', { email: EMAIL, password: 'guess' })).status;
   for (let turn = 0; turn < 10; turn++) await guess(turn);
   expect([await guess(0), await guess(1)]).toEqual([429, 429]);
 
@@ -65,13 +78,20 @@ test('a job runs once', async () => {
     create table job_runs (at timestamptz);
     create function count_run() returns trigger language plpgsql as 'begin insert into job_runs values (now()); return null; end';
     create trigger count_run after delete on rate_limits execute function count_run()`);
-  await inspector.query('insert into pgboss.job (name) select $1 from generate_series(1, 4)', [expiryJob.name]);
+  await inspector.query('insert into pgboss.job (name) select $1 from generate_series(1, 4)', [
+    expiryJob.name,
+  ]);
 
   // Any that the clock has added are counted too.
   const tally = async () =>
-    (await inspector.query(`select count(*)::int as jobs, count(*) filter (where state = 'completed')::int as done,
+    (
+      await inspector.query(
+        `select count(*)::int as jobs, count(*) filter (where state = 'completed')::int as done,
       (select count(*)::int from job_runs) as runs,
-      count(*) filter (where completed_on < (select min(at) from job_runs))::int as earlier from pgboss.job where name = $1`, [expiryJob.name])).rows[0];
+      count(*) filter (where completed_on < (select min(at) from job_runs))::int as earlier from pgboss.job where name = $1`,
+        [expiryJob.name],
+      )
+    ).rows[0];
   const { jobs, runs, earlier } = await vi.waitUntil(async () => {
     const counts = await tally();
     return counts.done === counts.jobs && counts;
@@ -86,8 +106,14 @@ test('while PostgreSQL is down every request gets 503, and afterwards all is as 
   postgres.crash();
   for (const { status } of await Promise.all(inFlight)) expect([200, 503]).toContain(status);
 
-  const refusals = [await rename(), await there.get('/health'), await there.get('/home', { portfolioId: sample.id }), await here.post('/auth/code', { email: EMAIL })];
-  for (const reply of refusals) expect(reply).toMatchObject({ status: 503, body: { error: { code: 'unavailable' } } });
+  const refusals = [
+    await rename(),
+    await there.get('/health'),
+    await there.get('/home', { portfolioId: sample.id }),
+    await here.post('/auth/code', { email: EMAIL }),
+  ];
+  for (const reply of refusals)
+    expect(reply).toMatchObject({ status: 503, body: { error: { code: 'unavailable' } } });
 
   postgres.start();
   for (const { status } of await Promise.all(Array.from({ length: 30 }, rename))) expect(status).toBe(200);

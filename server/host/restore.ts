@@ -12,7 +12,9 @@ import { replaceSecretKey, type Storage } from './storage';
 async function* readLines(file: string): AsyncGenerator<string, undefined> {
   let rest = '';
   try {
-    for await (const chunk of pipeline(createReadStream(file), createGunzip(), () => {}).setEncoding('utf8')) {
+    for await (const chunk of pipeline(createReadStream(file), createGunzip(), () => {}).setEncoding(
+      'utf8',
+    )) {
       const lines = (chunk as string).split('\n');
       lines[0] = rest + lines[0];
       rest = lines.pop()!;
@@ -45,14 +47,19 @@ async function insertLine(tx: Db, line: string): Promise<void> {
 }
 
 /** Fills an empty database from a backup: all of it, or nothing. */
-export async function restoreBackup({ database, settings, secretKey }: Storage, file: string): Promise<string> {
+export async function restoreBackup(
+  { database, settings, secretKey }: Storage,
+  file: string,
+): Promise<string> {
   const lines = readLines(file);
   const { key, generatedKey } = readHeader(file, (await lines.next()).value);
   const adoptedKey = settings.SECRET_KEY ? undefined : generatedKey;
 
   await database.db.transaction(async (tx) => {
     if (await tx.$count(users)) {
-      throw new Error('This database already has users. Restore into a new DATA_DIR, or an empty PostgreSQL database.');
+      throw new Error(
+        'This database already has users. Restore into a new DATA_DIR, or an empty PostgreSQL database.',
+      );
     }
     for await (const line of lines) await insertLine(tx, line);
     if (adoptedKey) replaceSecretKey(settings, adoptedKey);

@@ -87,4 +87,3 @@ test('the licence command works while the server runs', async () => {
   await licence(EMAIL, '--activate');
   expect((await owner.get('/portfolios')).status).toBe(200);
 });
-

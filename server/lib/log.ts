@@ -8,11 +8,19 @@ import { rootCause } from './http/errors';
 export function describeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const { name, code, constraint, routine } = rootCause(error);
-  const frames = error.stack?.split(error.message).at(-1)?.match(/(?<=^\s+at ).*/gm);
+  const frames = error.stack
+    ?.split(error.message)
+    .at(-1)
+    ?.match(/(?<=^\s+at ).*/gm);
   return { type: name, code, constraint, routine, frames };
 }
 
 /** Log a failure as `log.error({ err }, 'Fixed text')`. */
 export function createLog(level: string): Logger {
-  return pino({ level, base: undefined, timestamp: pino.stdTimeFunctions.isoTime, serializers: { err: describeError } });
+  return pino({
+    level,
+    base: undefined,
+    timestamp: pino.stdTimeFunctions.isoTime,
+    serializers: { err: describeError },
+  });
 }

@@ -26,13 +26,20 @@ export function createSecrets(secretKey: string): Secrets {
     encrypt(plainText) {
       const nonce = randomBytes(NONCE_BYTES);
       const cipher = createCipheriv(CIPHER, encryptionKey, nonce);
-      return Buffer.concat([nonce, cipher.update(plainText), cipher.final(), cipher.getAuthTag()]).toString('base64url');
+      return Buffer.concat([nonce, cipher.update(plainText), cipher.final(), cipher.getAuthTag()]).toString(
+        'base64url',
+      );
     },
     decrypt(sealed) {
       const bytes = Buffer.from(sealed, 'base64url');
-      const decipher = createDecipheriv(CIPHER, encryptionKey, bytes.subarray(0, NONCE_BYTES), { authTagLength: TAG_BYTES });
+      const decipher = createDecipheriv(CIPHER, encryptionKey, bytes.subarray(0, NONCE_BYTES), {
+        authTagLength: TAG_BYTES,
+      });
       decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
-      return Buffer.concat([decipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()]).toString();
+      return Buffer.concat([
+        decipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES)),
+        decipher.final(),
+      ]).toString();
     },
     sign: (text) => createHmac('sha256', signingKey).update(text).digest('base64url'),
     hashPassword: (password) => hash(password.normalize()),

@@ -74,7 +74,13 @@ export async function startApi(environment: Environment = {}): Promise<TestApi> 
   async function family(baseCurrency = 'USD'): Promise<Family> {
     const owner = await signIn();
     const { id } = await createPortfolio(db, owner.user, { name: 'Smith Family', baseCurrency });
-    return { portfolioId: id, owner, editor: await join(id, 'editor'), viewer: await join(id, 'viewer'), outsider: await signIn() };
+    return {
+      portfolioId: id,
+      owner,
+      editor: await join(id, 'editor'),
+      viewer: await join(id, 'viewer'),
+      outsider: await signIn(),
+    };
   }
 
   return { db, runtime, mail, anonymous: withToken(), withToken, signIn, family };

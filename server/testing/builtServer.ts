@@ -34,13 +34,21 @@ export function scratchFolder(): string {
 }
 
 // Nothing else is inherited: a developer's DATABASE_URL or SMTP_URL must never reach a test.
-const environmentOf = (settings: Environment) => ({ PATH: process.env.PATH, PORT: '0', ...settings }) as unknown as NodeJS.ProcessEnv;
+const environmentOf = (settings: Environment) =>
+  ({ PATH: process.env.PATH, PORT: '0', ...settings }) as unknown as NodeJS.ProcessEnv;
 
 /** Runs the `family-office` command to its end. */
-export function runCommand(args: string[], settings: Environment, command = BUILT_COMMAND): Promise<{ succeeded: boolean; output: string }> {
+export function runCommand(
+  args: string[],
+  settings: Environment,
+  command = BUILT_COMMAND,
+): Promise<{ succeeded: boolean; output: string }> {
   return new Promise((resolve) => {
-    execFile(process.execPath, [command, ...args], { env: environmentOf(settings) }, (error, stdout, stderr) =>
-      resolve({ succeeded: !error, output: (stdout + stderr).trim() }),
+    execFile(
+      process.execPath,
+      [command, ...args],
+      { env: environmentOf(settings) },
+      (error, stdout, stderr) => resolve({ succeeded: !error, output: (stdout + stderr).trim() }),
     );
   });
 }

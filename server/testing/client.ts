@@ -17,7 +17,12 @@ export interface SendOptions {
 
 export interface Client {
   /** A string or bytes are sent as they are, and any other body as JSON. */
-  send<Body = Json>(method: string, path: string, body?: unknown, options?: SendOptions): Promise<Reply<Body>>;
+  send<Body = Json>(
+    method: string,
+    path: string,
+    body?: unknown,
+    options?: SendOptions,
+  ): Promise<Reply<Body>>;
   get<Body = Json>(path: string, query?: SendOptions['query']): Promise<Reply<Body>>;
   post<Body = Json>(path: string, body?: unknown, options?: SendOptions): Promise<Reply<Body>>;
   put<Body = Json>(path: string, body?: unknown, options?: SendOptions): Promise<Reply<Body>>;
@@ -39,7 +44,8 @@ export function createClient(transport: Transport, origin: string, token?: strin
   const send: Client['send'] = async (method, path, body, { query = {}, headers, idempotencyKey } = {}) => {
     const url = new URL(origin + path);
     for (const [name, value] of Object.entries(query)) {
-      if (value !== undefined) url.searchParams.set(name, typeof value === 'string' ? value : JSON.stringify(value));
+      if (value !== undefined)
+        url.searchParams.set(name, typeof value === 'string' ? value : JSON.stringify(value));
     }
     const isRaw = typeof body === 'string' || body instanceof Uint8Array;
     const response = await transport(

@@ -24,7 +24,9 @@ async function openFromTemplate(): Promise<Database> {
 }
 
 /** An empty database on the PostgreSQL server at `serverUrl`. */
-export async function createPostgresDatabase(serverUrl: string): Promise<{ url: string; drop(): Promise<void> }> {
+export async function createPostgresDatabase(
+  serverUrl: string,
+): Promise<{ url: string; drop(): Promise<void> }> {
   async function administer(statement: string): Promise<void> {
     const client = new pg.Client(serverUrl);
     await client.connect();

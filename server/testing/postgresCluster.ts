@@ -24,10 +24,15 @@ export async function startPostgres(): Promise<{ url: string; start(): void; cra
   const uid = process.getuid!() || Number(execFileSync('id', ['-u', 'postgres']));
   chownSync(folder, uid, process.getgid!());
   const run = (program: string, ...args: string[]) =>
-    void execFileSync(join(DEBIAN_VERSIONS, String(version), 'bin', program), ['-D', 'data', ...args], { uid, cwd: folder, stdio: 'ignore' });
+    void execFileSync(join(DEBIAN_VERSIONS, String(version), 'bin', program), ['-D', 'data', ...args], {
+      uid,
+      cwd: folder,
+      stdio: 'ignore',
+    });
 
   const port = await freePort();
-  const start = () => run('pg_ctl', 'start', '-w', '-l', 'log', '-o', `-h 127.0.0.1 -p ${port} -k ${folder} -c fsync=off`);
+  const start = () =>
+    run('pg_ctl', 'start', '-w', '-l', 'log', '-o', `-h 127.0.0.1 -p ${port} -k ${folder} -c fsync=off`);
   const crash = () => run('pg_ctl', 'stop', '-m', 'immediate');
   run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C.UTF-8', '--no-sync');
   start();

@@ -23,8 +23,19 @@ function AccountForm({ account }: { account?: Account }): ReactElement {
   const { control } = controller.form;
   return (
     <FormScreen {...controller} title={account ? 'Edit account' : 'New account'} backTo="/data/accounts">
-      <TextField control={control} name="name" label="Name" placeholder="Brokerage, Properties, Private funds" />
-      <TextField control={control} name="institution" label="Institution" placeholder="Optional" suggestions={institutions} />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Brokerage, Properties, Private funds"
+      />
+      <TextField
+        control={control}
+        name="institution"
+        label="Institution"
+        placeholder="Optional"
+        suggestions={institutions}
+      />
       <CurrencyField
         control={control}
         name="currency"

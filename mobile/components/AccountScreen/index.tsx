@@ -42,9 +42,19 @@ function AccountPage({ account }: { account: Account }): ReactElement {
   const header = (
     <>
       <Card title={`Value in ${values.currency}`} accessory={<SyncBadge accounts={[account]} />}>
-        <Amount variant="hero" value={values.byAccount.get(accountId)?.value ?? null} currency={values.currency} />
+        <Amount
+          variant="hero"
+          value={values.byAccount.get(accountId)?.value ?? null}
+          currency={values.currency}
+        />
         <Text variant="caption">
-          {[source === 'linked' ? 'Linked' : 'Entered by hand', `kept in ${currency}`, advisor && `advised by ${advisor}`].filter(Boolean).join(' · ')}
+          {[
+            source === 'linked' ? 'Linked' : 'Entered by hand',
+            `kept in ${currency}`,
+            advisor && `advised by ${advisor}`,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
       </Card>
       <MissingRates warnings={values.missingRates} />
@@ -56,7 +66,13 @@ function AccountPage({ account }: { account: Account }): ReactElement {
     <ListScreen
       title={name}
       subtitle={institution}
-      actions={<RecordActions noun="account" onEdit={() => openData('edit-account', { id: accountId })} onDelete={deleteAccount} />}
+      actions={
+        <RecordActions
+          noun="account"
+          onEdit={() => openData('edit-account', { id: accountId })}
+          onDelete={deleteAccount}
+        />
+      }
       add={{ label: `New ${section}`, onPress: () => openData(section, { accountId }) }}
     >
       {(scrollProps) => <List scrollProps={scrollProps} header={header} scope={{ accountId }} />}

@@ -9,16 +9,27 @@ import { accountTypeAppearance } from '@/lib/linking/accountTypes';
 import { palette, seriesColors } from '@/lib/theme';
 import type { Pending } from '@/store/outbox/overlay';
 
-export function AccountRow({ account, values }: { account: Pending<Account>; values: AccountValues }): ReactElement {
+export function AccountRow({
+  account,
+  values,
+}: {
+  account: Pending<Account>;
+  values: AccountValues;
+}): ReactElement {
   const group = values.byAccount.get(account.id);
   const type = account.type && accountTypeAppearance[account.type];
-  const contents = type && account.holdingCount <= 1 ? type.label.toLowerCase() : formatCount(account.holdingCount, 'holding');
+  const contents =
+    type && account.holdingCount <= 1
+      ? type.label.toLowerCase()
+      : formatCount(account.holdingCount, 'holding');
   return (
     <Row
       icon={type?.icon ?? 'briefcase'}
       color={(group && seriesColors[group.colour]) ?? palette.slate}
       title={account.name}
-      subtitle={[account.source === 'linked' && 'Linked', contents, account.advisor].filter(Boolean).join(' · ')}
+      subtitle={[account.source === 'linked' && 'Linked', contents, account.advisor]
+        .filter(Boolean)
+        .join(' · ')}
       pending={account.pending}
       trailing={<Amount medium form="whole" value={group?.value ?? null} currency={values.currency} />}
       onPress={() => openData('account', { id: account.id })}

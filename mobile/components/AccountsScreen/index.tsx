@@ -37,7 +37,9 @@ export function AccountsScreen(): ReactElement {
             </>
           }
           sectionOf={sectionOf}
-          sectionAccessory={(first) => <SyncBadge accounts={rows.filter((row) => sectionOf(row) === sectionOf(first))} />}
+          sectionAccessory={(first) => (
+            <SyncBadge accounts={rows.filter((row) => sectionOf(row) === sectionOf(first))} />
+          )}
           renderRow={(account) => <AccountRow account={account} values={values} />}
           empty={{
             icon: 'business-outline',
@@ -48,8 +50,22 @@ export function AccountsScreen(): ReactElement {
           footer={
             canEdit && (
               <>
-                <Button label="Link account" icon="link" variant={rows.length > 0 ? 'primary' : 'secondary'} disabled={!online} onPress={() => router.push('/links/new')} />
-                {rows.length === 0 && <Button label="Import a file" icon="document-text-outline" variant="secondary" disabled={!online} onPress={() => openData('files')} />}
+                <Button
+                  label="Link account"
+                  icon="link"
+                  variant={rows.length > 0 ? 'primary' : 'secondary'}
+                  disabled={!online}
+                  onPress={() => router.push('/links/new')}
+                />
+                {rows.length === 0 && (
+                  <Button
+                    label="Import a file"
+                    icon="document-text-outline"
+                    variant="secondary"
+                    disabled={!online}
+                    onPress={() => openData('files')}
+                  />
+                )}
               </>
             )
           }

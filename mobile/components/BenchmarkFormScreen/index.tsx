@@ -21,7 +21,13 @@ function BenchmarkForm({ series }: { series: Benchmark }): ReactElement {
   const form = useSchemaForm(updateBenchmarkSchema, { currency: series.currency });
   const { save } = useSaveRecord('benchmarks', series);
   return (
-    <FormScreen form={form} title="Edit benchmark" subtitle={series.symbol} backTo="/data/benchmarks" onSave={(body) => save({ label: `Benchmark “${series.symbol}”`, body })}>
+    <FormScreen
+      form={form}
+      title="Edit benchmark"
+      subtitle={series.symbol}
+      backTo="/data/benchmarks"
+      onSave={(body) => save({ label: `Benchmark “${series.symbol}”`, body })}
+    >
       <BenchmarkCurrencyField control={form.control} name="currency" />
     </FormScreen>
   );

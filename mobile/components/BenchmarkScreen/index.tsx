@@ -43,13 +43,18 @@ function BenchmarkPage({ series: { id, symbol, currency } }: { series: Benchmark
 
   function renderClose(close: Pending<BenchmarkClose>): ReactElement {
     const name = `the close of ${formatDay(close.date)}`;
-    const remove = (): unknown => deleteClose({ id: close.id, name, loss: 'Periods that used it take the close before it.' });
+    const remove = (): unknown =>
+      deleteClose({ id: close.id, name, loss: 'Periods that used it take the close before it.' });
     return (
       <Row
         title={formatDay(close.date, 'withoutYear')}
         pending={close.pending}
         trailing={<Text>{formatNumber(close.close, RATE_SCALE)}</Text>}
-        accessory={canEdit && <IconButton icon="trash-outline" variant="plain" label={`Delete ${name}`} onPress={remove} />}
+        accessory={
+          canEdit && (
+            <IconButton icon="trash-outline" variant="plain" label={`Delete ${name}`} onPress={remove} />
+          )
+        }
       />
     );
   }
@@ -63,7 +68,14 @@ function BenchmarkPage({ series: { id, symbol, currency } }: { series: Benchmark
         <RecordActions
           noun="benchmark"
           onEdit={() => openData('edit-benchmark', { id })}
-          onDelete={() => deleteSeries({ id, name: `“${symbol}”`, loss: 'This also deletes all its closes.', target: { benchmark: symbol } })}
+          onDelete={() =>
+            deleteSeries({
+              id,
+              name: `“${symbol}”`,
+              loss: 'This also deletes all its closes.',
+              target: { benchmark: symbol },
+            })
+          }
         />
       }
       add={{ label: 'New close', onPress: addClose }}
@@ -74,7 +86,11 @@ function BenchmarkPage({ series: { id, symbol, currency } }: { series: Benchmark
           list={closes}
           sectionOf={({ date }) => date.slice(0, 4)}
           renderRow={renderClose}
-          empty={{ icon: 'analytics-outline', title: 'No closes yet', action: { label: 'Add a close', onPress: addClose } }}
+          empty={{
+            icon: 'analytics-outline',
+            title: 'No closes yet',
+            action: { label: 'Add a close', onPress: addClose },
+          }}
         />
       )}
     </ListScreen>

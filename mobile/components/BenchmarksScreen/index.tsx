@@ -30,7 +30,11 @@ export function BenchmarksScreen(): ReactElement {
   const series = useRecords('benchmarks');
   const unsent = unsentSeries(usePendingRows<BenchmarkClose>('benchmarks', undefined), series.rows);
   return (
-    <ListScreen title="Benchmarks" actions={<ImportButton kind="benchmarks" />} add={{ label: 'New benchmark', onPress: addBenchmark }}>
+    <ListScreen
+      title="Benchmarks"
+      actions={<ImportButton kind="benchmarks" />}
+      add={{ label: 'New benchmark', onPress: addBenchmark }}
+    >
       {(scrollProps) => (
         <PagedList
           scrollProps={scrollProps}
@@ -40,7 +44,9 @@ export function BenchmarksScreen(): ReactElement {
               icon="analytics"
               color={colors.benchmark}
               title={symbol}
-              subtitle={[formatCount(closeCount, 'close'), lastDate && `to ${formatDay(lastDate)}`, currency].filter(Boolean).join(' · ')}
+              subtitle={[formatCount(closeCount, 'close'), lastDate && `to ${formatDay(lastDate)}`, currency]
+                .filter(Boolean)
+                .join(' · ')}
               pending={pending}
               chevron
               onPress={() => openData('benchmark', unsent.some((row) => row.id === id) ? { symbol } : { id })}
@@ -49,7 +55,8 @@ export function BenchmarksScreen(): ReactElement {
           empty={{
             icon: 'analytics-outline',
             title: 'No benchmarks yet',
-            message: "Add an index's closes, or import them as FRED, Yahoo or Stooq export them, to compare your returns with it.",
+            message:
+              "Add an index's closes, or import them as FRED, Yahoo or Stooq export them, to compare your returns with it.",
             action: { label: 'Add a benchmark', onPress: addBenchmark },
           }}
         />

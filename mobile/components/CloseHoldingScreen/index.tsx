@@ -15,7 +15,11 @@ import { useClosingForm } from '@/lib/hooks/useClosingForm';
 import type { DataParams } from '@/lib/ledger/routes';
 
 const ASSET_ENDINGS = [
-  { value: false, label: 'Sold or paid out', hint: 'Its value becomes zero from this day, and its history stays.' },
+  {
+    value: false,
+    label: 'Sold or paid out',
+    hint: 'Its value becomes zero from this day, and its history stays.',
+  },
   { value: true, label: 'Written off', hint: 'Nothing came back, so all of its value counts as a loss.' },
 ];
 const DEBT_ENDINGS = [
@@ -44,13 +48,38 @@ function ClosingForm({ holding }: { holding: Holding }): ReactElement {
 
   return (
     <FormScreen {...controller} title="Close holding" subtitle={holding.name} backTo="/data/holdings">
-      <ChoiceField control={control} name="writeOff" label="What happened?" options={debt ? DEBT_ENDINGS : ASSET_ENDINGS} />
+      <ChoiceField
+        control={control}
+        name="writeOff"
+        label="What happened?"
+        options={debt ? DEBT_ENDINGS : ASSET_ENDINGS}
+      />
       <DateField control={control} name="date" label="Date" />
       {!writeOff && (
         <>
-          <AmountField control={control} name="amount" label={debt ? 'Amount paid' : 'Amount received'} currency={currency} hint={`Last valued at ${amountText(latestValue, currency)}`} />
-          <MoneyFields form={form} direction={debt ? 'from' : 'to'} here={hasCash ? ACCOUNT_CASH : WITHIN_ACCOUNT} date={date} onRedate={redate} />
-          {money === 'same' && hasCash && <CashNotes accountId={accountId} currency={currency} kind={debt ? 'withdrawal' : 'contribution'} date={date} onRedate={redate} />}
+          <AmountField
+            control={control}
+            name="amount"
+            label={debt ? 'Amount paid' : 'Amount received'}
+            currency={currency}
+            hint={`Last valued at ${amountText(latestValue, currency)}`}
+          />
+          <MoneyFields
+            form={form}
+            direction={debt ? 'from' : 'to'}
+            here={hasCash ? ACCOUNT_CASH : WITHIN_ACCOUNT}
+            date={date}
+            onRedate={redate}
+          />
+          {money === 'same' && hasCash && (
+            <CashNotes
+              accountId={accountId}
+              currency={currency}
+              kind={debt ? 'withdrawal' : 'contribution'}
+              date={date}
+              onRedate={redate}
+            />
+          )}
         </>
       )}
     </FormScreen>

@@ -13,7 +13,13 @@ import type { Pending } from '@/store/outbox/overlay';
 import { PagedList, type ListFrame } from './PagedList';
 import { styles } from './style';
 
-function HoldingRow({ holding, withAccount }: { holding: Pending<Holding>; withAccount: boolean }): ReactElement {
+function HoldingRow({
+  holding,
+  withAccount,
+}: {
+  holding: Pending<Holding>;
+  withAccount: boolean;
+}): ReactElement {
   const { label, icon, color } = assetClassAppearance[holding.assetClass];
   return (
     <Row
@@ -25,15 +31,24 @@ function HoldingRow({ holding, withAccount }: { holding: Pending<Holding>; withA
       onPress={() => openData('holding', { id: holding.id })}
       trailing={
         <View style={styles.figure}>
-          {isClosed(holding) ? <Text tone="secondary">Closed</Text> : <Amount medium form="whole" value={holding.latestValue} currency={holding.currency} />}
-          <Text variant="caption">{holding.lastValuedOn ? formatDay(holding.lastValuedOn) : 'No value yet'}</Text>
+          {isClosed(holding) ? (
+            <Text tone="secondary">Closed</Text>
+          ) : (
+            <Amount medium form="whole" value={holding.latestValue} currency={holding.currency} />
+          )}
+          <Text variant="caption">
+            {holding.lastValuedOn ? formatDay(holding.lastValuedOn) : 'No value yet'}
+          </Text>
         </View>
       }
     />
   );
 }
 
-export function HoldingList({ scope = {}, ...frame }: ListFrame & { scope?: { accountId?: string; groupingId?: string } }): ReactElement {
+export function HoldingList({
+  scope = {},
+  ...frame
+}: ListFrame & { scope?: { accountId?: string; groupingId?: string } }): ReactElement {
   return (
     <PagedList
       {...frame}
@@ -44,7 +59,10 @@ export function HoldingList({ scope = {}, ...frame }: ListFrame & { scope?: { ac
         icon: 'pie-chart-outline',
         title: 'No holdings yet',
         message: 'A holding is anything with a value: cash, shares, a fund, a house or a loan.',
-        action: { label: 'Add a holding', onPress: () => openData('holding', { accountId: scope.accountId }) },
+        action: {
+          label: 'Add a holding',
+          onPress: () => openData('holding', { accountId: scope.accountId }),
+        },
       }}
     />
   );

@@ -6,5 +6,11 @@ import { openData } from '@/lib/ledger/routes';
 
 export function ImportButton({ kind }: { kind: FileKind }): ReactElement | null {
   if (!usePortfolio().canEdit) return null;
-  return <IconButton icon="document-text-outline" label="Import a file" onPress={() => openData('files', { kind })} />;
+  return (
+    <IconButton
+      icon="document-text-outline"
+      label="Import a file"
+      onPress={() => openData('files', { kind })}
+    />
+  );
 }

@@ -37,15 +37,22 @@ export function TabScreen(props: ListScreenProps): ReactElement {
   const actions: MenuAction[] = [
     { label: 'Exchange rates', icon: 'swap-horizontal-outline', onPress: () => openData('rates') },
     { label: 'Benchmarks', icon: 'analytics-outline', onPress: () => openData('benchmarks') },
-    { label: canEdit ? 'Import and export' : 'Export', icon: 'document-text-outline', onPress: () => openData('files') },
+    {
+      label: canEdit ? 'Import and export' : 'Export',
+      icon: 'document-text-outline',
+      onPress: () => openData('files'),
+    },
   ];
-  if (canEdit) actions.push({ label: 'Rename a label', icon: 'pricetag-outline', onPress: () => openData('labels') });
+  if (canEdit)
+    actions.push({ label: 'Rename a label', icon: 'pricetag-outline', onPress: () => openData('labels') });
   return (
     <ListScreen
       {...props}
       aboveTabs
       backTo="/home"
-      actions={<IconButton icon="ellipsis-horizontal" label="More data" onPress={() => showMenu({ actions })} />}
+      actions={
+        <IconButton icon="ellipsis-horizontal" label="More data" onPress={() => showMenu({ actions })} />
+      }
     />
   );
 }

@@ -13,7 +13,11 @@ export function MissingRates({ warnings }: { warnings: Warning[] }): ReactElemen
           key={base}
           title={`${base} is left out`}
           message={message}
-          action={canEdit ? { label: 'Add rate', onPress: () => openData('rate', { base, quote, date }) } : undefined}
+          action={
+            canEdit
+              ? { label: 'Add rate', onPress: () => openData('rate', { base, quote, date }) }
+              : undefined
+          }
         />
       ))}
     </>

@@ -31,16 +31,20 @@ interface PagedListProps<Row> extends ListFrame {
 }
 
 export function PagedList<Row extends { id: string }>(props: PagedListProps<Row>): ReactElement {
-  const { list, scrollProps, header, searchLabel, renderRow, sectionOf, sectionAccessory, empty, footer } = props;
+  const { list, scrollProps, header, searchLabel, renderRow, sectionOf, sectionAccessory, empty, footer } =
+    props;
   const { rows, search } = list;
   const { canEdit } = usePortfolio();
   const searchable = searchLabel !== undefined && (search !== '' || rows.length >= SEARCHABLE_FROM);
-  const differs = (row: Row, neighbour?: Row): boolean => !neighbour || sectionOf?.(row) !== sectionOf?.(neighbour);
+  const differs = (row: Row, neighbour?: Row): boolean =>
+    !neighbour || sectionOf?.(row) !== sectionOf?.(neighbour);
 
   function renderSlice({ item, index }: { item: Pending<Row>; index: number }): ReactElement {
     const first = differs(item, rows[index - 1]);
     return (
-      <View style={[styles.slice, first && styles.firstSlice, differs(item, rows[index + 1]) && styles.lastSlice]}>
+      <View
+        style={[styles.slice, first && styles.firstSlice, differs(item, rows[index + 1]) && styles.lastSlice]}
+      >
         {first && sectionOf && (
           <View style={styles.sectionLine}>
             <Text variant="label" role="heading" style={styles.grow}>

@@ -17,7 +17,13 @@ interface RecordGateProps<Name extends Collection> {
 }
 
 /** Shows a screen once its record is there, and otherwise says why it is not. */
-export function RecordGate<Name extends Collection>({ collection, id, title, forForm, children }: RecordGateProps<Name>): ReactElement {
+export function RecordGate<Name extends Collection>({
+  collection,
+  id,
+  title,
+  forForm,
+  children,
+}: RecordGateProps<Name>): ReactElement {
   const { record, fetching, error, retry } = useRecord(collection, id);
   const online = useOnline();
   const held = useRef<typeof record>(undefined);
@@ -43,7 +49,11 @@ export function EditorsOnly({ title, children }: { title: string; children: Reac
   if (usePortfolio().canEdit) return <>{children}</>;
   return (
     <Screen title={title} backTo="/data/accounts">
-      <EmptyState icon="lock-closed-outline" title="You can only view this portfolio" message="Ask an owner or an editor to make this change." />
+      <EmptyState
+        icon="lock-closed-outline"
+        title="You can only view this portfolio"
+        message="Ask an owner or an editor to make this change."
+      />
     </Screen>
   );
 }
@@ -54,5 +64,9 @@ interface FormGateProps<Name extends Collection> extends Omit<RecordGateProps<Na
 }
 
 export function FormGate<Name extends Collection>({ blank, ...gate }: FormGateProps<Name>): ReactElement {
-  return <EditorsOnly title={gate.title}>{blank && !gate.id ? blank : <RecordGate {...gate} forForm />}</EditorsOnly>;
+  return (
+    <EditorsOnly title={gate.title}>
+      {blank && !gate.id ? blank : <RecordGate {...gate} forForm />}
+    </EditorsOnly>
+  );
 }

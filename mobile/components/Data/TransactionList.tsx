@@ -19,7 +19,9 @@ export function TransactionRow({ transaction }: { transaction: Pending<Transacti
   const { label, icon, color } = kindAppearance[kind];
   const { payee } = useProviderWords();
   const title = (note && payee(note)) || holdingName || category || label;
-  const details = [inferred ? `${label}, inferred` : (category ?? label), accountName].filter((detail) => detail !== title);
+  const details = [inferred ? `${label}, inferred` : (category ?? label), accountName].filter(
+    (detail) => detail !== title,
+  );
   return (
     <Row
       icon={icon}
@@ -30,7 +32,13 @@ export function TransactionRow({ transaction }: { transaction: Pending<Transacti
       onPress={() => openData('transaction', { id })}
       trailing={
         <View style={styles.figure}>
-          <Amount medium tone="primary" signed={!isTrade(kind)} value={signedAmount(transaction)} currency={transaction.currency} />
+          <Amount
+            medium
+            tone="primary"
+            signed={!isTrade(kind)}
+            value={signedAmount(transaction)}
+            currency={transaction.currency}
+          />
           <Text variant="caption">{formatDay(transaction.date, 'withoutYear')}</Text>
         </View>
       }
@@ -38,7 +46,10 @@ export function TransactionRow({ transaction }: { transaction: Pending<Transacti
   );
 }
 
-export function TransactionList({ scope = {}, ...frame }: ListFrame & { scope?: { accountId?: string; holdingId?: string } }): ReactElement {
+export function TransactionList({
+  scope = {},
+  ...frame
+}: ListFrame & { scope?: { accountId?: string; holdingId?: string } }): ReactElement {
   return (
     <PagedList
       {...frame}
@@ -49,7 +60,8 @@ export function TransactionList({ scope = {}, ...frame }: ListFrame & { scope?: 
       empty={{
         icon: 'swap-vertical-outline',
         title: 'No transactions yet',
-        message: 'Record income, expenses, trades and money moved, so that returns show only what was earned.',
+        message:
+          'Record income, expenses, trades and money moved, so that returns show only what was earned.',
         action: { label: 'Add a transaction', onPress: () => openData('transaction', scope) },
       }}
     />

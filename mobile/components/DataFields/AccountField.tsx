@@ -6,11 +6,17 @@ import { SelectField, type SelectFieldProps } from '@/components/Fields/SelectFi
 import { useRecord } from '@/lib/hooks/useRecord';
 import { useRecords } from '@/lib/hooks/useRecords';
 
-interface AccountFieldProps<Values extends FieldValues> extends Omit<SelectFieldProps<Values>, 'options' | 'remote' | 'onChange'> {
+interface AccountFieldProps<Values extends FieldValues> extends Omit<
+  SelectFieldProps<Values>,
+  'options' | 'remote' | 'onChange'
+> {
   onChange?: (account: Account) => void;
 }
 
-export function AccountField<Values extends FieldValues>({ onChange, ...field }: AccountFieldProps<Values>): ReactElement {
+export function AccountField<Values extends FieldValues>({
+  onChange,
+  ...field
+}: AccountFieldProps<Values>): ReactElement {
   const accounts = useRecords('accounts');
   const chosen = useRecord('accounts', useWatch({ control: field.control, name: field.name })).record;
   return (

@@ -13,7 +13,21 @@ interface CashNotesProps {
 }
 
 /** How the paying or receiving side of an entry will count. */
-export function CashNotes({ accountId, holdingId = null, currency, kind, date, onRedate }: CashNotesProps): ReactElement {
+export function CashNotes({
+  accountId,
+  holdingId = null,
+  currency,
+  kind,
+  date,
+  onRedate,
+}: CashNotesProps): ReactElement {
   const setting = useEntrySetting({ accountId, holdingId, currency });
-  return <CountingNotes entry={{ kind, date, household: false, refund: false }} accountId={accountId} setting={setting} onRedate={onRedate} />;
+  return (
+    <CountingNotes
+      entry={{ kind, date, household: false, refund: false }}
+      accountId={accountId}
+      setting={setting}
+      onRedate={onRedate}
+    />
+  );
 }

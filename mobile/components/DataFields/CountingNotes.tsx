@@ -1,4 +1,9 @@
-import { countingNotes, type CountedEntry, type EntrySetting, type Fix } from '@family-office/core/entry/counting';
+import {
+  countingNotes,
+  type CountedEntry,
+  type EntrySetting,
+  type Fix,
+} from '@family-office/core/entry/counting';
 import { formatDay } from '@family-office/core/format/dates';
 import { daySchema } from '@family-office/core/schemas/common';
 import type { ReactElement } from 'react';
@@ -19,7 +24,13 @@ interface CountingNotesProps {
 }
 
 /** Says how an entry will count when it will not count at once, with a tap for each way to change that. */
-export function CountingNotes({ entry, accountId, setting, onRedate, onRevalue }: CountingNotesProps): ReactElement | null {
+export function CountingNotes({
+  entry,
+  accountId,
+  setting,
+  onRedate,
+  onRevalue,
+}: CountingNotesProps): ReactElement | null {
   if (!setting || !daySchema.safeParse(entry.date).success) return null;
 
   function apply(fix: Fix): void {

@@ -8,13 +8,20 @@ import { useRecords } from '@/lib/hooks/useRecords';
 
 const NONE = { value: null, label: 'None', detail: 'The account as a whole' };
 
-interface HoldingFieldProps<Values extends FieldValues> extends Omit<SelectFieldProps<Values>, 'options' | 'remote' | 'onChange'> {
+interface HoldingFieldProps<Values extends FieldValues> extends Omit<
+  SelectFieldProps<Values>,
+  'options' | 'remote' | 'onChange'
+> {
   accountId: string;
   onChange?: (holding: Holding | undefined) => void;
 }
 
 /** One of an account's holdings, or none. */
-export function HoldingField<Values extends FieldValues>({ accountId, onChange, ...field }: HoldingFieldProps<Values>): ReactElement {
+export function HoldingField<Values extends FieldValues>({
+  accountId,
+  onChange,
+  ...field
+}: HoldingFieldProps<Values>): ReactElement {
   const holdings = useRecords('holdings', accountId ? { accountId } : null);
   const chosen = useRecord('holdings', useWatch({ control: field.control, name: field.name })).record;
   const options = holdings.rows.map((holding) => ({

@@ -6,7 +6,10 @@ import { TextField } from '@/components/Fields/TextField';
 import type { LabelEdit } from '@/lib/hooks/useLabels';
 
 /** An advisor, a strategy or a category. */
-export function LabelField<Values extends FieldValues>({ edit, ...field }: FieldProps<Values> & { edit: LabelEdit }): ReactElement {
+export function LabelField<Values extends FieldValues>({
+  edit,
+  ...field
+}: FieldProps<Values> & { edit: LabelEdit }): ReactElement {
   const typed = useWatch({ control: field.control, name: field.name });
   return (
     <>
@@ -17,8 +20,16 @@ export function LabelField<Values extends FieldValues>({ edit, ...field }: Field
           value={edit.everywhere}
           onChange={edit.setEverywhere}
           options={[
-            { value: false, label: 'Only here', hint: `Views that filter by “${edit.original}” will no longer match this.` },
-            { value: true, label: 'Rename everywhere', hint: "All the data and every member's views follow, and keep their figures." },
+            {
+              value: false,
+              label: 'Only here',
+              hint: `Views that filter by “${edit.original}” will no longer match this.`,
+            },
+            {
+              value: true,
+              label: 'Rename everywhere',
+              hint: "All the data and every member's views follow, and keep their figures.",
+            },
           ]}
         />
       )}

@@ -20,9 +20,17 @@ interface MoneyFieldsProps<Draft extends MoneyDraft, Body> {
 const sharedPart = (form: object): SchemaForm<MoneyDraft, unknown> => form as SchemaForm<MoneyDraft, unknown>;
 
 /** The other side of money that moves between two of the family's accounts. */
-export function OtherAccountFields<Draft extends MoneyDraft, Body>({ form, direction, date, onRedate }: MoneyFieldsProps<Draft, Body>): ReactElement {
+export function OtherAccountFields<Draft extends MoneyDraft, Body>({
+  form,
+  direction,
+  date,
+  onRedate,
+}: MoneyFieldsProps<Draft, Body>): ReactElement {
   const { control, setValue } = sharedPart(form);
-  const [currency, accountId, holdingId, otherCurrency] = useWatch({ control, name: ['currency', 'otherAccountId', 'otherHoldingId', 'otherCurrency'] });
+  const [currency, accountId, holdingId, otherCurrency] = useWatch({
+    control,
+    name: ['currency', 'otherAccountId', 'otherHoldingId', 'otherCurrency'],
+  });
 
   function changeCurrency(changed: string): void {
     if (changed === otherCurrency) return;
@@ -52,16 +60,33 @@ export function OtherAccountFields<Draft extends MoneyDraft, Body>({ form, direc
         />
       )}
       {mayBeExchanged({ currency, otherCurrency }) && (
-        <AmountField control={control} name="otherAmount" label={`Amount in ${otherCurrency}`} currency={otherCurrency} hint={`Leave it empty if the money stayed in ${currency}.`} />
+        <AmountField
+          control={control}
+          name="otherAmount"
+          label={`Amount in ${otherCurrency}`}
+          currency={otherCurrency}
+          hint={`Leave it empty if the money stayed in ${currency}.`}
+        />
       )}
-      <CashNotes accountId={accountId} holdingId={holdingId} currency={otherCurrency} kind={direction === 'to' ? 'contribution' : 'withdrawal'} date={date} onRedate={onRedate} />
+      <CashNotes
+        accountId={accountId}
+        holdingId={holdingId}
+        currency={otherCurrency}
+        kind={direction === 'to' ? 'contribution' : 'withdrawal'}
+        date={date}
+        onRedate={onRedate}
+      />
     </>
   );
 }
 
 const ELSEWHERE: Choice<MoneyPlace>[] = [
   { value: 'account', label: 'Another account', hint: 'Recorded as a transfer between the two.' },
-  { value: 'outside', label: 'Outside this portfolio', hint: 'Recorded as money entering or leaving the portfolio.' },
+  {
+    value: 'outside',
+    label: 'Outside this portfolio',
+    hint: 'Recorded as money entering or leaving the portfolio.',
+  },
 ];
 
 export const WITHIN_ACCOUNT: Choice<MoneyPlace> = {
@@ -73,7 +98,10 @@ export const WITHIN_ACCOUNT: Choice<MoneyPlace> = {
 export const ACCOUNT_CASH: Choice<MoneyPlace> = { value: 'same', label: "This account's cash" };
 
 /** Asks where the money for a trade came from or went. `here` is the answer that keeps it in the account, if any. */
-export function MoneyFields<Draft extends MoneyDraft, Body>({ here, ...props }: MoneyFieldsProps<Draft, Body> & { here?: Choice<MoneyPlace> }): ReactElement {
+export function MoneyFields<Draft extends MoneyDraft, Body>({
+  here,
+  ...props
+}: MoneyFieldsProps<Draft, Body> & { here?: Choice<MoneyPlace> }): ReactElement {
   const { control } = sharedPart(props.form);
   const money = useWatch({ control, name: 'money' });
   return (

@@ -30,7 +30,8 @@ export function RowSummary({ target, row }: { target: DrillTarget; row: OpenedRo
         <Headline testID="row-figure" variant="figure" exact report={view} figures={total} />
         {view.widgetType === 'performance' && (
           <Text variant="caption">
-            Value {amountText(total.value, currency)} · gain {amountText(total.gain ?? null, currency, { signed: true })}
+            Value {amountText(total.value, currency)} · gain{' '}
+            {amountText(total.gain ?? null, currency, { signed: true })}
           </Text>
         )}
         <View style={styles.links}>

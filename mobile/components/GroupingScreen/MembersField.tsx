@@ -12,7 +12,10 @@ import { Sheet } from '@/components/Kit/Sheet';
 import { assetClassAppearance } from '@/lib/appearance';
 import { useRecords } from '@/lib/hooks/useRecords';
 
-export function MembersField({ control, groupingId }: Pick<FieldProps<GroupingDraft>, 'control'> & { groupingId?: string }): ReactElement {
+export function MembersField({
+  control,
+  groupingId,
+}: Pick<FieldProps<GroupingDraft>, 'control'> & { groupingId?: string }): ReactElement {
   const { field, fieldState } = useController({ control, name: 'holdingIds' });
   const [choosing, setChoosing] = useState(false);
   const [added, setAdded] = useState<Holding[]>([]);
@@ -35,7 +38,12 @@ export function MembersField({ control, groupingId }: Pick<FieldProps<GroupingDr
   }
 
   return (
-    <FieldFrame plain label={formatCount(chosen.size, 'holding')} hint="A holding may be in several groupings. Totals count it once." error={fieldState.error?.message}>
+    <FieldFrame
+      plain
+      label={formatCount(chosen.size, 'holding')}
+      hint="A holding may be in several groupings. Totals count it once."
+      error={fieldState.error?.message}
+    >
       <Button variant="secondary" icon="add" label="Choose holdings" onPress={() => setChoosing(true)} />
       {members.map((holding) => (
         <Row
@@ -44,15 +52,35 @@ export function MembersField({ control, groupingId }: Pick<FieldProps<GroupingDr
           color={assetClassAppearance[holding.assetClass].color}
           title={holding.name}
           subtitle={holding.accountName}
-          accessory={<IconButton icon="close" variant="plain" label={`Remove ${holding.name}`} onPress={() => toggle(holding)} />}
+          accessory={
+            <IconButton
+              icon="close"
+              variant="plain"
+              label={`Remove ${holding.name}`}
+              onPress={() => toggle(holding)}
+            />
+          }
         />
       ))}
-      {saved.hasMore && <Button variant="text" label="Show more" loading={saved.loading} onPress={saved.loadMore} />}
-      <Sheet visible={choosing} title="Holdings" scroll={false} onClose={finishChoosing} footer={<Button label="Done" onPress={finishChoosing} />}>
+      {saved.hasMore && (
+        <Button variant="text" label="Show more" loading={saved.loading} onPress={saved.loadMore} />
+      )}
+      <Sheet
+        visible={choosing}
+        title="Holdings"
+        scroll={false}
+        onClose={finishChoosing}
+        footer={<Button label="Done" onPress={finishChoosing} />}
+      >
         <OptionList
           multiple
           remote={all}
-          options={all.rows.map((holding) => ({ value: holding.id, label: holding.name, detail: holding.accountName, holding }))}
+          options={all.rows.map((holding) => ({
+            value: holding.id,
+            label: holding.name,
+            detail: holding.accountName,
+            holding,
+          }))}
           isChosen={({ value }) => chosen.has(value)}
           onChoose={({ holding }) => toggle(holding)}
         />

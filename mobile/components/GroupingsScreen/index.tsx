@@ -19,12 +19,21 @@ export function GroupingsScreen(): ReactElement {
           list={groupings}
           searchLabel="Search groupings"
           renderRow={({ id, name, holdingIds, pending }) => (
-            <Row icon="folder" color={palette.violet} title={name} subtitle={formatCount(holdingIds.length, 'holding')} pending={pending} chevron onPress={() => openData('grouping', { id })} />
+            <Row
+              icon="folder"
+              color={palette.violet}
+              title={name}
+              subtitle={formatCount(holdingIds.length, 'holding')}
+              pending={pending}
+              chevron
+              onPress={() => openData('grouping', { id })}
+            />
           )}
           empty={{
             icon: 'folder-outline',
             title: 'No groupings yet',
-            message: 'Gather holdings your own way, such as by region or by heir, then compare or filter by them in any view.',
+            message:
+              'Gather holdings your own way, such as by region or by heir, then compare or filter by them in any view.',
             action: { label: 'Add a grouping', onPress: addGrouping },
           }}
         />

@@ -19,8 +19,16 @@ import { FirstValueFields } from './FirstValueFields';
 const CLASSES = ASSET_CLASSES.map((value) => ({ value, label: ASSET_CLASS_LABELS[value] }));
 
 const FIRST_VALUE_MEANINGS = [
-  { value: true, label: 'Already owned', hint: 'Its first value is an opening balance, whatever its transactions say.' },
-  { value: false, label: 'Bought in this account', hint: 'Its return starts from a buy dated on or before its first value, if there is one.' },
+  {
+    value: true,
+    label: 'Already owned',
+    hint: 'Its first value is an opening balance, whatever its transactions say.',
+  },
+  {
+    value: false,
+    label: 'Bought in this account',
+    hint: 'Its return starts from a buy dated on or before its first value, if there is one.',
+  },
 ];
 
 export function HoldingFormScreen(): ReactElement {
@@ -46,15 +54,39 @@ function HoldingForm({ account, holding }: { account?: Account; holding?: Holdin
       <TextField control={control} name="name" label="Name" placeholder="Cash, a fund, a house, a loan" />
       <AccountField control={control} name="accountId" label="Account" onChange={onAccountChange} />
       <ChoiceField control={control} name="assetClass" label="Asset class" options={CLASSES} />
-      <CurrencyField control={control} name="currency" label="Currency" hint={holding && 'Changing it keeps every value as written. Nothing is converted.'} />
+      <CurrencyField
+        control={control}
+        name="currency"
+        label="Currency"
+        hint={holding && 'Changing it keeps every value as written. Nothing is converted.'}
+      />
       {holding ? (
-        <ChoiceField control={control} name="alreadyOwned" label="Already owned, or bought?" options={FIRST_VALUE_MEANINGS} />
+        <ChoiceField
+          control={control}
+          name="alreadyOwned"
+          label="Already owned, or bought?"
+          options={FIRST_VALUE_MEANINGS}
+        />
       ) : (
         <FirstValueFields form={form} />
       )}
       <FieldPair>
-        <TextField control={control} name="symbol" label="Symbol" placeholder="Optional" autoCapitalize="characters" autoCorrect={false} />
-        <AmountField control={control} name="quantity" label="Quantity" kind="quantity" placeholder="Optional" allowNegative />
+        <TextField
+          control={control}
+          name="symbol"
+          label="Symbol"
+          placeholder="Optional"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <AmountField
+          control={control}
+          name="quantity"
+          label="Quantity"
+          kind="quantity"
+          placeholder="Optional"
+          allowNegative
+        />
       </FieldPair>
       <LabelField control={control} name="strategy" label="Strategy" edit={strategy} />
     </FormScreen>

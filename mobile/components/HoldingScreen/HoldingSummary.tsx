@@ -17,17 +17,27 @@ export function HoldingSummary({ holding }: { holding: Holding }): ReactElement 
   const { canEdit } = usePortfolio();
   const closed = isClosed(holding);
   return (
-    <Card title={lastValuedOn ? `${closed ? 'Closed' : 'Value'} on ${formatDay(lastValuedOn, 'long')}` : 'No value yet'}>
+    <Card
+      title={
+        lastValuedOn ? `${closed ? 'Closed' : 'Value'} on ${formatDay(lastValuedOn, 'long')}` : 'No value yet'
+      }
+    >
       <Amount variant="hero" value={latestValue} currency={currency} />
       <View>
         <Fact label="Asset class">{ASSET_CLASS_LABELS[holding.assetClass]}</Fact>
         <Fact label="Symbol">{holding.symbol}</Fact>
-        <Fact label="Quantity">{Number(quantity) !== 0 && <Quantity variant="label" tone="primary" value={quantity} />}</Fact>
+        <Fact label="Quantity">
+          {Number(quantity) !== 0 && <Quantity variant="label" tone="primary" value={quantity} />}
+        </Fact>
         <Fact label="Strategy">{holding.strategy}</Fact>
       </View>
       {canEdit && lastValuedOn && !closed && (
         <View style={styles.links}>
-          <Button variant="text" label="Update value" onPress={() => openData('valuation', { holdingId: id })} />
+          <Button
+            variant="text"
+            label="Update value"
+            onPress={() => openData('valuation', { holdingId: id })}
+          />
           <Button variant="text" label="Close holding" onPress={() => openData('close-holding', { id })} />
         </View>
       )}

@@ -43,7 +43,13 @@ function HoldingPage({ stored }: { stored: Holding }): ReactElement {
       title={holding.name}
       subtitle={holding.accountName}
       backTo="/data/holdings"
-      actions={<RecordActions noun="holding" onEdit={() => openData('edit-holding', { id: holdingId })} onDelete={deleteHolding} />}
+      actions={
+        <RecordActions
+          noun="holding"
+          onEdit={() => openData('edit-holding', { id: holdingId })}
+          onDelete={deleteHolding}
+        />
+      }
       add={{ label: `New ${section}`, onPress: () => openData(section, { holdingId }) }}
     >
       {(scrollProps) =>

@@ -20,11 +20,22 @@ function choicesFor({ kind, direction, transfer }: ImportedRow): Choice<boolean>
   const everyday = direction === 'in' && kind !== 'expense' ? 'Income' : 'Spending';
   return [
     { value: false, label: isEveryday ? everyday : 'As imported' },
-    { value: true, label: 'A transfer', hint: 'The money stayed in the family. The other side is recorded for you.' },
+    {
+      value: true,
+      label: 'A transfer',
+      hint: 'The money stayed in the family. The other side is recorded for you.',
+    },
   ];
 }
 
-export function ImportedRowForm({ row, ...frame }: { row: ImportedRow; title: string; backTo: string }): ReactElement {
+export function ImportedRowForm({
+  row,
+  ...frame
+}: {
+  row: ImportedRow;
+  title: string;
+  backTo: string;
+}): ReactElement {
   const form = useSchemaForm(rowDraftSchema, draftOfRow(row));
   const { control } = form;
   const [isTransfer, accountId, always] = useWatch({ control, name: ['isTransfer', 'accountId', 'always'] });
@@ -32,15 +43,32 @@ export function ImportedRowForm({ row, ...frame }: { row: ImportedRow; title: st
   const [correctRow] = useCorrectImportedRowMutation();
 
   return (
-    <FormScreen {...frame} form={form} onSave={(draft) => outcomeOf(correctRow({ id: row.id, changes: correctionOf(row, draft) }))}>
+    <FormScreen
+      {...frame}
+      form={form}
+      onSave={(draft) => outcomeOf(correctRow({ id: row.id, changes: correctionOf(row, draft) }))}
+    >
       <Card>
         <ImportedRowLine row={row} />
       </Card>
       <ChoiceField control={control} name="isTransfer" label="Count it as" options={choicesFor(row)} />
       {isTransfer ? (
         <>
-          <AccountField control={control} name="accountId" label={row.direction === 'in' ? 'From account' : 'To account'} onChange={() => form.setValue('holdingId', null)} />
-          {accountId !== '' && <HoldingField control={control} name="holdingId" label="Holding" hint="Such as the fund, the loan or the building" accountId={accountId} />}
+          <AccountField
+            control={control}
+            name="accountId"
+            label={row.direction === 'in' ? 'From account' : 'To account'}
+            onChange={() => form.setValue('holdingId', null)}
+          />
+          {accountId !== '' && (
+            <HoldingField
+              control={control}
+              name="holdingId"
+              label="Holding"
+              hint="Such as the fund, the loan or the building"
+              accountId={accountId}
+            />
+          )}
         </>
       ) : (
         <TextField control={control} name="category" label="Category" suggestions={categories} />

@@ -33,7 +33,12 @@ function LabelForm({ dimension, from }: { dimension: LabelDimension; from: strin
       backTo="/data/labels"
       onSave={async ({ to }) => (to === from ? { status: 'saved' } : rename({ dimension, from, to }))}
     >
-      <TextField control={form.control} name="to" label="New name" hint="All the data and every member's views follow, and keep their figures." />
+      <TextField
+        control={form.control}
+        name="to"
+        label="New name"
+        hint="All the data and every member's views follow, and keep their figures."
+      />
     </FormScreen>
   );
 }

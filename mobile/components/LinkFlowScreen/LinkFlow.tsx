@@ -14,21 +14,32 @@ import { useLinkFlow } from '@/lib/hooks/useLinkFlow';
 import { styles } from './style';
 
 export function LinkFlow({ title, relinkId }: { title: string; relinkId?: string }): ReactElement {
-  const { session, startError, restart, form, submit, hearHandoff, importing, progress, failure } = useLinkFlow(relinkId);
+  const { session, startError, restart, form, submit, hearHandoff, importing, progress, failure } =
+    useLinkFlow(relinkId);
 
   function content(): ReactElement {
-    if (startError) return <ErrorState title="Couldn't start linking" message={errorMessage(startError)} onRetry={restart} />;
+    if (startError)
+      return (
+        <ErrorState title="Couldn't start linking" message={errorMessage(startError)} onRetry={restart} />
+      );
     if (!session) return <LoadingState label="Starting" />;
     if (importing) {
       return (
         <Card>
-          <EmptyState icon="cloud-download-outline" title="Importing your accounts" message="You can leave this screen. The import carries on." />
+          <EmptyState
+            icon="cloud-download-outline"
+            title="Importing your accounts"
+            message="You can leave this screen. The import carries on."
+          />
           <SyncProgressBar progress={progress} />
         </Card>
       );
     }
     if (failure) {
-      const action = failure.remedy === 'resend' ? { label: 'Try again', onPress: submit } : { label: 'Start again', onPress: restart };
+      const action =
+        failure.remedy === 'resend'
+          ? { label: 'Try again', onPress: submit }
+          : { label: 'Start again', onPress: restart };
       return (
         <ScrollView role="alert" keyboardShouldPersistTaps="handled">
           <EmptyState icon="unlink-outline" title={failure.title} message={failure.message} action={action} />
@@ -44,7 +55,12 @@ export function LinkFlow({ title, relinkId }: { title: string; relinkId?: string
         <Text variant="caption" style={styles.grow}>
           Page will not open here?
         </Text>
-        <Button variant="text" icon="open-outline" label="Open in browser" onPress={() => Linking.openURL(session.url)} />
+        <Button
+          variant="text"
+          icon="open-outline"
+          label="Open in browser"
+          onPress={() => Linking.openURL(session.url)}
+        />
       </View>
       <View style={styles.line}>
         <View style={styles.grow}>

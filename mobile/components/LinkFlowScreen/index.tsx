@@ -11,7 +11,11 @@ export function LinkFlowScreen(): ReactElement {
   if (usePortfolio().canEdit) return <LinkFlow title={title} relinkId={relink} />;
   return (
     <Screen title={title} leading="close">
-      <EmptyState icon="lock-closed-outline" title="Viewers cannot link accounts" message="Ask an owner or an editor of this portfolio." />
+      <EmptyState
+        icon="lock-closed-outline"
+        title="Viewers cannot link accounts"
+        message="Ask an owner or an editor of this portfolio."
+      />
     </Screen>
   );
 }

@@ -42,7 +42,12 @@ function AccountRow({ account }: { account: LinkedAccount }): ReactElement {
       trailing={
         balance !== null && (
           <View style={styles.end}>
-            <Amount value={balance} currency={currency} form="whole" tone={state === 'included' ? 'primary' : 'secondary'} />
+            <Amount
+              value={balance}
+              currency={currency}
+              form="whole"
+              tone={state === 'included' ? 'primary' : 'secondary'}
+            />
             {balanceDate && <Text variant="caption">{formatDay(balanceDate)}</Text>}
           </View>
         )

@@ -26,7 +26,8 @@ export function PayeeRulesCard(): ReactElement | null {
   async function remove({ id, payee }: PayeeRule): Promise<void> {
     const confirmed = await confirm({
       title: `Remove the rule for ${words.payee(payee)}?`,
-      message: 'The rows that it changed go back to how they were imported. Rows that you corrected one by one stay.',
+      message:
+        'The rows that it changed go back to how they were imported. Rows that you corrected one by one stay.',
       confirmLabel: 'Remove',
       destructive: true,
     });
@@ -42,7 +43,12 @@ export function PayeeRulesCard(): ReactElement | null {
           subtitle={effectOf(rule)}
           accessory={
             canChange && (
-              <IconButton variant="plain" icon="trash-outline" label={`Remove the rule for ${words.payee(rule.payee)}`} onPress={() => remove(rule)} />
+              <IconButton
+                variant="plain"
+                icon="trash-outline"
+                label={`Remove the rule for ${words.payee(rule.payee)}`}
+                onPress={() => remove(rule)}
+              />
             )
           }
         />

@@ -13,12 +13,18 @@ export function ReviewCard({ linkId }: { linkId: string }): ReactElement | null 
   if (!page?.items.length) return null;
   return (
     <Card title="Up for review">
-      <Text variant="caption">Large amounts that count as income or spending. Were they moves within the family’s wealth?</Text>
+      <Text variant="caption">
+        Large amounts that count as income or spending. Were they moves within the family’s wealth?
+      </Text>
       {page.items.map((row) => (
         <ImportedRowLine
           key={row.id}
           row={row}
-          onPress={canChange ? () => router.push({ pathname: '/links/transaction', params: { id: row.id } }) : undefined}
+          onPress={
+            canChange
+              ? () => router.push({ pathname: '/links/transaction', params: { id: row.id } })
+              : undefined
+          }
         />
       ))}
       {page.nextCursor && <Text variant="caption">More follow as you clear these.</Text>}

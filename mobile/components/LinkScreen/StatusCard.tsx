@@ -30,19 +30,29 @@ export function StatusCard({ link, actions }: { link: Link; actions: LinkActions
   const syncing = actions.syncing || link.progress !== null;
 
   function mainAction(): ReactElement {
-    if (needsNewToken(link)) return <Button label="Re-link" disabled={disabled} onPress={() => startRelink(link.id)} />;
-    return <Button icon="sync" label="Sync now" disabled={disabled} loading={syncing} onPress={actions.sync} />;
+    if (needsNewToken(link))
+      return <Button label="Re-link" disabled={disabled} onPress={() => startRelink(link.id)} />;
+    return (
+      <Button icon="sync" label="Sync now" disabled={disabled} loading={syncing} onPress={actions.sync} />
+    );
   }
 
   return (
     <>
-      {link.problem && <Banner title={alertFor(link)?.title ?? label} message={words.problem(link.problem)} />}
+      {link.problem && (
+        <Banner title={alertFor(link)?.title ?? label} message={words.problem(link.problem)} />
+      )}
       <Card style={styles.stack}>
         <Row icon={icon} color={TONE_COLORS[tone]} title={label} subtitle={outlook(link)} />
         {syncing && <SyncProgressBar progress={link.progress} />}
         {canEdit && mainAction()}
         {canEdit && link.problem?.code === 'relink_requested' && (
-          <Button variant="text" label="Keep the current sign-in" disabled={disabled} onPress={actions.withdrawRelink} />
+          <Button
+            variant="text"
+            label="Keep the current sign-in"
+            disabled={disabled}
+            onPress={actions.withdrawRelink}
+          />
         )}
       </Card>
     </>

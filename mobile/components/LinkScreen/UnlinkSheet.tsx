@@ -27,14 +27,30 @@ export function UnlinkSheet({ link, onUnlink, onClose }: UnlinkSheetProps): Reac
       onClose={onClose}
       footer={
         <>
-          <Button variant={data === 'keep' ? 'primary' : 'danger'} label={`Unlink and ${data}`} onPress={unlink} />
+          <Button
+            variant={data === 'keep' ? 'primary' : 'danger'}
+            label={`Unlink and ${data}`}
+            onPress={unlink}
+          />
           <Button variant="secondary" label="Cancel" onPress={onClose} />
         </>
       }
     >
       <Text tone="secondary">Syncing stops, and the stored access is erased.</Text>
-      <CheckRow single title="Keep the data" subtitle="As accounts that you keep by hand" checked={data === 'keep'} onPress={() => setData('keep')} />
-      <CheckRow single title="Delete the data" subtitle="Everything that was imported" checked={data === 'delete'} onPress={() => setData('delete')} />
+      <CheckRow
+        single
+        title="Keep the data"
+        subtitle="As accounts that you keep by hand"
+        checked={data === 'keep'}
+        onPress={() => setData('keep')}
+      />
+      <CheckRow
+        single
+        title="Delete the data"
+        subtitle="Everything that was imported"
+        checked={data === 'delete'}
+        onPress={() => setData('delete')}
+      />
     </Sheet>
   );
 }

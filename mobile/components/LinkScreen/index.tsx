@@ -52,11 +52,26 @@ export function LinkScreen(): ReactElement {
       {!summarises && <SyncHistory syncs={link.syncs} />}
       {canEdit && !summarises && (
         <>
-          <Button variant="secondary" icon="key-outline" label="Sign in again" disabled={!canChange} onPress={() => startRelink(link.id)} />
-          <Button variant="secondary" icon="unlink-outline" label="Unlink" disabled={!canChange} loading={actions.unlinking} onPress={() => setAskingToUnlink(true)} />
+          <Button
+            variant="secondary"
+            icon="key-outline"
+            label="Sign in again"
+            disabled={!canChange}
+            onPress={() => startRelink(link.id)}
+          />
+          <Button
+            variant="secondary"
+            icon="unlink-outline"
+            label="Unlink"
+            disabled={!canChange}
+            loading={actions.unlinking}
+            onPress={() => setAskingToUnlink(true)}
+          />
         </>
       )}
-      {askingToUnlink && <UnlinkSheet link={link} onUnlink={actions.unlink} onClose={() => setAskingToUnlink(false)} />}
+      {askingToUnlink && (
+        <UnlinkSheet link={link} onUnlink={actions.unlink} onClose={() => setAskingToUnlink(false)} />
+      )}
     </Screen>
   );
 }

@@ -24,8 +24,21 @@ export function AdvisorSheet({ visible, advisor, correct, onClose }: AdvisorShee
     if (await correct(changes)) onClose();
   });
   return (
-    <Sheet visible={visible} title="Who advises on this account?" onClose={onClose} footer={<Button label="Save" loading={form.formState.isSubmitting} onPress={save} />}>
-      <TextField control={form.control} name="advisor" label="Advisor" suggestions={labels} hint="Leave it empty for none" autoCapitalize="words" onSubmitEditing={save} />
+    <Sheet
+      visible={visible}
+      title="Who advises on this account?"
+      onClose={onClose}
+      footer={<Button label="Save" loading={form.formState.isSubmitting} onPress={save} />}
+    >
+      <TextField
+        control={form.control}
+        name="advisor"
+        label="Advisor"
+        suggestions={labels}
+        hint="Leave it empty for none"
+        autoCapitalize="words"
+        onSubmitEditing={save}
+      />
     </Sheet>
   );
 }

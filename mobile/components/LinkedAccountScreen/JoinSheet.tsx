@@ -17,14 +17,17 @@ export function JoinSheet({ account, correct, onClose }: JoinSheetProps): ReactE
   const accounts = useRecords('accounts');
   const confirm = useConfirm();
   const options = accounts.rows
-    .filter(({ source, currency, pending }) => source === 'manual' && currency === account.currency && !pending)
+    .filter(
+      ({ source, currency, pending }) => source === 'manual' && currency === account.currency && !pending,
+    )
     .map(({ id, name, institution }) => ({ value: id, label: name, detail: institution || undefined }));
 
   async function join({ value, label }: Option<string>): Promise<void> {
     onClose();
     const confirmed = await confirm({
       title: `Continue ${label} with ${account.name}?`,
-      message: 'They become one account. The history that you entered stays, the provider’s figures follow it, and the change-over shows no gain or loss.',
+      message:
+        'They become one account. The history that you entered stays, the provider’s figures follow it, and the change-over shows no gain or loss.',
       confirmLabel: 'Join',
     });
     if (confirmed) await correct({ joinAccountId: value });

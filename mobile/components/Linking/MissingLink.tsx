@@ -9,7 +9,13 @@ export function MissingLink({ loading, error, refetch }: LinkQuery): ReactElemen
   function content(): ReactElement {
     if (loading) return <LoadingState />;
     if (error) return <ErrorState message={errorMessage(error)} onRetry={refetch} />;
-    return <EmptyState icon="unlink-outline" title="This is no longer linked" message="Any data that was kept is under Data." />;
+    return (
+      <EmptyState
+        icon="unlink-outline"
+        title="This is no longer linked"
+        message="Any data that was kept is under Data."
+      />
+    );
   }
   return (
     <Screen title="Linked accounts" backTo="/data/accounts">

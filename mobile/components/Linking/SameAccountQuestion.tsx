@@ -14,7 +14,9 @@ export function SameAccountQuestion({ account }: { account: LinkedAccount }): Re
       <Text variant="heading" role="heading">
         Is {account.name} already here?
       </Text>
-      <Text variant="caption">It stays out of your totals until you answer, so nothing is counted twice.</Text>
+      <Text variant="caption">
+        It stays out of your totals until you answer, so nothing is counted twice.
+      </Text>
       {account.candidates.map(({ id, name, institution, keptByHand }) => (
         <Button
           key={id}
@@ -23,7 +25,12 @@ export function SameAccountQuestion({ account }: { account: LinkedAccount }): Re
           onPress={() => correct({ sameAs: id })}
         />
       ))}
-      <Button variant="secondary" label="It is a different account" disabled={disabled} onPress={() => correct({ sameAs: null })} />
+      <Button
+        variant="secondary"
+        label="It is a different account"
+        disabled={disabled}
+        onPress={() => correct({ sameAs: null })}
+      />
     </Card>
   );
 }

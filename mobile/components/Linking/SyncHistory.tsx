@@ -24,13 +24,19 @@ export function SyncHistory({ syncs }: { syncs: SyncRecord[] }): ReactElement | 
     <Card title="Last syncs">
       {syncs.slice(0, SHOWN).map(({ id, at, trigger, changes, problem }) => (
         <View key={id} style={styles.entry}>
-          <Icon name={problem ? 'alert-circle' : 'checkmark-circle'} size={20} color={problem ? colors.loss : colors.gain} />
+          <Icon
+            name={problem ? 'alert-circle' : 'checkmark-circle'}
+            size={20}
+            color={problem ? colors.loss : colors.gain}
+          />
           <View style={styles.words}>
             <Text>
               {TRIGGERS[trigger]} · {formatInstant(at)}
             </Text>
             {problem && <Text variant="caption">{words.problem(problem)}</Text>}
-            {(!problem || Object.values(changes).some(Boolean)) && <Text variant="caption">{describeChanges(changes)}</Text>}
+            {(!problem || Object.values(changes).some(Boolean)) && (
+              <Text variant="caption">{describeChanges(changes)}</Text>
+            )}
           </View>
         </View>
       ))}

@@ -20,9 +20,16 @@ export function LinksScreen(): ReactElement {
   const canChange = useCanChangeLinks();
 
   function content(): ReactElement {
-    if (!links) return error ? <ErrorState message={errorMessage(error)} onRetry={refetch} /> : <LoadingState />;
+    if (!links)
+      return error ? <ErrorState message={errorMessage(error)} onRetry={refetch} /> : <LoadingState />;
     if (links.length === 0) {
-      return <EmptyState icon="link-outline" title="Nothing is linked yet" message="A linked bank or broker brings in its balances and transactions every day." />;
+      return (
+        <EmptyState
+          icon="link-outline"
+          title="Nothing is linked yet"
+          message="A linked bank or broker brings in its balances and transactions every day."
+        />
+      );
     }
     return (
       <Card>
@@ -44,7 +51,14 @@ export function LinksScreen(): ReactElement {
     <Screen title="Linked institutions" backTo="/settings">
       <LinkBanners />
       {content()}
-      {canEdit && <Button icon="link" label="Link account" disabled={!canChange} onPress={() => router.push('/links/new')} />}
+      {canEdit && (
+        <Button
+          icon="link"
+          label="Link account"
+          disabled={!canChange}
+          onPress={() => router.push('/links/new')}
+        />
+      )}
     </Screen>
   );
 }

@@ -38,14 +38,27 @@ export function InviteCard({ portfolioId }: { portfolioId: string }): ReactEleme
 
   return (
     <Card title="Invite someone" style={styles.form}>
-      <TextField control={form.control} name="email" label="E-mail" inputMode="email" autoCapitalize="none" autoCorrect={false} />
+      <TextField
+        control={form.control}
+        name="email"
+        label="E-mail"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       <ChoiceField control={form.control} name="role" label="Role" options={ROLE_CHOICES} />
       {errors.root && !errors.email && (
         <Text variant="label" tone="loss" role="alert">
           {errors.root.message}
         </Text>
       )}
-      <Button label="Send invitation" icon="mail-outline" disabled={!online} loading={isSubmitting} onPress={invite} />
+      <Button
+        label="Send invitation"
+        icon="mail-outline"
+        disabled={!online}
+        loading={isSubmitting}
+        onPress={invite}
+      />
     </Card>
   );
 }

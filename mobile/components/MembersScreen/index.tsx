@@ -15,7 +15,11 @@ export function MembersScreen(): ReactElement {
           <MemberList portfolioId={id} />
         </>
       ) : (
-        <EmptyState icon="lock-closed-outline" title="Only an owner manages members" message="Ask an owner of this portfolio." />
+        <EmptyState
+          icon="lock-closed-outline"
+          title="Only an owner manages members"
+          message="Ask an owner of this portfolio."
+        />
       )}
     </Screen>
   );

@@ -14,14 +14,36 @@ interface InvitationCardProps {
   onDecline: () => void;
 }
 
-export function InvitationCard({ invitation, disabled, onAccept, onDecline }: InvitationCardProps): ReactElement {
+export function InvitationCard({
+  invitation,
+  disabled,
+  onAccept,
+  onDecline,
+}: InvitationCardProps): ReactElement {
   const { portfolioName, role } = invitation;
   return (
     <Card>
-      <Row icon="mail" title={portfolioName} subtitle={`You are invited as ${ROLE_LABELS[role].toLowerCase()}`} />
+      <Row
+        icon="mail"
+        title={portfolioName}
+        subtitle={`You are invited as ${ROLE_LABELS[role].toLowerCase()}`}
+      />
       <View style={styles.answers}>
-        <Button compact variant="secondary" label="Decline" accessibilityLabel={`Decline ${portfolioName}`} disabled={disabled} onPress={onDecline} />
-        <Button compact label="Accept" accessibilityLabel={`Accept ${portfolioName}`} disabled={disabled} onPress={onAccept} />
+        <Button
+          compact
+          variant="secondary"
+          label="Decline"
+          accessibilityLabel={`Decline ${portfolioName}`}
+          disabled={disabled}
+          onPress={onDecline}
+        />
+        <Button
+          compact
+          label="Accept"
+          accessibilityLabel={`Accept ${portfolioName}`}
+          disabled={disabled}
+          onPress={onAccept}
+        />
       </View>
     </Card>
   );

@@ -8,7 +8,11 @@ export function LicenceEnded({ licence, onCheck }: { licence: Licence; onCheck: 
   return (
     <EmptyState
       icon="key-outline"
-      title={status === 'expired' && expiresOn ? `Your licence ended on ${formatDay(expiresOn, 'long')}` : 'Your licence is suspended'}
+      title={
+        status === 'expired' && expiresOn
+          ? `Your licence ended on ${formatDay(expiresOn, 'long')}`
+          : 'Your licence is suspended'
+      }
       message="Your portfolios are safe on the server, and have been cleared from this device. Ask whoever runs the server to renew the licence."
       action={{ label: 'Check again', onPress: onCheck }}
     />

@@ -19,10 +19,27 @@ interface NewPortfolioSheetProps {
 export function NewPortfolioSheet({ visible, onClose, onCreated }: NewPortfolioSheetProps): ReactElement {
   const { form, creating, failure, create } = useNewPortfolio(onCreated);
   return (
-    <Sheet visible={visible} title="New portfolio" onClose={onClose} footer={<Button label="Create portfolio" loading={creating} onPress={create} />}>
+    <Sheet
+      visible={visible}
+      title="New portfolio"
+      onClose={onClose}
+      footer={<Button label="Create portfolio" loading={creating} onPress={create} />}
+    >
       <View style={styles.form}>
-        <TextField control={form.control} name="name" label="Name" placeholder="Smith Family" autoCapitalize="words" onSubmitEditing={create} />
-        <CurrencyField control={form.control} name="baseCurrency" label="Base currency" hint="New views start in it. It cannot be changed later." />
+        <TextField
+          control={form.control}
+          name="name"
+          label="Name"
+          placeholder="Smith Family"
+          autoCapitalize="words"
+          onSubmitEditing={create}
+        />
+        <CurrencyField
+          control={form.control}
+          name="baseCurrency"
+          label="Base currency"
+          hint="New views start in it. It cannot be changed later."
+        />
         {failure && <Banner tone="loss" title={failure} />}
       </View>
     </Sheet>

@@ -44,7 +44,11 @@ export function PortfoliosScreen(): ReactElement {
       }
     >
       {notice && <Banner title={notice} />}
-      {licence.status === 'active' ? <Choices onRetry={refresh} /> : <LicenceEnded licence={licence} onCheck={refresh} />}
+      {licence.status === 'active' ? (
+        <Choices onRetry={refresh} />
+      ) : (
+        <LicenceEnded licence={licence} onCheck={refresh} />
+      )}
     </Screen>
   );
 }
@@ -54,7 +58,8 @@ function Choices({ onRetry }: { onRetry: () => void }): ReactElement {
   const online = useOnline();
   const [creating, setCreating] = useState(false);
   const { portfolios, invitations, error } = picker;
-  if (!portfolios) return error ? <ErrorState message={errorMessage(error)} onRetry={onRetry} /> : <LoadingState />;
+  if (!portfolios)
+    return error ? <ErrorState message={errorMessage(error)} onRetry={onRetry} /> : <LoadingState />;
 
   return (
     <>
@@ -81,7 +86,9 @@ function Choices({ onRetry }: { onRetry: () => void }): ReactElement {
               title={portfolio.name}
               subtitle={`${ROLE_LABELS[portfolio.role]} · ${portfolio.baseCurrency}`}
               leading={<Avatar name={portfolio.name} />}
-              trailing={portfolios.length > 1 && portfolio.id === picker.lastUsedId && <Badge label="Last used" />}
+              trailing={
+                portfolios.length > 1 && portfolio.id === picker.lastUsedId && <Badge label="Last used" />
+              }
               chevron
               onPress={() => picker.enter(portfolio)}
             />

@@ -32,8 +32,19 @@ function RateForm({ stored, start }: { stored?: FxRate; start?: Partial<RateDraf
         <CurrencyField control={control} name="base" label="From" />
         <CurrencyField control={control} name="quote" label="To" />
       </FieldPair>
-      <AmountField control={control} name="rate" kind="rate" label={base ? `1 ${base} in ${quote}` : 'Rate'} hint="It serves the other way round too." />
-      <DateField control={control} name="date" label="Date" hint="It converts values and transactions from this day on, until the next rate." />
+      <AmountField
+        control={control}
+        name="rate"
+        kind="rate"
+        label={base ? `1 ${base} in ${quote}` : 'Rate'}
+        hint="It serves the other way round too."
+      />
+      <DateField
+        control={control}
+        name="date"
+        label="Date"
+        hint="It converts values and transactions from this day on, until the next rate."
+      />
     </FormScreen>
   );
 }

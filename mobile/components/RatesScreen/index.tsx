@@ -17,7 +17,11 @@ export function RatesScreen(): ReactElement {
   const rates = useRecords('fxRates');
   const { canEdit } = usePortfolio();
   return (
-    <ListScreen title="Exchange rates" actions={<ImportButton kind="fx-rates" />} add={{ label: 'New rate', onPress: addRate }}>
+    <ListScreen
+      title="Exchange rates"
+      actions={<ImportButton kind="fx-rates" />}
+      add={{ label: 'New rate', onPress: addRate }}
+    >
       {(scrollProps) => (
         <PagedList
           scrollProps={scrollProps}
@@ -25,12 +29,18 @@ export function RatesScreen(): ReactElement {
           searchLabel="Search by currency code"
           sectionOf={({ date }) => formatDay(date, 'long')}
           renderRow={({ id, base, quote, rate, pending }) => (
-            <Row title={`1 ${base}`} pending={pending} trailing={<Text>{`${formatNumber(rate, RATE_SCALE)} ${quote}`}</Text>} onPress={canEdit ? () => openData('rate', { id }) : undefined} />
+            <Row
+              title={`1 ${base}`}
+              pending={pending}
+              trailing={<Text>{`${formatNumber(rate, RATE_SCALE)} ${quote}`}</Text>}
+              onPress={canEdit ? () => openData('rate', { id }) : undefined}
+            />
           )}
           empty={{
             icon: 'swap-horizontal-outline',
             title: 'No rates yet',
-            message: "A value in another currency is left out until there is a rate on or before its date. Add one, or import the ECB's files.",
+            message:
+              "A value in another currency is left out until there is a rate on or before its date. Add one, or import the ECB's files.",
             action: { label: 'Add a rate', onPress: addRate },
           }}
         />

@@ -11,7 +11,10 @@ export function Entrance({ children }: { children: ReactNode }): ReactElement {
       <View style={styles.glow} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.column, { paddingTop: top + spacing.xl, paddingBottom: bottom + spacing.xl }]}
+        contentContainerStyle={[
+          styles.column,
+          { paddingTop: top + spacing.xl, paddingBottom: bottom + spacing.xl },
+        ]}
       >
         {children}
       </ScrollView>

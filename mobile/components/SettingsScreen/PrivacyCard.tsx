@@ -35,7 +35,12 @@ export function PrivacyCard(): ReactElement {
       {locks && (
         <View style={styles.below}>
           <Text variant="overline">Auto-lock after</Text>
-          <Segments label="Auto-lock after" options={TIMEOUTS} value={lockTimeoutMin} onChange={(value) => updateMe({ lockTimeoutMin: value })} />
+          <Segments
+            label="Auto-lock after"
+            options={TIMEOUTS}
+            value={lockTimeoutMin}
+            onChange={(value) => updateMe({ lockTimeoutMin: value })}
+          />
         </View>
       )}
     </Card>

@@ -10,7 +10,11 @@ import { useMe } from '@/lib/hooks/useMe';
 import { zoneLabel } from '@/lib/timeZones';
 import { palette } from '@/lib/theme';
 
-const LICENCE_LABELS: Record<Licence['status'], string> = { active: 'Active', suspended: 'Suspended', expired: 'Ended' };
+const LICENCE_LABELS: Record<Licence['status'], string> = {
+  active: 'Active',
+  suspended: 'Suspended',
+  expired: 'Ended',
+};
 
 function licenceTerm({ status, expiresOn }: Licence): string {
   if (status === 'suspended') return 'Ask whoever runs the server';
@@ -23,8 +27,22 @@ export function ProfileCard(): ReactElement {
   const editProfile = (): void => router.push('/settings/profile');
   return (
     <Card>
-      <Row leading={<Avatar name={displayName} />} title={displayName} subtitle={email} accessibilityLabel={`Name: ${displayName}`} chevron onPress={editProfile} />
-      <Row icon="globe" color={palette.blue} title="Time zone" subtitle={zoneLabel(timezone)} chevron onPress={editProfile} />
+      <Row
+        leading={<Avatar name={displayName} />}
+        title={displayName}
+        subtitle={email}
+        accessibilityLabel={`Name: ${displayName}`}
+        chevron
+        onPress={editProfile}
+      />
+      <Row
+        icon="globe"
+        color={palette.blue}
+        title="Time zone"
+        subtitle={zoneLabel(timezone)}
+        chevron
+        onPress={editProfile}
+      />
       <Row
         icon="key"
         color={palette.orange}
@@ -38,7 +56,12 @@ export function ProfileCard(): ReactElement {
         color={palette.green}
         title="Licence"
         subtitle={licenceTerm(licence)}
-        trailing={<Badge label={LICENCE_LABELS[licence.status]} tone={licence.status === 'active' ? 'gain' : 'loss'} />}
+        trailing={
+          <Badge
+            label={LICENCE_LABELS[licence.status]}
+            tone={licence.status === 'active' ? 'gain' : 'loss'}
+          />
+        }
       />
     </Card>
   );

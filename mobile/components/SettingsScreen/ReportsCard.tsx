@@ -30,7 +30,11 @@ export function ReportsCard({ portfolio }: { portfolio: Portfolio }): ReactEleme
   const { timezone } = useMe();
   const title = `Reports on ${portfolio.name}`;
   if (!pref) {
-    return <Card title={title}>{error ? <ErrorState message={errorMessage(error)} onRetry={refetch} /> : <LoadingState />}</Card>;
+    return (
+      <Card title={title}>
+        {error ? <ErrorState message={errorMessage(error)} onRetry={refetch} /> : <LoadingState />}
+      </Card>
+    );
   }
 
   const obstacle = permission && OBSTACLES[permission];
@@ -48,12 +52,19 @@ export function ReportsCard({ portfolio }: { portfolio: Portfolio }): ReactEleme
         />
       ))}
       <View style={styles.below}>
-        {permission === 'denied' && <Button variant="secondary" label="Open system settings" onPress={() => Linking.openSettings()} />}
+        {permission === 'denied' && (
+          <Button variant="secondary" label="Open system settings" onPress={() => Linking.openSettings()} />
+        )}
         {permission === 'undetermined' && (pref.daily || pref.weekly) && (
           <Button variant="secondary" label="Allow reports on this device" onPress={() => allowAndSave({})} />
         )}
         <FieldFrame label="Report time" hint={`In your time zone, ${zoneLabel(timezone)}.${whileOpen}`}>
-          <DateTimeInput mode="time" label="Report time" value={pref.sendAtLocal} onChange={(sendAtLocal) => sendAtLocal && save({ sendAtLocal })} />
+          <DateTimeInput
+            mode="time"
+            label="Report time"
+            value={pref.sendAtLocal}
+            onChange={(sendAtLocal) => sendAtLocal && save({ sendAtLocal })}
+          />
         </FieldFrame>
       </View>
     </Card>

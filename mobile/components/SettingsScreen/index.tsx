@@ -23,9 +23,21 @@ export function SettingsScreen(): ReactElement {
           <ReportsCard key={portfolio.id} portfolio={portfolio} />
           <Card title={portfolio.name}>
             {portfolio.role === 'owner' && (
-              <Row icon="people" color={palette.pink} title="Members and invites" chevron onPress={() => router.push('/settings/members')} />
+              <Row
+                icon="people"
+                color={palette.pink}
+                title="Members and invites"
+                chevron
+                onPress={() => router.push('/settings/members')}
+              />
             )}
-            <Row icon="link" color={palette.blue} title="Linked institutions" chevron onPress={() => router.push('/links')} />
+            <Row
+              icon="link"
+              color={palette.blue}
+              title="Linked institutions"
+              chevron
+              onPress={() => router.push('/links')}
+            />
           </Card>
         </>
       )}

@@ -65,7 +65,7 @@ export function SharedPicture({
       <FactLine>
         {`In ${report.currency}`}
         {filters.map(({ text }) => text)}
-{matched < available && `${formatNumber(String(matched), 0)} of ${formatCount(available, unit)}`}
+        {matched < available && `${formatNumber(String(matched), 0)} of ${formatCount(available, unit)}`}
         {report.widgetType === 'performance' && 'Simple Dietz returns'}
       </FactLine>
     </View>

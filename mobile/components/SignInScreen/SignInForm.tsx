@@ -31,12 +31,26 @@ export function SignInForm(): ReactElement {
               ? `${newCode} for ${sent.email} is in the server's console, since it has no mail set up.`
               : `${newCode} is on its way to ${sent?.email}.`}
           </Text>
-          <TextField {...field} name="code" label="Code" autoFocus inputMode="numeric" autoComplete="one-time-code" />
+          <TextField
+            {...field}
+            name="code"
+            label="Code"
+            autoFocus
+            inputMode="numeric"
+            autoComplete="one-time-code"
+          />
         </>
       ) : (
         <>
           <Segments label="Sign-in method" options={METHODS} value={step} onChange={goTo} />
-          <TextField {...field} {...verbatim} name="email" label="E-mail" inputMode="email" autoComplete="email" />
+          <TextField
+            {...field}
+            {...verbatim}
+            name="email"
+            label="E-mail"
+            inputMode="email"
+            autoComplete="email"
+          />
           {step === 'enterPassword' && (
             <TextField
               {...field}

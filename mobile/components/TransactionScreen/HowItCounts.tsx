@@ -1,5 +1,9 @@
 import { countingNotes, holdingChangedBy, withValueOn } from '@family-office/core/entry/counting';
-import { storedKind, type TransactionBody, type TransactionDraft } from '@family-office/core/entry/transactionDraft';
+import {
+  storedKind,
+  type TransactionBody,
+  type TransactionDraft,
+} from '@family-office/core/entry/transactionDraft';
 import type { Holding } from '@family-office/core/schemas/holdings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -24,10 +28,18 @@ interface HowItCountsProps {
 export function HowItCounts({ form, draft, revalued, isNew, onRedate }: HowItCountsProps): ReactElement {
   const stored = useEntrySetting(draft);
   const setting = stored && revalued ? withValueOn(stored, revalued.id, draft.date) : stored;
-  const entry = { kind: storedKind(draft.kind), date: draft.date, household: draft.household === true, refund: draft.amount.startsWith('-') };
+  const entry = {
+    kind: storedKind(draft.kind),
+    date: draft.date,
+    household: draft.household === true,
+    refund: draft.amount.startsWith('-'),
+  };
   const canRevalue = isNew && !revalued;
   // A note about the entry makes its own offer.
-  const offered = canRevalue && setting && draft.date && countingNotes(entry, setting).length === 0 ? holdingChangedBy(entry, setting) : null;
+  const offered =
+    canRevalue && setting && draft.date && countingNotes(entry, setting).length === 0
+      ? holdingChangedBy(entry, setting)
+      : null;
 
   function revalue(holdingId: string | null): void {
     form.setValue('newValue', '');
@@ -38,16 +50,34 @@ export function HowItCounts({ form, draft, revalued, isNew, onRedate }: HowItCou
     <>
       {revalued && (
         <View>
-          <AmountField control={form.control} name="newValue" label={`New value of ${revalued.name}`} currency={revalued.currency} allowNegative hint="All of it, after this transaction." />
+          <AmountField
+            control={form.control}
+            name="newValue"
+            label={`New value of ${revalued.name}`}
+            currency={revalued.currency}
+            allowNegative
+            hint="All of it, after this transaction."
+          />
           <View style={styles.links}>
             <Button variant="text" label="Leave the value as it is" onPress={() => revalue(null)} />
           </View>
         </View>
       )}
-      <CountingNotes entry={entry} accountId={draft.accountId} setting={setting} onRedate={onRedate} onRevalue={canRevalue ? revalue : undefined} />
+      <CountingNotes
+        entry={entry}
+        accountId={draft.accountId}
+        setting={setting}
+        onRedate={onRedate}
+        onRevalue={canRevalue ? revalue : undefined}
+      />
       {offered && (
         <View style={styles.links}>
-          <Button variant="text" icon="add" label={`Record the new value of ${offered.name}`} onPress={() => revalue(offered.id)} />
+          <Button
+            variant="text"
+            icon="add"
+            label={`Record the new value of ${offered.name}`}
+            onPress={() => revalue(offered.id)}
+          />
         </View>
       )}
     </>

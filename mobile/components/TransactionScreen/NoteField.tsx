@@ -7,9 +7,13 @@ import { Text } from '@/components/Kit/Text';
 import { useProviderWords } from '@/lib/hooks/useProviderWords';
 
 /** A stored note may spell out an amount, so Stealth shows it masked, and not in a text field. */
-export function NoteField({ control, stored }: Pick<FieldProps<TransactionDraft>, 'control'> & { stored: string }): ReactElement {
+export function NoteField({
+  control,
+  stored,
+}: Pick<FieldProps<TransactionDraft>, 'control'> & { stored: string }): ReactElement {
   const shown = useProviderWords().payee(stored);
-  if (shown === stored) return <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />;
+  if (shown === stored)
+    return <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />;
   return (
     <FieldFrame label="Note" hint="Turn Stealth off to change it.">
       <Text style={styles.value}>{shown}</Text>

@@ -21,33 +21,86 @@ import { OtherSides } from './OtherSides';
 
 export function TransactionForm(start: TransactionStart): ReactElement {
   const { transaction } = start;
-  const { draft, category, revalued, onAccountChange, onHoldingChange, ...controller } = useTransactionForm(start);
+  const { draft, category, revalued, onAccountChange, onHoldingChange, ...controller } =
+    useTransactionForm(start);
   const { form } = controller;
   const { control } = form;
   const groupings = useRecords('groupings').rows.map(({ name }) => name);
   const imported = transaction?.source === 'linked';
   const oneSide = Boolean(transaction?.transferId);
-  const kinds = transaction ? STORED_KINDS.filter(({ value }) => !oneSide || value === transaction.kind) : NEW_KINDS;
+  const kinds = transaction
+    ? STORED_KINDS.filter(({ value }) => !oneSide || value === transaction.kind)
+    : NEW_KINDS;
   const isTransfer = draft.kind === 'transfer';
-  const dating = { date: draft.date, onRedate: (day: string) => form.setValue('date', day, { shouldDirty: true }) };
+  const dating = {
+    date: draft.date,
+    onRedate: (day: string) => form.setValue('date', day, { shouldDirty: true }),
+  };
 
   return (
-    <FormScreen {...controller} title={transaction ? 'Edit transaction' : 'New transaction'} subtitle={imported ? 'Imported. Your changes last.' : undefined} backTo="/data/transactions">
+    <FormScreen
+      {...controller}
+      title={transaction ? 'Edit transaction' : 'New transaction'}
+      subtitle={imported ? 'Imported. Your changes last.' : undefined}
+      backTo="/data/transactions"
+    >
       {transaction && <TransferAction transaction={transaction} />}
       <ChoiceField control={control} name="kind" label="Kind" options={kinds} />
-      <AccountField control={control} name="accountId" label={isTransfer ? 'From account' : 'Account'} valueLabel={transaction?.accountName} disabled={imported || oneSide} onChange={onAccountChange} />
-      <HoldingField control={control} name="holdingId" label={isTransfer ? 'From holding' : 'Holding'} accountId={draft.accountId} valueLabel={transaction?.holdingName ?? undefined} onChange={onHoldingChange} />
-      <AmountField control={control} name="amount" label="Amount" currency={draft.currency} allowNegative={asksHousehold(draft.kind)} />
+      <AccountField
+        control={control}
+        name="accountId"
+        label={isTransfer ? 'From account' : 'Account'}
+        valueLabel={transaction?.accountName}
+        disabled={imported || oneSide}
+        onChange={onAccountChange}
+      />
+      <HoldingField
+        control={control}
+        name="holdingId"
+        label={isTransfer ? 'From holding' : 'Holding'}
+        accountId={draft.accountId}
+        valueLabel={transaction?.holdingName ?? undefined}
+        onChange={onHoldingChange}
+      />
+      <AmountField
+        control={control}
+        name="amount"
+        label="Amount"
+        currency={draft.currency}
+        allowNegative={asksHousehold(draft.kind)}
+      />
       <FieldPair>
         <DateField control={control} name="date" label="Date" />
         <CurrencyField control={control} name="currency" label="Currency" />
       </FieldPair>
-      {asksHousehold(draft.kind) && <ChoiceField control={control} name="household" label="Investment or household?" options={PURPOSES} />}
-      <HowItCounts form={form} draft={draft} revalued={revalued} isNew={!transaction} onRedate={dating.onRedate} />
+      {asksHousehold(draft.kind) && (
+        <ChoiceField control={control} name="household" label="Investment or household?" options={PURPOSES} />
+      )}
+      <HowItCounts
+        form={form}
+        draft={draft}
+        revalued={revalued}
+        isNew={!transaction}
+        onRedate={dating.onRedate}
+      />
       {isTransfer && <OtherAccountFields form={form} direction="to" {...dating} />}
-      {!transaction && asksWhereMoneyWent(draft) && <MoneyFields form={form} direction={draft.kind === 'buy' ? 'from' : 'to'} here={WITHIN_ACCOUNT} {...dating} />}
+      {!transaction && asksWhereMoneyWent(draft) && (
+        <MoneyFields
+          form={form}
+          direction={draft.kind === 'buy' ? 'from' : 'to'}
+          here={WITHIN_ACCOUNT}
+          {...dating}
+        />
+      )}
       <LabelField control={control} name="category" label="Category" edit={category} />
-      <TextField control={control} name="grouping" label="Grouping" placeholder="Optional" hint="Without one, it follows its holding's. A new name creates the grouping." suggestions={groupings} />
+      <TextField
+        control={control}
+        name="grouping"
+        label="Grouping"
+        placeholder="Optional"
+        hint="Without one, it follows its holding's. A new name creates the grouping."
+        suggestions={groupings}
+      />
       <NoteField control={control} stored={transaction?.note ?? ''} />
       {transaction && <OtherSides transaction={transaction} />}
     </FormScreen>

@@ -12,14 +12,30 @@ const KIND_HINTS: Record<TransactionKind, string> = {
   sell: 'Money taken out of one of its holdings. If all of it went, close the holding instead.',
 };
 
-export const STORED_KINDS: Choice<EntryKind>[] = TRANSACTION_KINDS.map((value) => ({ value, label: kindAppearance[value].label, hint: KIND_HINTS[value] }));
+export const STORED_KINDS: Choice<EntryKind>[] = TRANSACTION_KINDS.map((value) => ({
+  value,
+  label: kindAppearance[value].label,
+  hint: KIND_HINTS[value],
+}));
 
 export const NEW_KINDS: Choice<EntryKind>[] = [
   ...STORED_KINDS,
-  { value: 'transfer', label: 'Transfer', hint: 'Between two of these accounts: a withdrawal from one and a contribution to the other.' },
+  {
+    value: 'transfer',
+    label: 'Transfer',
+    hint: 'Between two of these accounts: a withdrawal from one and a contribution to the other.',
+  },
 ];
 
 export const PURPOSES: Choice<boolean>[] = [
-  { value: false, label: 'Investment', hint: 'Earned or spent by the holdings, such as a dividend or a fee. It is part of their return.' },
-  { value: true, label: 'Household', hint: 'Such as a salary or groceries. It counts as money in or out, never as a return.' },
+  {
+    value: false,
+    label: 'Investment',
+    hint: 'Earned or spent by the holdings, such as a dividend or a fee. It is part of their return.',
+  },
+  {
+    value: true,
+    label: 'Household',
+    hint: 'Such as a salary or groceries. It counts as money in or out, never as a return.',
+  },
 ];

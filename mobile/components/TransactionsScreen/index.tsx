@@ -5,7 +5,10 @@ import { openData } from '@/lib/ledger/routes';
 
 export function TransactionsScreen(): ReactElement {
   return (
-    <TabScreen title="Transactions" add={{ label: 'New transaction', onPress: () => openData('transaction') }}>
+    <TabScreen
+      title="Transactions"
+      add={{ label: 'New transaction', onPress: () => openData('transaction') }}
+    >
       {(scrollProps) => <TransactionList scrollProps={scrollProps} />}
     </TabScreen>
   );

@@ -26,7 +26,15 @@ export function ValuationFormScreen(): ReactElement {
   );
 }
 
-function ValuationForm({ holding, valuation, date }: { holding: Holding; valuation?: Valuation; date?: string }): ReactElement {
+function ValuationForm({
+  holding,
+  valuation,
+  date,
+}: {
+  holding: Holding;
+  valuation?: Valuation;
+  date?: string;
+}): ReactElement {
   const { id, currency, latestValue, lastValuedOn } = holding;
   const { closes, ...controller } = useValuationForm(holding, valuation, date);
   const { control, reset } = controller.form;
@@ -39,17 +47,32 @@ function ValuationForm({ holding, valuation, date }: { holding: Holding; valuati
   }
 
   return (
-    <FormScreen {...controller} title={valuation ? 'Edit value' : 'New value'} subtitle={holding.name} backTo="/data/holdings">
+    <FormScreen
+      {...controller}
+      title={valuation ? 'Edit value' : 'New value'}
+      subtitle={holding.name}
+      backTo="/data/holdings"
+    >
       <AmountField
         control={control}
         name="marketValue"
         label="Value"
         currency={currency}
         allowNegative
-        hint={lastValuedOn ? `Last valued at ${amountText(latestValue, currency)} on ${formatDay(lastValuedOn)}` : 'For all of it. Enter a debt with a minus.'}
+        hint={
+          lastValuedOn
+            ? `Last valued at ${amountText(latestValue, currency)} on ${formatDay(lastValuedOn)}`
+            : 'For all of it. Enter a debt with a minus.'
+        }
       />
       <DateField control={control} name="asOf" label="As of" />
-      {closes && <Banner title="Was it sold?" message={ZERO_VALUE_WARNING} action={valuation ? undefined : { label: 'Close it', onPress: closeInstead }} />}
+      {closes && (
+        <Banner
+          title="Was it sold?"
+          message={ZERO_VALUE_WARNING}
+          action={valuation ? undefined : { label: 'Close it', onPress: closeInstead }}
+        />
+      )}
     </FormScreen>
   );
 }

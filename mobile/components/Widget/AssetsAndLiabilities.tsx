@@ -6,7 +6,13 @@ import { Text } from '@/components/Kit/Text';
 import { periodAt } from '@/lib/reports/periods';
 import { colors, radius, spacing } from '@/lib/theme';
 
-export function AssetsAndLiabilities({ report, index }: { report: Report; index: number }): ReactElement | null {
+export function AssetsAndLiabilities({
+  report,
+  index,
+}: {
+  report: Report;
+  index: number;
+}): ReactElement | null {
   if (report.widgetType !== 'net_worth' && report.widgetType !== 'market_value') return null;
   const { assets, liabilities } = periodAt(report, index).total;
   const sides = [

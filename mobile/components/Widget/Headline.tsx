@@ -17,7 +17,12 @@ interface HeadlineProps extends Pick<TextProps, 'variant' | 'medium' | 'testID'>
 }
 
 /** The one figure that a widget is about: a return for performance, else an amount. */
-export function Headline({ report: { widgetType, currency }, figures, exact, ...text }: HeadlineProps): ReactElement {
+export function Headline({
+  report: { widgetType, currency },
+  figures,
+  exact,
+  ...text
+}: HeadlineProps): ReactElement {
   if (widgetType === 'performance' && figures.value !== null) {
     return <Percent {...text} signed value={figures.return ?? null} />;
   }

@@ -13,7 +13,9 @@ export const TIMED_OUT: ApiError = { ...UNREACHABLE, code: 'timeout' };
 export const NO_SESSION: ApiError = { status: 401, code: 'no_session', message: 'Sign in to continue.' };
 
 export function isApiError(error: unknown): error is ApiError {
-  return typeof error === 'object' && error !== null && 'status' in error && 'code' in error && 'message' in error;
+  return (
+    typeof error === 'object' && error !== null && 'status' in error && 'code' in error && 'message' in error
+  );
 }
 
 export function toApiError(error: unknown): ApiError {

@@ -50,9 +50,12 @@ export async function send<Answer>(serverUrl: string, request: ApiRequest, token
 function refusalIn({ status, data }: AxiosResponse<string>): ApiError {
   const error = errorBodyOf(data);
   if (error) return { ...error, status };
-  if (status === 413) return { status, code: 'too_large', message: 'That is too large for the server to accept.' };
+  if (status === 413)
+    return { status, code: 'too_large', message: 'That is too large for the server to accept.' };
   // Something in between answered. Taking that as a refusal would drop queued edits or end the session.
-  return status >= 500 ? { status, code: 'server_error', message: 'The server had a problem. Try again.' } : UNREACHABLE;
+  return status >= 500
+    ? { status, code: 'server_error', message: 'The server had a problem. Try again.' }
+    : UNREACHABLE;
 }
 
 function errorBodyOf(text: string): Omit<ApiError, 'status'> | undefined {

@@ -6,7 +6,11 @@ import { readTokens, writeTokens, type Tokens } from './tokens';
 let refreshing: Promise<void> | undefined;
 
 /** Sends with the user's token. A 401 gets one refresh, shared by all the requests that met it. */
-export async function sendAsUser<Answer>(serverUrl: string, userId: string, request: ApiRequest): Promise<Answer> {
+export async function sendAsUser<Answer>(
+  serverUrl: string,
+  userId: string,
+  request: ApiRequest,
+): Promise<Answer> {
   const { token } = await tokensOf(userId);
   try {
     return await send<Answer>(serverUrl, request, token);

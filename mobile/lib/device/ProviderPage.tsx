@@ -23,7 +23,10 @@ export function ProviderPage({ url, onHandoff }: ProviderPageProps): ReactElemen
         }
         renderError={() => (
           <View style={styles.cover}>
-            <ErrorState title="The provider's page did not load" message="Nothing was added. Try “Open in browser”, or come back later." />
+            <ErrorState
+              title="The provider's page did not load"
+              message="Nothing was added. Try “Open in browser”, or come back later."
+            />
           </View>
         )}
         style={styles.page}
@@ -33,7 +36,13 @@ export function ProviderPage({ url, onHandoff }: ProviderPageProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden', borderRadius: radius.card, borderWidth: 1, borderColor: colors.border },
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   page: { backgroundColor: colors.card },
   cover: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.card },
 });

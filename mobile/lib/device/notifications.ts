@@ -16,7 +16,12 @@ function loadModule(): typeof ExpoNotifications | undefined {
 const system = loadModule();
 
 system?.setNotificationHandler({
-  handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
 });
 
 function permissionOf(answer: ExpoNotifications.NotificationPermissionsStatus | undefined): Permission {

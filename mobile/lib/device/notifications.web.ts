@@ -15,7 +15,8 @@ async function cancel(id: string): Promise<void> {
 
 async function schedule(report: ScheduledReport): Promise<void> {
   function showOnceVisible(): void {
-    if (document.hidden) return document.addEventListener('visibilitychange', showOnceVisible, { once: true });
+    if (document.hidden)
+      return document.addEventListener('visibilitychange', showOnceVisible, { once: true });
     void cancel(report.id);
     mayBeShowing = true;
     showToast({

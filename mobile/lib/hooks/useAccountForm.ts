@@ -1,4 +1,8 @@
-import { accountDraftSchema, type AccountBody, type AccountDraft } from '@family-office/core/entry/simpleDrafts';
+import {
+  accountDraftSchema,
+  type AccountBody,
+  type AccountDraft,
+} from '@family-office/core/entry/simpleDrafts';
 import type { Account } from '@family-office/core/schemas/accounts';
 import type { FormController } from '@/components/Fields/FormScreen';
 import { useSchemaForm } from '@/lib/forms/useSchemaForm';
@@ -43,7 +47,11 @@ export function useAccountForm(account?: Account): AccountForm {
     institutions: [...institutions],
     onSave: (body) =>
       advisor.save(body.advisor, (label) =>
-        save({ label: `Account “${body.name}”`, body: { ...body, advisor: label }, derived: account ? {} : NEW_ACCOUNT }),
+        save({
+          label: `Account “${body.name}”`,
+          body: { ...body, advisor: label },
+          derived: account ? {} : NEW_ACCOUNT,
+        }),
       ),
     // A new account's page leads on to its first holding.
     onSaved: account ? undefined : () => openData('account', { id }, 'replace'),

@@ -14,11 +14,20 @@ export interface AccountValues {
 export function useAccountValues(accountId?: string): AccountValues {
   const { id: portfolioId, baseCurrency: currency } = usePortfolio();
   const filters = accountId ? { account: { in: [accountId] } } : {};
-  const { report } = useReport({ portfolioId, currency, filters, widgetType: 'net_worth', period: 'year', groupBy: 'account', benchmarkSymbol: null });
+  const { report } = useReport({
+    portfolioId,
+    currency,
+    filters,
+    widgetType: 'net_worth',
+    period: 'year',
+    groupBy: 'account',
+    benchmarkSymbol: null,
+  });
   const latest = (report?.periods.length ?? 0) - 1;
   return {
     currency,
     byAccount: new Map(report?.periods[latest]?.groups.map((group) => [group.key, group])),
-    missingRates: report?.warnings.filter(({ code, periods }) => code === 'missing_fx' && periods.includes(latest)) ?? [],
+    missingRates:
+      report?.warnings.filter(({ code, periods }) => code === 'missing_fx' && periods.includes(latest)) ?? [],
   };
 }

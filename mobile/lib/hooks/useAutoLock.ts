@@ -23,7 +23,8 @@ export function useAutoLock(): { covered: boolean } {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'background') leftAt.current ??= currentMoment();
       if (state === 'active') {
-        if (guarded && leftAt.current && mustLock(leftAt.current, currentMoment(), lockTimeoutMin)) dispatch(appLocked());
+        if (guarded && leftAt.current && mustLock(leftAt.current, currentMoment(), lockTimeoutMin))
+          dispatch(appLocked());
         leftAt.current = undefined;
       }
       setInFront(state === 'active');

@@ -21,9 +21,12 @@ export function useBiometrics(): Biometrics {
   const setEnabled = useCallback(
     async (biometricEnabled: boolean) => {
       // Asked both ways: on, to prove that it works; off, so that a borrowed phone cannot drop the lock.
-      const result = await promptForOwner(biometricEnabled ? 'Turn on biometric unlock' : 'Turn off biometric unlock');
+      const result = await promptForOwner(
+        biometricEnabled ? 'Turn on biometric unlock' : 'Turn off biometric unlock',
+      );
       if (result === 'passed') await updateMe({ biometricEnabled });
-      else if (result !== 'cancelled') showToast({ message: 'Not recognised, so nothing changed.', tone: 'error' });
+      else if (result !== 'cancelled')
+        showToast({ message: 'Not recognised, so nothing changed.', tone: 'error' });
     },
     [updateMe],
   );

@@ -17,7 +17,8 @@ export function useBiometricsOffer(): void {
     if (enabled) return;
     void confirm({
       title: 'Unlock with biometrics?',
-      message: 'Your face or fingerprint is asked for when the app opens, and after some time in the background.',
+      message:
+        'Your face or fingerprint is asked for when the app opens, and after some time in the background.',
       confirmLabel: 'Turn on',
       cancelLabel: 'Not now',
     }).then((accepted) => (accepted ? setEnabled(true) : undefined));

@@ -2,7 +2,12 @@ import { formatDay } from '@family-office/core/format/dates';
 import type { Holding } from '@family-office/core/schemas/holdings';
 import { useConfirm } from '@/components/Kit/Confirm';
 import { inScope } from '@/lib/ledger/listing';
-import { COLLECTIONS, useLazyLookUpRecordsQuery, type AnyRecord, type Scope } from '@/store/endpoints/records';
+import {
+  COLLECTIONS,
+  useLazyLookUpRecordsQuery,
+  type AnyRecord,
+  type Scope,
+} from '@/store/endpoints/records';
 import { useOnline } from './useOnline';
 import { usePendingRows } from './usePendingEdits';
 import { usePortfolio } from './usePortfolio';
@@ -17,7 +22,9 @@ interface Replacing {
 }
 
 /** There is one valuation of a holding, and one rate of a pair, a day. Answers whether to go on and save. */
-export function useConfirmReplacing(collection: 'valuations' | 'fxRates'): (replacing: Replacing) => Promise<boolean> {
+export function useConfirmReplacing(
+  collection: 'valuations' | 'fxRates',
+): (replacing: Replacing) => Promise<boolean> {
   const confirm = useConfirm();
   const online = useOnline();
   const portfolioId = usePortfolio().id;
@@ -25,7 +32,9 @@ export function useConfirmReplacing(collection: 'valuations' | 'fxRates'): (repl
   const unsent = usePendingRows<AnyRecord>(COLLECTIONS[collection].tag, undefined);
 
   return async ({ key, what, possible = true }) => {
-    const stored = online ? (await lookUp({ collection, params: { portfolioId, ...key } })).data?.items : undefined;
+    const stored = online
+      ? (await lookUp({ collection, params: { portfolioId, ...key } })).data?.items
+      : undefined;
     const taken = [...(stored ?? []), ...unsent].some((row) => inScope(collection, key, row));
     if (!taken && (stored || !possible)) return true;
     return confirm({
@@ -42,6 +51,7 @@ export function useConfirmRevaluing(): (holding: Holding, asOf: string) => Promi
     confirmReplacing({
       key: { holdingId: id, asOf },
       what: `a value of “${name}” on ${formatDay(asOf)}`,
-      possible: firstValuedOn !== null && lastValuedOn !== null && firstValuedOn <= asOf && asOf <= lastValuedOn,
+      possible:
+        firstValuedOn !== null && lastValuedOn !== null && firstValuedOn <= asOf && asOf <= lastValuedOn,
     });
 }

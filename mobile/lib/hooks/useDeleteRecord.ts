@@ -31,7 +31,13 @@ export function useDeleteRecord(collection: Collection): (deletion: Deletion) =>
     });
     if (agreed) {
       const path = recordPath({ collection, id });
-      void write({ method: 'DELETE', path, resource: COLLECTIONS[collection].tag, recordId: id, label: `Deleting ${name}` });
+      void write({
+        method: 'DELETE',
+        path,
+        resource: COLLECTIONS[collection].tag,
+        recordId: id,
+        label: `Deleting ${name}`,
+      });
     }
     return agreed;
   };

@@ -16,7 +16,9 @@ export function useEntrySetting({ accountId, holdingId, currency }: EntryPlace):
   const today = useToday();
   const account = useRecord('accounts', accountId).record;
   const holding = useRecord('holdings', holdingId).record ?? null;
-  const summary = useGetHistorySummaryQuery(accountId ? { collection: 'accounts', id: accountId } : skipToken).currentData;
+  const summary = useGetHistorySummaryQuery(
+    accountId ? { collection: 'accounts', id: accountId } : skipToken,
+  ).currentData;
   const cashHoldings = useRecords('holdings', accountId ? { accountId, assetClass: 'cash' } : null);
 
   if (!account || !summary || !cashHoldings.loaded || (holdingId && !holding)) return undefined;

@@ -9,7 +9,10 @@ export function useGroupingForm(grouping?: Grouping): FormController<GroupingDra
   const { save } = useSaveRecord('groupings', grouping);
   const deleteRecord = useDeleteRecord('groupings');
   return {
-    form: useSchemaForm(groupingDraftSchema, { name: grouping?.name ?? '', holdingIds: grouping?.holdingIds ?? [] }),
+    form: useSchemaForm(groupingDraftSchema, {
+      name: grouping?.name ?? '',
+      holdingIds: grouping?.holdingIds ?? [],
+    }),
     onSave: (body) => save({ label: `Grouping “${body.name}”`, body }),
     removal: grouping && {
       label: 'Delete grouping',

@@ -1,4 +1,10 @@
-import { editedHoldingSchema, holdingDraftOf, newHoldingSchema, type HoldingBody, type HoldingDraft } from '@family-office/core/entry/holdingDraft';
+import {
+  editedHoldingSchema,
+  holdingDraftOf,
+  newHoldingSchema,
+  type HoldingBody,
+  type HoldingDraft,
+} from '@family-office/core/entry/holdingDraft';
 import type { Account } from '@family-office/core/schemas/accounts';
 import type { Holding } from '@family-office/core/schemas/holdings';
 import { useWatch } from 'react-hook-form';
@@ -16,7 +22,10 @@ interface HoldingForm extends FormController<HoldingDraft, HoldingBody> {
 
 export function useHoldingForm(start: Account | undefined, holding: Holding | undefined): HoldingForm {
   const today = useToday();
-  const form = useSchemaForm(holding ? editedHoldingSchema : newHoldingSchema(today), holdingDraftOf(today, start, holding));
+  const form = useSchemaForm(
+    holding ? editedHoldingSchema : newHoldingSchema(today),
+    holdingDraftOf(today, start, holding),
+  );
   const account = useRecord('accounts', useWatch({ control: form.control, name: 'accountId' })).record;
   const strategy = useLabelEdit('strategy', holding?.strategy);
   const { save } = useSaveRecord('holdings', holding);
@@ -24,7 +33,12 @@ export function useHoldingForm(start: Account | undefined, holding: Holding | un
   function derivedFrom({ firstValue }: HoldingBody): Partial<Holding> {
     const accountName = account?.name ?? holding?.accountName ?? '';
     if (!firstValue) return { accountName };
-    return { accountName, firstValuedOn: firstValue.asOf, lastValuedOn: firstValue.asOf, latestValue: firstValue.marketValue };
+    return {
+      accountName,
+      firstValuedOn: firstValue.asOf,
+      lastValuedOn: firstValue.asOf,
+      latestValue: firstValue.marketValue,
+    };
   }
 
   return {
@@ -33,9 +47,16 @@ export function useHoldingForm(start: Account | undefined, holding: Holding | un
     onAccountChange: ({ hasCash, currency }) => {
       form.setValue('accountHasCash', hasCash);
       // A stored holding's values are in its own currency, wherever it moves.
-      if (!holding && !form.getFieldState('currency').isDirty) form.setValue('currency', currency, { shouldValidate: true });
+      if (!holding && !form.getFieldState('currency').isDirty)
+        form.setValue('currency', currency, { shouldValidate: true });
     },
     onSave: (body) =>
-      strategy.save(body.strategy, (label) => save({ label: `Holding “${body.name}”`, body: { ...body, strategy: label }, derived: derivedFrom(body) })),
+      strategy.save(body.strategy, (label) =>
+        save({
+          label: `Holding “${body.name}”`,
+          body: { ...body, strategy: label },
+          derived: derivedFrom(body),
+        }),
+      ),
   };
 }

@@ -23,6 +23,7 @@ export function useHoldingScreen(holding: Holding): HoldingScreen {
   return {
     holding: unsent ? { ...holding, latestValue: newest.marketValue, lastValuedOn: newest.asOf } : holding,
     valuations,
-    deleteHolding: () => deleteRecord({ id, name: `“${name}”`, loss: holdingLoss(summary), target: { holding: [id] } }),
+    deleteHolding: () =>
+      deleteRecord({ id, name: `“${name}”`, loss: holdingLoss(summary), target: { holding: [id] } }),
   };
 }

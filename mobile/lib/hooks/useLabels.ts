@@ -18,16 +18,25 @@ interface Labels {
 
 /** The advisors, strategies or categories in use, by name. */
 export function useLabels(dimension: LabelDimension, search?: string): Labels {
-  const query = { portfolioId: usePortfolio().id, dimension, search: search || undefined, limit: MAX_PAGE_SIZE };
+  const query = {
+    portfolioId: usePortfolio().id,
+    dimension,
+    search: search || undefined,
+    limit: MAX_PAGE_SIZE,
+  };
   const isCategory = dimension === 'category';
   const first = useGetFilterOptionsQuery({ ...query, widgetType: isCategory ? 'income' : 'net_worth' });
   const second = useGetFilterOptionsQuery(isCategory ? { ...query, widgetType: 'expenses' } : skipToken);
 
   const lists = isCategory ? [first, second] : [first];
-  const names = lists.flatMap(({ currentData }) => currentData?.items ?? []).flatMap(({ value }) => value ?? []);
+  const names = lists
+    .flatMap(({ currentData }) => currentData?.items ?? [])
+    .flatMap(({ value }) => value ?? []);
   const failed = lists.find(({ isError }) => isError);
   return {
-    labels: lists.every(({ currentData }) => currentData) ? [...new Set(names)].sort((a, b) => a.localeCompare(b)) : undefined,
+    labels: lists.every(({ currentData }) => currentData)
+      ? [...new Set(names)].sort((a, b) => a.localeCompare(b))
+      : undefined,
     error: failed && errorMessage(failed.error),
     retry: () => lists.forEach(({ refetch }) => void refetch()),
   };
@@ -75,7 +84,10 @@ export function useLabelEdit(dimension: LabelDimension, original: Label): LabelE
     return Boolean(original && name && name !== original && !suggestions.includes(name));
   }
 
-  async function save(typed: Label, saveRecord: (label: Label) => Promise<SaveOutcome>): Promise<SaveOutcome> {
+  async function save(
+    typed: Label,
+    saveRecord: (label: Label) => Promise<SaveOutcome>,
+  ): Promise<SaveOutcome> {
     if (!(original && typed && everywhere && mayBeRename(typed))) return saveRecord(typed);
     const outcome = await saveRecord(original);
     return outcome.status === 'refused' ? outcome : rename({ dimension, from: original, to: typed });

@@ -29,13 +29,15 @@ export function useLinkActions(linkId: string): LinkActions {
     const link = (await reportFailure(requestSync(linkId)))?.data.link;
     const latest = link?.syncs[0];
     // A provider's failure shows in the banner, which stays.
-    if (latest && !link.problem) showToast({ message: `Synced. ${describeChanges(latest.changes)}.`, tone: 'success' });
+    if (latest && !link.problem)
+      showToast({ message: `Synced. ${describeChanges(latest.changes)}.`, tone: 'success' });
   }
 
   async function unlink({ name }: Link, data: 'keep' | 'delete'): Promise<void> {
     const question = {
       title: `Delete the data from ${name}?`,
-      message: 'Its imported accounts, holdings, valuations and transactions are deleted for every member. This cannot be undone.',
+      message:
+        'Its imported accounts, holdings, valuations and transactions are deleted for every member. This cannot be undone.',
       confirmLabel: 'Delete the data',
       destructive: true,
     };

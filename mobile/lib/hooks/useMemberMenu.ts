@@ -34,7 +34,8 @@ export function useMemberMenu(): (member: Member) => void {
         ? { title: `Withdraw the invitation to ${member.email}?`, confirmLabel: 'Withdraw' }
         : {
             title: `Remove ${memberName(member)}?`,
-            message: 'Their access ends at once. Accounts that they linked stop syncing until someone re-links them.',
+            message:
+              'Their access ends at once. Accounts that they linked stop syncing until someone re-links them.',
             confirmLabel: 'Remove',
           };
     if (await confirm({ ...question, destructive: true })) await reportFailure(removeMember(member.id));
@@ -46,8 +47,17 @@ export function useMemberMenu(): (member: Member) => void {
     showMenu({
       title: memberName(member),
       actions: [
-        ...roles.map((role) => ({ label: `Make ${role}`, icon: 'person-outline' as const, onPress: () => giveRole(member, role) })),
-        { label: invited ? 'Withdraw invitation' : 'Remove from portfolio', icon: 'trash-outline', destructive: true, onPress: () => remove(member) },
+        ...roles.map((role) => ({
+          label: `Make ${role}`,
+          icon: 'person-outline' as const,
+          onPress: () => giveRole(member, role),
+        })),
+        {
+          label: invited ? 'Withdraw invitation' : 'Remove from portfolio',
+          icon: 'trash-outline',
+          destructive: true,
+          onPress: () => remove(member),
+        },
       ],
     });
   };

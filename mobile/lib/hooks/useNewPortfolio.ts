@@ -1,5 +1,9 @@
 import { isCurrency } from '@family-office/core/money/currencies';
-import { createPortfolioSchema, type CreatePortfolio, type Portfolio } from '@family-office/core/schemas/portfolios';
+import {
+  createPortfolioSchema,
+  type CreatePortfolio,
+  type Portfolio,
+} from '@family-office/core/schemas/portfolios';
 import { getLocales } from 'expo-localization';
 import { useRef } from 'react';
 import { errorMessage } from '@/lib/api/errors';

@@ -10,7 +10,9 @@ import type { Tag } from '@/store/tags';
 export function usePendingEdits(resource: Tag): QueuedEdit[] {
   return useAppSelector((state) => {
     const portfolioId = selectOpenPortfolio(state)?.id;
-    return state.outbox.edits.filter((edit) => edit.resource === resource && edit.portfolioId === portfolioId);
+    return state.outbox.edits.filter(
+      (edit) => edit.resource === resource && edit.portfolioId === portfolioId,
+    );
   }, shallowEqual);
 }
 

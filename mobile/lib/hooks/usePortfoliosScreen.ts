@@ -43,7 +43,8 @@ export function usePortfoliosScreen(): PortfoliosController {
   // One key for the visit, so that trying again after a lost answer does not make a second sample.
   const [idempotencyKey] = useState(newId);
 
-  const portfolios = currentData && [...currentData].sort((a, b) => Number(b.id === lastUsedId) - Number(a.id === lastUsedId));
+  const portfolios =
+    currentData && [...currentData].sort((a, b) => Number(b.id === lastUsedId) - Number(a.id === lastUsedId));
   // The likeliest choice's Home loads while the user is still choosing.
   useGetHomeQuery(portfolios?.[0]?.id ?? skipToken);
 

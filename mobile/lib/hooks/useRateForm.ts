@@ -10,9 +10,13 @@ import { usePortfolio } from './usePortfolio';
 import { useSaveRecord } from './useSaveRecord';
 import { useToday } from './useToday';
 
-const nameOf = ({ base, quote, date }: RateDraft): string => `rate from ${base} to ${quote} on ${formatDay(date)}`;
+const nameOf = ({ base, quote, date }: RateDraft): string =>
+  `rate from ${base} to ${quote} on ${formatDay(date)}`;
 
-export function useRateForm(stored: FxRate | undefined, start: Partial<RateDraft> = {}): FormController<RateDraft, RateDraft> {
+export function useRateForm(
+  stored: FxRate | undefined,
+  start: Partial<RateDraft> = {},
+): FormController<RateDraft, RateDraft> {
   const today = useToday();
   const { baseCurrency } = usePortfolio();
   const { base = '', quote = baseCurrency, date = today, rate = '' } = stored ?? start;
@@ -23,7 +27,8 @@ export function useRateForm(stored: FxRate | undefined, start: Partial<RateDraft
   async function onSave(body: RateDraft): Promise<SaveOutcome> {
     const { rate: _rate, ...key } = body;
     const moved = !stored || nameOf(stored) !== nameOf(body);
-    if (moved && !(await confirmReplacing({ key, what: `a ${nameOf(body)}` }))) return { status: 'cancelled' };
+    if (moved && !(await confirmReplacing({ key, what: `a ${nameOf(body)}` })))
+      return { status: 'cancelled' };
     return save({ label: `The ${nameOf(body)}`, body });
   }
 

@@ -2,7 +2,14 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { errorMessage, isTemporary, toApiError } from '@/lib/api/errors';
 import type { RootState } from '@/store';
-import { COLLECTIONS, recordsApi, useGetRecordQuery, type AnyRecord, type Collection, type Records } from '@/store/endpoints/records';
+import {
+  COLLECTIONS,
+  recordsApi,
+  useGetRecordQuery,
+  type AnyRecord,
+  type Collection,
+  type Records,
+} from '@/store/endpoints/records';
 import { useAppSelector } from '@/store/hooks';
 import type { Pending } from '@/store/outbox/overlay';
 import { usePendingRows } from './usePendingEdits';
@@ -17,7 +24,12 @@ export interface RecordState<Row> {
 }
 
 /** The newest copy in any cached list, so that a row opens at once, and offline. */
-function listedCopy(state: RootState, collection: Collection, id: string, newerThan: number): AnyRecord | undefined {
+function listedCopy(
+  state: RootState,
+  collection: Collection,
+  id: string,
+  newerThan: number,
+): AnyRecord | undefined {
   return recordsApi.util
     .selectCachedArgsForQuery(state, 'listRecords')
     .filter((request) => request.collection === collection)
@@ -28,10 +40,15 @@ function listedCopy(state: RootState, collection: Collection, id: string, newerT
     .flatMap(({ items }) => items.filter((item) => item.id === id))[0];
 }
 
-export function useRecord<Name extends Collection>(collection: Name, id: string | null | undefined): RecordState<Records[Name]> {
+export function useRecord<Name extends Collection>(
+  collection: Name,
+  id: string | null | undefined,
+): RecordState<Records[Name]> {
   const portfolioId = usePortfolio().id;
   const query = useGetRecordQuery(id ? { collection, id } : skipToken);
-  const listed = useAppSelector((state) => (id ? listedCopy(state, collection, id, query.fulfilledTimeStamp ?? 0) : undefined));
+  const listed = useAppSelector((state) =>
+    id ? listedCopy(state, collection, id, query.fulfilledTimeStamp ?? 0) : undefined,
+  );
 
   const failure = query.isError ? toApiError(query.error) : undefined;
   const gone = failure !== undefined && !isTemporary(failure);

@@ -4,7 +4,14 @@ import { useMemo, useState } from 'react';
 import type { RemoteOptions } from '@/components/Fields/OptionList';
 import { errorMessage } from '@/lib/api/errors';
 import { inScope, newestFirst } from '@/lib/ledger/listing';
-import { COLLECTIONS, useListRecordsInfiniteQuery, useSearchRecordsInfiniteQuery, type Collection, type Records, type Scope } from '@/store/endpoints/records';
+import {
+  COLLECTIONS,
+  useListRecordsInfiniteQuery,
+  useSearchRecordsInfiniteQuery,
+  type Collection,
+  type Records,
+  type Scope,
+} from '@/store/endpoints/records';
 import type { Pending } from '@/store/outbox/overlay';
 import { useDebounced } from './useDebounced';
 import { usePendingRows } from './usePendingEdits';
@@ -20,7 +27,10 @@ export interface RecordList<Row> extends RemoteOptions {
 }
 
 /** One of the open portfolio's lists, searched and paged by the server, with unsent edits laid over. A null scope asks nothing. */
-export function useRecords<Name extends Collection>(collection: Name, scope: Scope | null = {}): RecordList<Records[Name]> {
+export function useRecords<Name extends Collection>(
+  collection: Name,
+  scope: Scope | null = {},
+): RecordList<Records[Name]> {
   const portfolioId = usePortfolio().id;
   const [search, setSearch] = useState('');
   const settledSearch = useDebounced(search.trim().slice(0, MAX_SEARCH_LENGTH));
@@ -28,7 +38,9 @@ export function useRecords<Name extends Collection>(collection: Name, scope: Sco
   const params = { portfolioId, ...scope };
 
   const all = useListRecordsInfiniteQuery(scope ? { collection, params } : skipToken);
-  const found = useSearchRecordsInfiniteQuery(scope && words ? { collection, params: { ...params, search: words } } : skipToken);
+  const found = useSearchRecordsInfiniteQuery(
+    scope && words ? { collection, params: { ...params, search: words } } : skipToken,
+  );
   const query = words ? found : all;
 
   const pages = query.currentData?.pages;
@@ -49,7 +61,10 @@ export function useRecords<Name extends Collection>(collection: Name, scope: Sco
     loaded: pages !== undefined,
     loading: query.isFetching && (pages === undefined || query.isFetchingNextPage),
     hasMore: query.hasNextPage,
-    error: query.isError && (pages === undefined || query.isFetchNextPageError) ? errorMessage(query.error) : undefined,
+    error:
+      query.isError && (pages === undefined || query.isFetchNextPageError)
+        ? errorMessage(query.error)
+        : undefined,
     loadMore: () => {
       if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) void query.fetchNextPage();
     },

@@ -27,7 +27,12 @@ export function useSignInScreen(): SignInController {
   const [sent, setSent] = useState<SignInController['sent']>();
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<SignInController['failure']>();
-  const form = useSchemaForm<SignInValues, SignInValues>(signInSchemas[step], { serverUrl, email: '', code: '', password: '' });
+  const form = useSchemaForm<SignInValues, SignInValues>(signInSchemas[step], {
+    serverUrl,
+    email: '',
+    code: '',
+    password: '',
+  });
 
   async function attempt(request: () => Promise<void>, retry: () => void): Promise<void> {
     if (busy) return;
@@ -58,7 +63,9 @@ export function useSignInScreen(): SignInController {
   }
 
   function submit(): void {
-    void form.handleSubmit((values) => attempt(() => (step === 'askForCode' ? sendCode(values) : enter(values)), submit))();
+    void form.handleSubmit((values) =>
+      attempt(() => (step === 'askForCode' ? sendCode(values) : enter(values)), submit),
+    )();
   }
 
   function resendCode(): void {

@@ -34,7 +34,8 @@ export function useSync(): void {
   }, [dispatch, licence.status]);
 
   useEffect(
-    () => onNetworkChange((connected) => void (connected ? dispatch(probeServer()) : dispatch(connectionLost()))),
+    () =>
+      onNetworkChange((connected) => void (connected ? dispatch(probeServer()) : dispatch(connectionLost()))),
     [dispatch],
   );
 
@@ -49,7 +50,8 @@ export function useSync(): void {
   useEffect(
     () =>
       onChangeInOtherTab(TOKENS_KEY, async () => {
-        if ((await readTokens())?.userId !== userId) await dispatch(forceSignOut('You were signed out in another tab.'));
+        if ((await readTokens())?.userId !== userId)
+          await dispatch(forceSignOut('You were signed out in another tab.'));
       }),
     [dispatch, userId],
   );

@@ -1,5 +1,12 @@
 import { transactionLoss } from '@family-office/core/entry/deletion';
-import { editedTransactionSchema, newTransactionDraft, newTransactionSchema, transactionDraftOf, type TransactionBody, type TransactionDraft } from '@family-office/core/entry/transactionDraft';
+import {
+  editedTransactionSchema,
+  newTransactionDraft,
+  newTransactionSchema,
+  transactionDraftOf,
+  type TransactionBody,
+  type TransactionDraft,
+} from '@family-office/core/entry/transactionDraft';
 import { formatDay } from '@family-office/core/format/dates';
 import type { Account } from '@family-office/core/schemas/accounts';
 import type { Holding } from '@family-office/core/schemas/holdings';
@@ -29,9 +36,16 @@ interface TransactionForm extends FormController<TransactionDraft, TransactionBo
   onHoldingChange: (holding: Holding | undefined) => void;
 }
 
-const NEW_TRANSACTION: Partial<Transaction> = { source: 'manual', inferred: false, externalId: null, transferId: null, groupingId: null };
+const NEW_TRANSACTION: Partial<Transaction> = {
+  source: 'manual',
+  inferred: false,
+  externalId: null,
+  transferId: null,
+  groupingId: null,
+};
 
-const nameOf = ({ kind, date }: Pick<Transaction, 'kind' | 'date'>): string => `${kindAppearance[kind].label.toLowerCase()} of ${formatDay(date)}`;
+const nameOf = ({ kind, date }: Pick<Transaction, 'kind' | 'date'>): string =>
+  `${kindAppearance[kind].label.toLowerCase()} of ${formatDay(date)}`;
 
 export function useTransactionForm({ transaction, ...start }: TransactionStart): TransactionForm {
   const today = useToday();
@@ -51,7 +65,8 @@ export function useTransactionForm({ transaction, ...start }: TransactionStart):
   /** A new entry takes the currency of what it is for, until the user picks one. */
   function follow(currency: string | undefined): void {
     form.setValue('revaluedHoldingId', null);
-    if (currency && !transaction && !form.getFieldState('currency').isDirty) form.setValue('currency', currency, { shouldValidate: true });
+    if (currency && !transaction && !form.getFieldState('currency').isDirty)
+      form.setValue('currency', currency, { shouldValidate: true });
   }
 
   async function onSave(body: TransactionBody): Promise<SaveOutcome> {
@@ -61,7 +76,9 @@ export function useTransactionForm({ transaction, ...start }: TransactionStart):
       accountName: account?.name ?? transaction?.accountName ?? '',
       holdingName: body.holdingId ? holding?.name : null,
     };
-    return category.save(body.category, (label) => save({ label: `The ${nameOf(body)}`, body: { ...body, category: label }, derived }));
+    return category.save(body.category, (label) =>
+      save({ label: `The ${nameOf(body)}`, body: { ...body, category: label }, derived }),
+    );
   }
 
   return {
@@ -78,7 +95,12 @@ export function useTransactionForm({ transaction, ...start }: TransactionStart):
     onHoldingChange: (chosen) => follow((chosen ?? account)?.currency),
     removal: transaction && {
       label: 'Delete transaction',
-      remove: () => deleteRecord({ id: transaction.id, name: `the ${nameOf(transaction)}`, loss: transactionLoss(transaction) }),
+      remove: () =>
+        deleteRecord({
+          id: transaction.id,
+          name: `the ${nameOf(transaction)}`,
+          loss: transactionLoss(transaction),
+        }),
     },
   };
 }

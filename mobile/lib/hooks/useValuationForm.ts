@@ -17,11 +17,19 @@ interface ValuationForm extends FormController<ValuationDraft, ValuationDraft> {
   closes: boolean;
 }
 
-export const ZERO_VALUE_WARNING = 'Unless a sale or a withdrawal is recorded too, all of its value counts as lost.';
+export const ZERO_VALUE_WARNING =
+  'Unless a sale or a withdrawal is recorded too, all of its value counts as lost.';
 
-export function useValuationForm(holding: Holding, valuation: Valuation | undefined, date: string | undefined): ValuationForm {
+export function useValuationForm(
+  holding: Holding,
+  valuation: Valuation | undefined,
+  date: string | undefined,
+): ValuationForm {
   const today = useToday();
-  const form = useSchemaForm(valuationDraftSchema(today), { asOf: valuation?.asOf ?? date ?? today, marketValue: valuation?.marketValue ?? '' });
+  const form = useSchemaForm(valuationDraftSchema(today), {
+    asOf: valuation?.asOf ?? date ?? today,
+    marketValue: valuation?.marketValue ?? '',
+  });
   const typed = useWatch({ control: form.control, name: 'marketValue' });
   const { save } = useSaveRecord('valuations', valuation);
   const deleteRecord = useDeleteRecord('valuations');
@@ -29,14 +37,24 @@ export function useValuationForm(holding: Holding, valuation: Valuation | undefi
   const confirm = useConfirm();
 
   const valueBefore = Number(valuation?.marketValue ?? holding.latestValue);
-  const closes = isReadNumber(typed) && Number(typed) === 0 && valueBefore > 0 && holding.assetClass !== 'cash';
+  const closes =
+    isReadNumber(typed) && Number(typed) === 0 && valueBefore > 0 && holding.assetClass !== 'cash';
 
   async function onSave(body: ValuationDraft): Promise<SaveOutcome> {
     const agreed =
-      (!closes || (await confirm({ title: 'Value it at zero?', message: ZERO_VALUE_WARNING, confirmLabel: 'Save zero' }))) &&
+      (!closes ||
+        (await confirm({
+          title: 'Value it at zero?',
+          message: ZERO_VALUE_WARNING,
+          confirmLabel: 'Save zero',
+        }))) &&
       (body.asOf === valuation?.asOf || (await confirmRevaluing(holding, body.asOf)));
     if (!agreed) return { status: 'cancelled' };
-    return save({ label: `The value of “${holding.name}”`, body: { ...body, holdingId: holding.id }, derived: { source: 'manual' } });
+    return save({
+      label: `The value of “${holding.name}”`,
+      body: { ...body, holdingId: holding.id },
+      derived: { source: 'manual' },
+    });
   }
 
   return {

@@ -20,13 +20,19 @@ interface DataRoutes {
   files: { kind?: string };
 }
 
-export type DataParams<Name extends keyof DataRoutes> = NonNullable<DataRoutes[Name]> & Record<string, string>;
+export type DataParams<Name extends keyof DataRoutes> = NonNullable<DataRoutes[Name]> &
+  Record<string, string>;
 
 /** Opens one of the screens under /data. Without an id, a record's screen is the form for a new one. */
-export function openData<Name extends keyof DataRoutes>(name: Name, params?: DataRoutes[Name], how: 'push' | 'replace' = 'push'): void {
+export function openData<Name extends keyof DataRoutes>(
+  name: Name,
+  params?: DataRoutes[Name],
+  how: 'push' | 'replace' = 'push',
+): void {
   router[how]({ pathname: `/data/${name}`, params });
 }
 
 // An address can be typed by hand, so what it fills in is checked first.
 export const dayParam = (text: string | undefined): string | undefined => daySchema.safeParse(text).data;
-export const currencyParam = (text: string | undefined): string | undefined => currencySchema.safeParse(text).data;
+export const currencyParam = (text: string | undefined): string | undefined =>
+  currencySchema.safeParse(text).data;

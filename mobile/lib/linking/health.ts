@@ -30,8 +30,12 @@ export interface LinkAlert {
 function ageOfFigures(link: Link): string {
   const counted = link.accounts.filter(({ state }) => state === 'included');
   const troubled = counted.filter(({ status }) => status !== 'ok');
-  const [oldest] = (troubled.length > 0 ? troubled : counted).flatMap(({ balanceDate }) => balanceDate ?? []).sort();
-  return oldest ? `Its figures are as of ${formatDay(oldest, 'withoutYear')}` : 'Nothing has been imported yet';
+  const [oldest] = (troubled.length > 0 ? troubled : counted)
+    .flatMap(({ balanceDate }) => balanceDate ?? [])
+    .sort();
+  return oldest
+    ? `Its figures are as of ${formatDay(oldest, 'withoutYear')}`
+    : 'Nothing has been imported yet';
 }
 
 /** What a link needs from the user, if its figures can no longer be taken as whole and current. */
@@ -39,7 +43,10 @@ export function alertFor(link: Link): LinkAlert | undefined {
   const troubled = link.institutions.filter(({ status }) => status === link.status).map(({ name }) => name);
   const name = troubled.join(', ') || link.name;
   if (link.status === 'needs_reauth') {
-    return { title: `${name} ${troubled.length > 1 ? 'need' : 'needs'} you to sign in`, message: ageOfFigures(link) };
+    return {
+      title: `${name} ${troubled.length > 1 ? 'need' : 'needs'} you to sign in`,
+      message: ageOfFigures(link),
+    };
   }
   if (link.status === 'error') return { title: `${name} could not be synced`, message: ageOfFigures(link) };
   const undecided = link.accounts.filter(({ state }) => state === 'undecided').length;

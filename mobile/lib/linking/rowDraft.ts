@@ -10,7 +10,10 @@ export const rowDraftSchema = z
     category: optionalTextSchema(),
     always: z.boolean(),
   })
-  .refine(({ isTransfer, accountId }) => !isTransfer || accountId, { path: ['accountId'], error: 'Choose an account' })
+  .refine(({ isTransfer, accountId }) => !isTransfer || accountId, {
+    path: ['accountId'],
+    error: 'Choose an account',
+  })
   .refine(({ isTransfer, always, category }) => isTransfer || !always || category, {
     path: ['category'],
     error: 'Enter the category to use for this payee',
@@ -27,8 +30,15 @@ export function draftOfRow({ transfer, category }: ImportedRow): RowDraft {
   };
 }
 
-export function correctionOf(row: ImportedRow, { isTransfer, accountId, holdingId, category, always }: RowDraft): UpdateImportedRow {
+export function correctionOf(
+  row: ImportedRow,
+  { isTransfer, accountId, holdingId, category, always }: RowDraft,
+): UpdateImportedRow {
   if (isTransfer) return { transfer: { accountId, holdingId }, always };
   const keepsCategory = category === null || (category === row.category && !always);
-  return { transfer: row.transfer ? null : undefined, category: keepsCategory ? undefined : category, always };
+  return {
+    transfer: row.transfer ? null : undefined,
+    category: keepsCategory ? undefined : category,
+    always,
+  };
 }

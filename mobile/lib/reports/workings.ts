@@ -22,7 +22,10 @@ const less = (one: string, other: string): string => formatCents(parseCents(one)
 /** Each converted amount is rounded on its own, which can leave a cent over. */
 function sumOf(terms: WorkingLine[], result: WorkingLine): Sum {
   const rest = terms.reduce((left, { value }) => less(left, value), result.value);
-  return { result, terms: isNonZero(rest) ? [...terms, { label: 'Rounding', value: rest, signed: true }] : terms };
+  return {
+    result,
+    terms: isNonZero(rest) ? [...terms, { label: 'Rounding', value: rest, signed: true }] : terms,
+  };
 }
 
 /** From the start value to the end value, by way of flows and gain. Only a performance report has these figures. */
@@ -37,7 +40,12 @@ function movementOf({ startValue, netFlows, openingBalances, gain, value, since 
     : [
         { label: 'Start value', value: startValue },
         { ...flows, value: less(netFlows, openingBalances) },
-        { label: 'Opening balances', note: 'Holdings first valued in this period', value: openingBalances, signed: true },
+        {
+          label: 'Opening balances',
+          note: 'Holdings first valued in this period',
+          value: openingBalances,
+          signed: true,
+        },
       ];
   return sumOf([...lead, { label: 'Gain', value: gain, signed: true }], { label: 'End value', value });
 }
@@ -69,5 +77,7 @@ function balanceOf(widgetType: WidgetType, { value, assets, liabilities }: Figur
  */
 export function sumsOf(widgetType: WidgetType, figures: Figures, measured: Figures = figures): Sum[] {
   const movement = measured.value === figures.value ? movementOf(measured) : undefined;
-  return [movement ?? changeOf(widgetType, figures), balanceOf(widgetType, figures)].filter((sum) => sum !== undefined);
+  return [movement ?? changeOf(widgetType, figures), balanceOf(widgetType, figures)].filter(
+    (sum) => sum !== undefined,
+  );
 }

@@ -60,7 +60,9 @@ export function vaultOf(userId: string): Vault {
         return records.filter((record) => record !== undefined);
       }),
     write: (section, name, value) =>
-      withCipher(async (cipher) => AsyncStorage.setItem(keyOf(section, name), await cipher.seal(JSON.stringify(value)))),
+      withCipher(async (cipher) =>
+        AsyncStorage.setItem(keyOf(section, name), await cipher.seal(JSON.stringify(value))),
+      ),
     remove: (section, names) => inTurn(() => removeKeys(names.map((name) => keyOf(section, name)))),
     clear: (...sections) =>
       inTurn(async () => {

@@ -4,7 +4,14 @@ import { createAction } from '@reduxjs/toolkit';
 export interface CachedAnswer {
   cacheKey: string;
   /** RTK Query's own entry: endpoint, arguments, data and the time that it arrived. */
-  entry: { status: 'fulfilled'; endpointName: string; originalArgs: unknown; requestId: string; fulfilledTimeStamp: number; data: unknown };
+  entry: {
+    status: 'fulfilled';
+    endpointName: string;
+    originalArgs: unknown;
+    requestId: string;
+    fulfilledTimeStamp: number;
+    data: unknown;
+  };
   tags: { type: string; id?: string | number }[];
 }
 

@@ -25,7 +25,10 @@ export function chooseAnswers(
 ): { kept: CachedAnswer[]; surplus: CachedAnswer[] } {
   const newestFirst = (a: CachedAnswer, b: CachedAnswer): number =>
     b.entry.fulfilledTimeStamp - a.entry.fulfilledTimeStamp;
-  const ranked = [...answers.filter(isShown), ...answers.filter((answer) => !isShown(answer)).sort(newestFirst)];
+  const ranked = [
+    ...answers.filter(isShown),
+    ...answers.filter((answer) => !isShown(answer)).sort(newestFirst),
+  ];
 
   const kept: CachedAnswer[] = [];
   const surplus: CachedAnswer[] = [];

@@ -27,7 +27,10 @@ export const restoreCache =
     all.sort((a, b) => a.entry.fulfilledTimeStamp - b.entry.fulfilledTimeStamp);
     const latest = new Map(all.map((answer) => [answer.cacheKey, answer]));
     const superseded = all.filter((answer) => latest.get(answer.cacheKey) !== answer);
-    await vault.remove('cache', superseded.map((answer) => recordOf(answer).name));
+    await vault.remove(
+      'cache',
+      superseded.map((answer) => recordOf(answer).name),
+    );
 
     stored.clear();
     for (const [cacheKey, answer] of latest) stored.set(cacheKey, recordOf(answer));
@@ -67,21 +70,32 @@ function answersIn({ api: { queries, provided } }: RootState): CachedAnswer[] {
     if (entry?.data === undefined || !entry.fulfilledTimeStamp) return [];
     const { endpointName, originalArgs, requestId, fulfilledTimeStamp, data } = entry;
     const tags = (provided.keys as Record<string, CachedAnswer['tags']>)[cacheKey] ?? [];
-    return [{ cacheKey, entry: { status: 'fulfilled', endpointName, originalArgs, requestId, fulfilledTimeStamp, data }, tags }];
+    return [
+      {
+        cacheKey,
+        entry: { status: 'fulfilled', endpointName, originalArgs, requestId, fulfilledTimeStamp, data },
+        tags,
+      },
+    ];
   });
 }
 
 /** Writes only what changed. A write that fails costs only that answer's offline copy. */
 async function mirror(userId: string, answers: CachedAnswer[]): Promise<void> {
   const wanted = new Map(answers.map((answer) => [answer.cacheKey, answer]));
-  const outdated = [...stored].filter(([key, { fetchedAt }]) => wanted.get(key)?.entry.fulfilledTimeStamp !== fetchedAt);
+  const outdated = [...stored].filter(
+    ([key, { fetchedAt }]) => wanted.get(key)?.entry.fulfilledTimeStamp !== fetchedAt,
+  );
   for (const [cacheKey] of outdated) stored.delete(cacheKey);
   const fresh = answers.filter(({ cacheKey }) => !stored.has(cacheKey));
   for (const answer of fresh) stored.set(answer.cacheKey, recordOf(answer));
 
   const vault = vaultOf(userId);
   await Promise.allSettled([
-    vault.remove('cache', outdated.map(([, { name }]) => name)),
+    vault.remove(
+      'cache',
+      outdated.map(([, { name }]) => name),
+    ),
     ...fresh.map((answer) => vault.write('cache', recordOf(answer).name, answer)),
   ]);
 }

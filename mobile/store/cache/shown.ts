@@ -14,7 +14,9 @@ export function isShown(state: RootState, cacheKey: string): boolean {
 }
 
 function shownEntries(state: RootState): Entry[] {
-  return Object.entries(state.api.queries).flatMap(([key, entry]) => (entry && isShown(state, key) ? [entry] : []));
+  return Object.entries(state.api.queries).flatMap(([key, entry]) =>
+    entry && isShown(state, key) ? [entry] : [],
+  );
 }
 
 /** RTK Query's own refetch on focus discards every entry that is not shown, which would empty the offline cache. */

@@ -24,7 +24,12 @@ export const {
       keepUnusedDataFor: 0,
     }),
     correctImportedRow: build.mutation<ImportedRow, { id: string; changes: UpdateImportedRow }>({
-      query: ({ id, changes }) => ({ method: 'PUT', path: `/links/transactions/${id}`, body: changes, timeoutMs: IMPORT_TIMEOUT_MS }),
+      query: ({ id, changes }) => ({
+        method: 'PUT',
+        path: `/links/transactions/${id}`,
+        body: changes,
+        timeoutMs: IMPORT_TIMEOUT_MS,
+      }),
       invalidatesTags: LEDGER_TAGS,
     }),
     getPayeeRules: build.query<Page<PayeeRule>, string>({

@@ -47,11 +47,21 @@ const linksApi = api.injectEndpoints({
       invalidatesTags: LEDGER_TAGS,
     }),
     unlink: build.mutation<unknown, { id: string; data: 'keep' | 'delete' }>({
-      query: ({ id, data }) => ({ method: 'DELETE', path: `/links/${id}`, params: { data }, timeoutMs: IMPORT_TIMEOUT_MS }),
+      query: ({ id, data }) => ({
+        method: 'DELETE',
+        path: `/links/${id}`,
+        params: { data },
+        timeoutMs: IMPORT_TIMEOUT_MS,
+      }),
       invalidatesTags: LEDGER_TAGS,
     }),
     correctLinkedAccount: build.mutation<Link, { id: string; changes: UpdateLinkedAccount }>({
-      query: ({ id, changes }) => ({ method: 'PUT', path: `/links/accounts/${id}`, body: changes, timeoutMs: IMPORT_TIMEOUT_MS }),
+      query: ({ id, changes }) => ({
+        method: 'PUT',
+        path: `/links/accounts/${id}`,
+        body: changes,
+        timeoutMs: IMPORT_TIMEOUT_MS,
+      }),
       onQueryStarted: (_changes, { dispatch, queryFulfilled }) => showAtOnce(dispatch, queryFulfilled),
       invalidatesTags: LEDGER_TAGS,
     }),
@@ -63,7 +73,10 @@ const linksApi = api.injectEndpoints({
 });
 
 /** Puts an answer into the list, so that the old state does not show again while the list is refetched. */
-async function showAtOnce(dispatch: AppDispatch, answer: Promise<{ data: Link | SyncResult }>): Promise<void> {
+async function showAtOnce(
+  dispatch: AppDispatch,
+  answer: Promise<{ data: Link | SyncResult }>,
+): Promise<void> {
   const data = (await answer.catch(() => undefined))?.data;
   if (!data) return;
   const link = 'link' in data ? data.link : data;

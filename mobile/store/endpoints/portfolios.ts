@@ -20,7 +20,12 @@ export const portfoliosApi = api.injectEndpoints({
       providesTags: ['portfolios'],
     }),
     createPortfolio: build.mutation<Portfolio, { portfolio: CreatePortfolio; idempotencyKey: string }>({
-      query: ({ portfolio, idempotencyKey }) => ({ method: 'POST', path: '/portfolios', body: portfolio, idempotencyKey }),
+      query: ({ portfolio, idempotencyKey }) => ({
+        method: 'POST',
+        path: '/portfolios',
+        body: portfolio,
+        idempotencyKey,
+      }),
       invalidatesTags: ['portfolios'],
     }),
     createSample: build.mutation<Portfolio, { idempotencyKey: string }>({

@@ -16,11 +16,13 @@ export const askToUnlock = (): AppThunk<Promise<void>> => async (dispatch, getSt
     await vaultOf(userId).remove('session', ['failures']);
     dispatch(appUnlocked());
   } else if (result === 'unavailable') {
-    if (!(await canIdentifyOwner())) await dispatch(forceSignOut('This device can no longer check who you are. Sign in again.'));
+    if (!(await canIdentifyOwner()))
+      await dispatch(forceSignOut('This device can no longer check who you are. Sign in again.'));
   } else {
     // A prompt gives one result however many tries it took, and the system locks out after five of them.
     const failures = result === 'lockedOut' ? MAX_FAILURES : getState().lock.failures + 1;
-    if (failures >= MAX_FAILURES) return dispatch(forceSignOut('Unlocking failed five times. Sign in again.'));
+    if (failures >= MAX_FAILURES)
+      return dispatch(forceSignOut('Unlocking failed five times. Sign in again.'));
     dispatch(failuresCounted(failures));
     await vaultOf(userId).write('session', 'failures', failures);
   }

@@ -44,12 +44,17 @@ const schedule =
         const digest = digests[index];
         const text = digest
           ? { title: digest.title, body: digest.body, showsAmounts: !digest.masked }
-          : (present.find((report) => report.id === id) ?? { title: `${name}: ${kind} report`, ...WITHOUT_FIGURES });
+          : (present.find((report) => report.id === id) ?? {
+              title: `${name}: ${kind} report`,
+              ...WITHOUT_FIGURES,
+            });
         return at > now ? [{ ...text, id, portfolioId, at }] : [];
       });
       // One that is due but not shown yet stays, since Android may deliver it late.
       const kept = present.filter(
-        (report) => report.portfolioId !== portfolioId || (report.at <= now && !upcoming.some(({ id }) => id === report.id)),
+        (report) =>
+          report.portfolioId !== portfolioId ||
+          (report.at <= now && !upcoming.some(({ id }) => id === report.id)),
       );
       return [...kept, ...(selectMasksReports(getState()) ? upcoming.map(withoutAmounts) : upcoming)];
     });

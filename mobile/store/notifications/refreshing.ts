@@ -22,7 +22,8 @@ export const refreshReports =
       if (superseded() || (await notifier.permission()) !== 'granted') return;
       const portfolios = getState().session.profile?.knownPortfolios ?? [];
       const refreshOne = async ({ id }: { id: string }): Promise<void> => {
-        if (askServer) await dispatch(getNotificationPref.initiate(id, { subscribe: false, forceRefetch: true }));
+        if (askServer)
+          await dispatch(getNotificationPref.initiate(id, { subscribe: false, forceRefetch: true }));
         const pref = selectNotificationPref(getState(), id);
         if (pref) await dispatch(pushGateway()).schedule(pref);
       };
@@ -50,7 +51,10 @@ function wroteToServer(action: UnknownAction): boolean {
 
 startListening({
   predicate: (action, state, before) =>
-    stealthChanged(state, before) || connectionRestored.match(action) || wroteToServer(action) || state.outbox.edits.length !== before.outbox.edits.length,
+    stealthChanged(state, before) ||
+    connectionRestored.match(action) ||
+    wroteToServer(action) ||
+    state.outbox.edits.length !== before.outbox.edits.length,
   effect: async (_action, { dispatch, cancelActiveListeners, signal }) => {
     cancelActiveListeners();
     await dispatch(refreshReports({ superseded: () => signal.aborted }));
@@ -70,7 +74,9 @@ startListening({
   matcher: isAnyOf(sessionEnded, accessLost),
   effect: async (action) => {
     const lost = accessLost.match(action) ? action.payload.portfolioIds : undefined;
-    await changeScheduled((present) => present.filter(({ portfolioId }) => lost && !lost.includes(portfolioId)));
+    await changeScheduled((present) =>
+      present.filter(({ portfolioId }) => lost && !lost.includes(portfolioId)),
+    );
     await notifier.dismissShown();
   },
 });

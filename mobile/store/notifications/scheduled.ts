@@ -12,8 +12,10 @@ export function changeScheduled(decide: (present: ScheduledReport[]) => Schedule
   const change = lastChange.then(async () => {
     const present = await notifier.scheduled();
     const wanted = decide(present);
-    for (const { id } of present.filter((report) => !wanted.some(({ id }) => id === report.id))) await notifier.cancel(id);
-    for (const report of wanted.filter((report) => !present.some((other) => isSame(other, report)))) await notifier.schedule(report);
+    for (const { id } of present.filter((report) => !wanted.some(({ id }) => id === report.id)))
+      await notifier.cancel(id);
+    for (const report of wanted.filter((report) => !present.some((other) => isSame(other, report))))
+      await notifier.schedule(report);
     await keepBackgroundTask(wanted.length > 0);
   });
   lastChange = change.catch(() => undefined);
@@ -21,7 +23,12 @@ export function changeScheduled(decide: (present: ScheduledReport[]) => Schedule
 }
 
 function isSame(first: ScheduledReport, second: ScheduledReport): boolean {
-  return first.id === second.id && first.at === second.at && first.title === second.title && first.body === second.body;
+  return (
+    first.id === second.id &&
+    first.at === second.at &&
+    first.title === second.title &&
+    first.body === second.body
+  );
 }
 
 /** Revealing amounts on screen for a while does not reveal them in reports. */

@@ -29,6 +29,4 @@ export interface QueuedEdit extends Edit {
 }
 
 export type WriteOutcome<Saved = unknown> =
-  | { status: 'saved'; record: Saved }
-  | { status: 'queued' }
-  | { status: 'refused'; error: ApiError };
+  { status: 'saved'; record: Saved } | { status: 'queued' } | { status: 'refused'; error: ApiError };

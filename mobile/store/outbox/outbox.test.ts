@@ -39,7 +39,8 @@ async function launch(): Promise<void> {
   await store.dispatch(restoreSession());
 }
 
-const showAccounts = (search?: string) => store.dispatch(accountsUnderTest.initiate({ portfolioId: family.portfolio.id, search }));
+const showAccounts = (search?: string) =>
+  store.dispatch(accountsUnderTest.initiate({ portfolioId: family.portfolio.id, search }));
 
 /** The list as a screen would draw it. A pending row ends in a star. */
 function shownNames(): string[] {
@@ -52,16 +53,27 @@ function shownNames(): string[] {
     .sort();
 }
 
-const onServer = async (): Promise<Account[]> => family.api.list<Account>(`/accounts?portfolioId=${family.portfolio.id}`);
-const addOnServer = (name: string) => family.api.post<Account>('/accounts', { portfolioId: family.portfolio.id, name, currency: 'USD' });
+const onServer = async (): Promise<Account[]> =>
+  family.api.list<Account>(`/accounts?portfolioId=${family.portfolio.id}`);
+const addOnServer = (name: string) =>
+  family.api.post<Account>('/accounts', { portfolioId: family.portfolio.id, name, currency: 'USD' });
 const toasts = (): string[] => jest.mocked(showToast).mock.calls.map(([{ message }]) => message);
-const writesSent = (): string[] => network.requests.filter((line) => /^(POST|PUT|DELETE) \/accounts/.test(line));
-const settled = () => waitFor(() => expect(store.getState().outbox).toMatchObject({ edits: [], sending: false }));
+const writesSent = (): string[] =>
+  network.requests.filter((line) => /^(POST|PUT|DELETE) \/accounts/.test(line));
+const settled = () =>
+  waitFor(() => expect(store.getState().outbox).toMatchObject({ edits: [], sending: false }));
 const storedKeys = (part: string): string[] => [...device.storage.keys()].filter((key) => key.includes(part));
 
 function creation(name: string, currency = 'USD', id = newId()): Edit {
   const body = { id, portfolioId: family.portfolio.id, name, currency };
-  return { method: 'POST', path: '/accounts', body, resource: 'accounts', recordId: id, label: `Account “${name}”` };
+  return {
+    method: 'POST',
+    path: '/accounts',
+    body,
+    resource: 'accounts',
+    recordId: id,
+    label: `Account “${name}”`,
+  };
 }
 
 function change(method: 'PUT' | 'DELETE', id: string, body?: object): Edit {
@@ -158,7 +170,10 @@ test('a refusal is undone with a toast and blocks nothing, and a conflict is won
 
 test('a form gets its refusal by field, with no toast', async () => {
   const outcome = await store.dispatch(write(creation('Odd', 'ZZZ'), () => true));
-  expect(outcome).toMatchObject({ status: 'refused', error: { status: 400, fields: { currency: expect.any(String) } } });
+  expect(outcome).toMatchObject({
+    status: 'refused',
+    error: { status: 400, fields: { currency: expect.any(String) } },
+  });
   expect(shownNames()).toEqual([]);
   expect(toasts()).toEqual([]);
 });
@@ -167,8 +182,13 @@ test('a saved edit never leaves the screen, even when its refetch fails and the 
   await showAccounts();
   await waitFor(() => expect(storedKeys('.cache.')).toHaveLength(1));
   network.fail(500, { method: 'GET' });
-  expect(await store.dispatch(write(creation('Kept')))).toMatchObject({ status: 'saved', record: { name: 'Kept' } });
-  await waitFor(() => expect(Object.values(store.getState().api.queries)).toMatchObject([{ status: 'rejected' }]));
+  expect(await store.dispatch(write(creation('Kept')))).toMatchObject({
+    status: 'saved',
+    record: { name: 'Kept' },
+  });
+  await waitFor(() =>
+    expect(Object.values(store.getState().api.queries)).toMatchObject([{ status: 'rejected' }]),
+  );
   expect(shownNames()).toEqual(['Kept']);
 
   await launch();
@@ -188,7 +208,13 @@ test('an edit that cannot be stored, or is past the limit, is refused and not si
   expect(await store.dispatch(write(creation('No room')))).toMatchObject({ error: { code: 'storage_full' } });
   expect(shownNames()).toEqual([]);
 
-  const waiting = (position: number): QueuedEdit => ({ ...creation('Waiting'), key: newId(), position, portfolioId: null, sent: false });
+  const waiting = (position: number): QueuedEdit => ({
+    ...creation('Waiting'),
+    key: newId(),
+    position,
+    portfolioId: null,
+    sent: false,
+  });
   store.dispatch(editsPut(Array.from({ length: MAX_QUEUED_EDITS }, (_, position) => waiting(position))));
   expect(await store.dispatch(write(creation('One more')))).toMatchObject({ error: { code: 'queue_full' } });
   expect(toasts()).toHaveLength(2);
@@ -202,8 +228,14 @@ test('the cache and queue are encrypted, a damaged record costs only itself, and
   await store.dispatch(write(creation('Damaged')));
   await store.dispatch(write(creation('Cayman trust')));
 
-  const readable = [...device.storage].flatMap(([key, value]) => [key, value, Buffer.from(value, 'base64').toString()]);
-  expect(readable.join()).not.toMatch(new RegExp(`Zurich|Cayman|Smith|${family.email}|${family.session.token}`));
+  const readable = [...device.storage].flatMap(([key, value]) => [
+    key,
+    value,
+    Buffer.from(value, 'base64').toString(),
+  ]);
+  expect(readable.join()).not.toMatch(
+    new RegExp(`Zurich|Cayman|Smith|${family.email}|${family.session.token}`),
+  );
 
   device.storage.set(storedKeys('.outbox.')[0]!, Buffer.alloc(64).toString('base64'));
   await launch();
@@ -222,7 +254,10 @@ test('a forced sign-out keeps the queue for that user alone', async () => {
   network.fail(401);
   expect(await store.dispatch(write(creation('Patient')))).toEqual({ status: 'queued' });
   await waitFor(() => expect(storedKeys('.v1.')).toEqual([expect.stringContaining('.outbox.')]));
-  expect(store.getState().session).toMatchObject({ profile: null, notice: 'Your session has ended. Sign in again.' });
+  expect(store.getState().session).toMatchObject({
+    profile: null,
+    notice: 'Your session has ended. Sign in again.',
+  });
   expect(network.requests.filter((line) => line === 'POST /auth/refresh')).toHaveLength(1);
   network.restore();
 
@@ -263,11 +298,20 @@ test('the cache keeps what is on screen, then the newest, within its limits', ()
   const answer = (cacheKey: string, fulfilledTimeStamp: number, bytes = 10) =>
     ({ cacheKey, entry: { fulfilledTimeStamp, data: { text: 'é'.repeat(bytes / 2) } } }) as CachedAnswer;
   const choose = (answers: CachedAnswer[]) =>
-    Object.values(chooseAnswers(answers, ({ cacheKey }) => cacheKey.startsWith('shown'))).map((list) => list.map(({ cacheKey }) => cacheKey));
+    Object.values(chooseAnswers(answers, ({ cacheKey }) => cacheKey.startsWith('shown'))).map((list) =>
+      list.map(({ cacheKey }) => cacheKey),
+    );
 
   const large = 1_200_000;
   expect(
-    choose([answer('old', 2, large), answer('shown', 1, large), answer('new', 3, large), answer('shown, huge', 4, MAX_ANSWER_BYTES)]),
+    choose([
+      answer('old', 2, large),
+      answer('shown', 1, large),
+      answer('new', 3, large),
+      answer('shown, huge', 4, MAX_ANSWER_BYTES),
+    ]),
   ).toEqual([['shown', 'new'], ['old']]);
-  expect(choose(Array.from({ length: MAX_ANSWERS + 1 }, (_, time) => answer(`${time}`, time)))[1]).toEqual(['0']);
+  expect(choose(Array.from({ length: MAX_ANSWERS + 1 }, (_, time) => answer(`${time}`, time)))[1]).toEqual([
+    '0',
+  ]);
 });

@@ -25,7 +25,8 @@ export function reportSaved({ key, label, answer }: QueuedEdit): void {
 
 /** A refusal is always shown: by the form that still waits for it, or else by a toast. */
 export function reportRefused({ key, label }: QueuedEdit, error: ApiError): void {
-  if (!waiters.get(key)?.showsRefusal()) showToast({ message: `${label}: change undone. ${error.message}`, tone: 'error' });
+  if (!waiters.get(key)?.showsRefusal())
+    showToast({ message: `${label}: change undone. ${error.message}`, tone: 'error' });
   tell(key, { status: 'refused', error });
 }
 

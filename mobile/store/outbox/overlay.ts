@@ -28,7 +28,13 @@ export function applyEdit<Record extends Row>(
   if (current ? alreadyShows(current, edit) : edit.method === 'PUT') return rows;
 
   const changes = { ...definedFields(edit.preview ?? edit.body), ...edit.answer };
-  const row = { version: 1, ...current, ...changes, id: edit.recordId, pending: !edit.sent } as Pending<Record>;
+  const row = {
+    version: 1,
+    ...current,
+    ...changes,
+    id: edit.recordId,
+    pending: !edit.sent,
+  } as Pending<Record>;
   if (!belongs(row)) return without();
   if (current) return rows.map((other) => (other === current ? row : other));
   return place === 'first' ? [row, ...rows] : [...rows, row];

@@ -59,13 +59,18 @@ const deliver =
 
     for (let retries = 0; isWaiting(); retries++) {
       const { method, path, body, key } = edit;
-      const { data, error } = await baseQuery({ method, path, body, idempotencyKey: key }, { dispatch, getState });
+      const { data, error } = await baseQuery(
+        { method, path, body, idempotencyKey: key },
+        { dispatch, getState },
+      );
       if (!isWaiting()) break;
 
       const stalled = error !== undefined && !isVerdict(error);
       dispatch(attemptEnded({ stalled }));
       if (!error || (method === 'DELETE' && error.status === 404)) {
-        await dispatch(acknowledge({ ...edit, sent: true, answer: (data || undefined) as QueuedEdit['answer'] }));
+        await dispatch(
+          acknowledge({ ...edit, sent: true, answer: (data || undefined) as QueuedEdit['answer'] }),
+        );
       } else if (!stalled) {
         reportRefused(edit, error);
         await dispatch(dropEdits([edit]));
@@ -93,9 +98,17 @@ const acknowledge =
     const version = edit.answer?.version;
     const followers = getState().outbox.edits.filter(
       ({ key, sent, recordId, body }) =>
-        version !== undefined && key !== edit.key && !sent && recordId === edit.recordId && body && 'baseVersion' in body,
+        version !== undefined &&
+        key !== edit.key &&
+        !sent &&
+        recordId === edit.recordId &&
+        body &&
+        'baseVersion' in body,
     );
-    const rebased = followers.map((follower) => ({ ...follower, body: { ...follower.body, baseVersion: version } }));
+    const rebased = followers.map((follower) => ({
+      ...follower,
+      body: { ...follower.body, baseVersion: version },
+    }));
     const stored = Promise.all([...rebased, edit].map((changed) => dispatch(keepEdit(changed))));
     reportSaved(edit);
     await stored;

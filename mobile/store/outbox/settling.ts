@@ -33,7 +33,9 @@ startListening({
 
 // RTK Query holds an invalidation back while any request is in flight.
 function isFetching({ api: { queries, mutations } }: RootState): boolean {
-  return [...Object.values(queries), ...Object.values(mutations)].some((entry) => entry?.status === 'pending');
+  return [...Object.values(queries), ...Object.values(mutations)].some(
+    (entry) => entry?.status === 'pending',
+  );
 }
 
 function refetchFailed(state: RootState, tags: Tag[]): boolean {

@@ -53,7 +53,8 @@ startListening({
     if (!getPortfolios.matchFulfilled(ending)) return;
     const current = getState().session.profile?.knownPortfolios ?? [];
     const lost = known.filter(
-      ({ id }) => current.some((other) => other.id === id) && !ending.payload.some((other) => other.id === id),
+      ({ id }) =>
+        current.some((other) => other.id === id) && !ending.payload.some((other) => other.id === id),
     );
     dispatch(portfoliosReceived(ending.payload));
     if (lost.length > 0) await dispatch(forget(lost));
@@ -72,7 +73,9 @@ const forget =
   (portfolios: Pick<Portfolio, 'id' | 'name'>[]): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const portfolioIds = portfolios.map(({ id }) => id);
-    const edits = getState().outbox.edits.filter(({ portfolioId }) => portfolioIds.includes(portfolioId ?? ''));
+    const edits = getState().outbox.edits.filter(({ portfolioId }) =>
+      portfolioIds.includes(portfolioId ?? ''),
+    );
     const unsent = edits.filter(({ sent }) => !sent).length;
     const names = portfolios.map(({ name }) => `“${name}”`).join(', ');
     const discarded = unsent > 0 ? ` ${formatCount(unsent, 'unsent change')} could not be saved.` : '';

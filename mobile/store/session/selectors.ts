@@ -7,7 +7,8 @@ import type { QueuedEdit } from '@/store/outbox/edit';
 
 export const selectUserId = (state: RootState): string | undefined => state.session.profile?.user.id;
 
-export const selectOpenPortfolio = (state: RootState): Portfolio | null => state.session.profile?.portfolio ?? null;
+export const selectOpenPortfolio = (state: RootState): Portfolio | null =>
+  state.session.profile?.portfolio ?? null;
 
 /** The user, with their queued changes to settings laid over. */
 export function withOwnEdits(user: User, edits: QueuedEdit[]): User {

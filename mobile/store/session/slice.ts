@@ -48,8 +48,8 @@ export const sessionSlice = createSlice({
       if (!state.profile) return;
       state.profile.portfolio = payload;
       if (!state.profile.knownPortfolios.some(({ id }) => id === payload.id)) {
- state.profile.knownPortfolios.push({ id: payload.id, name: payload.name });
-}
+        state.profile.knownPortfolios.push({ id: payload.id, name: payload.name });
+      }
       state.habits.lastPortfolioId = payload.id;
       state.notice = null;
     },
@@ -58,7 +58,9 @@ export const sessionSlice = createSlice({
       const { profile } = state;
       if (!profile) return;
       if (profile.portfolio && payload.portfolioIds.includes(profile.portfolio.id)) profile.portfolio = null;
-      profile.knownPortfolios = profile.knownPortfolios.filter(({ id }) => !payload.portfolioIds.includes(id));
+      profile.knownPortfolios = profile.knownPortfolios.filter(
+        ({ id }) => !payload.portfolioIds.includes(id),
+      );
       state.notice = payload.notice;
     },
     stealthChosen({ profile }, { payload }: PayloadAction<boolean | null>) {

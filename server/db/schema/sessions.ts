@@ -3,7 +3,9 @@ import { createdAtColumn } from './columns';
 import { portfolios, users } from './identity';
 
 const userIdColumn = {
-  userId: uuid('user_id').notNull().references(() => users.id, { onDelete: 'cascade' }),
+  userId: uuid('user_id')
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
 };
 
 export const sessions = pgTable(

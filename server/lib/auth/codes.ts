@@ -15,7 +15,10 @@ const hashCode = (email: string, code: string): string => runtime().secrets.sign
 
 async function maySignIn(db: Db, email: string): Promise<boolean> {
   if (runtime().settings.SIGN_UP === 'open') return true;
-  const invitations = await db.$count(memberships, and(eq(memberships.email, email), eq(memberships.status, 'invited')));
+  const invitations = await db.$count(
+    memberships,
+    and(eq(memberships.email, email), eq(memberships.status, 'invited')),
+  );
   return (await findUserByEmail(db, email)) !== undefined || invitations > 0;
 }
 
@@ -39,14 +42,22 @@ async function mailCode(email: string, code: string): Promise<boolean> {
 export async function sendCode(db: Db, email: string): Promise<void> {
   await countAttempt('codeMails', email);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const fresh = { codeHash: hashCode(email, code), tries: 0, expiresAt: new Date(Date.now() + CODE_LIFE_MIN * 60_000) };
-  await db.insert(signInCodes).values({ email, ...fresh }).onConflictDoUpdate({ target: signInCodes.email, set: fresh });
+  const fresh = {
+    codeHash: hashCode(email, code),
+    tries: 0,
+    expiresAt: new Date(Date.now() + CODE_LIFE_MIN * 60_000),
+  };
+  await db
+    .insert(signInCodes)
+    .values({ email, ...fresh })
+    .onConflictDoUpdate({ target: signInCodes.email, set: fresh });
 
   if (!(await maySignIn(db, email))) return;
   const delivery = mailCode(email, code);
   // Where only some addresses get mail, waiting for it or reporting its failure would show which.
   if (runtime().settings.SIGN_UP === 'invited') return;
-  if (!(await delivery)) throw unavailable('The code could not be mailed. Check the address, or try again shortly.');
+  if (!(await delivery))
+    throw unavailable('The code could not be mailed. Check the address, or try again shortly.');
 }
 
 /** Spends one try, and the code itself when it is right. */
@@ -59,6 +70,9 @@ export async function redeemCode(db: Db, email: string, code: string): Promise<b
     .returning();
   if (allowed.length === 0) return false;
 
-  const spent = await db.delete(signInCodes).where(and(forAddress, eq(signInCodes.codeHash, hashCode(email, code)))).returning();
+  const spent = await db
+    .delete(signInCodes)
+    .where(and(forAddress, eq(signInCodes.codeHash, hashCode(email, code))))
+    .returning();
   return spent.length > 0 && maySignIn(db, email);
 }

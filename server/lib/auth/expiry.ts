@@ -14,6 +14,8 @@ export const expiryJob: Job = {
     await db.delete(signInCodes).where(lt(signInCodes.expiresAt, now));
     await db.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
     // A device can stay offline, with an edit that it may send again, for as long as its session lasts.
-    await db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, new Date(now.getTime() - REFRESH_LIFE_MS)));
+    await db
+      .delete(idempotencyKeys)
+      .where(lt(idempotencyKeys.createdAt, new Date(now.getTime() - REFRESH_LIFE_MS)));
   },
 };

@@ -12,13 +12,19 @@ import { countAttempt, forgetAttempts } from './rateLimits';
 const FRESH_SIGN_IN_MS = 15 * 60_000;
 
 // Not 401, which would tell the app that its session has ended.
-const unproven = (message: string): ApiError => new ApiError(403, 'proof_needed', message, { currentPassword: message });
+const unproven = (message: string): ApiError =>
+  new ApiError(403, 'proof_needed', message, { currentPassword: message });
 
-async function assertIdentity(db: Db, { user, sessionId }: Caller, currentPassword: string | undefined): Promise<void> {
+async function assertIdentity(
+  db: Db,
+  { user, sessionId }: Caller,
+  currentPassword: string | undefined,
+): Promise<void> {
   const storedHash = (await findUserByEmail(db, user.email))?.passwordHash;
   if (storedHash && currentPassword) {
     await countAttempt('passwordGuesses', user.email);
-    if (!(await runtime().secrets.verifyPassword(storedHash, currentPassword))) throw unproven('That is not your current password.');
+    if (!(await runtime().secrets.verifyPassword(storedHash, currentPassword)))
+      throw unproven('That is not your current password.');
     return forgetAttempts(['passwordGuesses'], user.email);
   }
 
@@ -41,6 +47,8 @@ export async function preparePasswordChange(
   const passwordHash = await runtime().secrets.hashPassword(password);
   return async (tx) => {
     await tx.update(users).set({ passwordHash }).where(eq(users.id, caller.user.id));
-    await tx.delete(sessions).where(and(eq(sessions.userId, caller.user.id), ne(sessions.id, caller.sessionId)));
+    await tx
+      .delete(sessions)
+      .where(and(eq(sessions.userId, caller.user.id), ne(sessions.id, caller.sessionId)));
   };
 }

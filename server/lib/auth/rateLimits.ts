@@ -24,7 +24,9 @@ function limiter(limit: Limit): RateLimiterPostgres {
     ...LIMITS[limit],
     keyPrefix: limit,
     storeType: 'pool',
-    storeClient: { query: ({ text, values }: { text: string; values: unknown[] }) => database.query(text, values) },
+    storeClient: {
+      query: ({ text, values }: { text: string; values: unknown[] }) => database.query(text, values),
+    },
     tableName: 'rate_limits',
     tableCreated: true,
     clearExpiredByTimeout: false,

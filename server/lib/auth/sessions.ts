@@ -24,14 +24,19 @@ function storedForm({ token, refreshToken }: Tokens): Omit<typeof sessions.$infe
 
 export async function startSession(db: Db, userId: string, proof: 'code' | 'password'): Promise<Session> {
   const tokens = { token: newToken(), refreshToken: newToken() };
-  await db.insert(sessions).values({ userId, ...storedForm(tokens), codeEnteredAt: proof === 'code' ? new Date() : null });
+  await db
+    .insert(sessions)
+    .values({ userId, ...storedForm(tokens), codeEnteredAt: proof === 'code' ? new Date() : null });
   return { ...tokens, user: await readUser(db, userId) };
 }
 
 /** The new tokens follow from the old one and the server's key, so a repeated request gets the same answer. */
 export async function refreshSession(db: Db, refreshToken: string): Promise<Session> {
   const { secrets } = runtime();
-  const tokens = { token: secrets.sign(`token ${refreshToken}`), refreshToken: secrets.sign(`refresh ${refreshToken}`) };
+  const tokens = {
+    token: secrets.sign(`token ${refreshToken}`),
+    refreshToken: secrets.sign(`refresh ${refreshToken}`),
+  };
   const presented = hashToken(refreshToken);
   const [session] = await db
     .update(sessions)
@@ -53,6 +58,10 @@ export async function endSession(db: Db, { token = '', refreshToken = '' }: Part
   await db
     .delete(sessions)
     .where(
-      or(eq(sessions.tokenHash, hashToken(token)), eq(sessions.refreshHash, presented), eq(sessions.previousRefreshHash, presented)),
+      or(
+        eq(sessions.tokenHash, hashToken(token)),
+        eq(sessions.refreshHash, presented),
+        eq(sessions.previousRefreshHash, presented),
+      ),
     );
 }

@@ -23,13 +23,15 @@ async function signInByCode(db: Db, email: string, code: string, timezone?: stri
 async function signInByPassword(db: Db, email: string, password: string): Promise<Session> {
   await countAttempt('passwordGuesses', email);
   const user = await findUserByEmail(db, email);
-  if (!(await runtime().secrets.verifyPassword(user?.passwordHash, password)) || !user) throw unauthenticated(WRONG_PASSWORD);
+  if (!(await runtime().secrets.verifyPassword(user?.passwordHash, password)) || !user)
+    throw unauthenticated(WRONG_PASSWORD);
   await forgetAttempts(['passwordGuesses'], email);
 
   return db.transaction(async (tx) => {
     // A change of password ends the other sessions, and must not miss one that was being started.
     await lockUser(tx, user.id);
-    if ((await findUserByEmail(tx, email))?.passwordHash !== user.passwordHash) throw unauthenticated(WRONG_PASSWORD);
+    if ((await findUserByEmail(tx, email))?.passwordHash !== user.passwordHash)
+      throw unauthenticated(WRONG_PASSWORD);
     return startSession(tx, user.id, 'password');
   });
 }

@@ -37,7 +37,8 @@ export type Context<
   Q extends Schema = undefined,
   B extends Schema = undefined,
   R extends Schema = undefined,
-> = RequestContext<P, Q, B, R> & (A extends 'anyone' ? unknown : A extends 'user' ? Caller : Caller & Membership);
+> = RequestContext<P, Q, B, R> &
+  (A extends 'anyone' ? unknown : A extends 'user' ? Caller : Caller & Membership);
 
 export interface RouteDescription {
   summary: string;
@@ -60,10 +61,13 @@ export interface RouteDescription {
   withoutLicence?: boolean;
 }
 
-export type RouteDefinition<A extends Access, P extends Schema, Q extends Schema, B extends Schema, R extends Schema> = Omit<
-  RouteDescription,
-  'role' | 'params' | 'query' | 'body' | 'response'
-> & {
+export type RouteDefinition<
+  A extends Access,
+  P extends Schema,
+  Q extends Schema,
+  B extends Schema,
+  R extends Schema,
+> = Omit<RouteDescription, 'role' | 'params' | 'query' | 'body' | 'response'> & {
   role: A;
   params?: P;
   query?: Q;

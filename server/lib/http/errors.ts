@@ -84,7 +84,8 @@ export function asApiError(error: unknown): ApiError | undefined {
   const { code = '', message } = rootCause(error);
   if (code === '23505') return conflict('A record with the same id, name or date already exists.');
   if (code === '23503') return notFound('A record that this refers to was');
-  if (code === '23514' || code === '54000' || /^22/.test(code)) return invalid('A value is outside what can be stored.');
+  if (code === '23514' || code === '54000' || /^22/.test(code))
+    return invalid('A value is outside what can be stored.');
   if (code === '40001' || code === '40P01') return unavailable('The database is busy. Try again.');
   if (CONNECTION_CODES.test(code) || CONNECTION_MESSAGES.test(message)) {
     return unavailable('The database is unavailable. Try again shortly.');

@@ -32,7 +32,10 @@ function describeOperation(method: string, path: string, route: RouteDescription
     },
     requestBody: body && { content: body },
     responses: {
-      [successStatus(route, method)]: { description: 'Success', content: contentOf(route.response, route.produces) },
+      [successStatus(route, method)]: {
+        description: 'Success',
+        content: contentOf(route.response, route.produces),
+      },
       default: { description: 'A refusal or a failure', content: contentOf(errorBody) },
     },
   };
@@ -41,7 +44,10 @@ function describeOperation(method: string, path: string, route: RouteDescription
 export async function describeApi(): Promise<object> {
   const paths: ZodOpenApiPathsObject = {};
   for (const { method, path, handler } of await allRoutes()) {
-    paths[path] = { ...paths[path], [method.toLowerCase()]: describeOperation(method, path, handler.description) };
+    paths[path] = {
+      ...paths[path],
+      [method.toLowerCase()]: describeOperation(method, path, handler.description),
+    };
   }
   return createDocument(
     {

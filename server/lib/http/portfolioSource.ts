@@ -31,7 +31,12 @@ export function portfolioOfRow(
   place: Place = 'params',
   field = 'id',
 ): PortfolioSource {
-  return { place, field, thing, portfolioOf: (id) => sql`select ${table.portfolioId} from ${table} where ${table.id} = ${id}` };
+  return {
+    place,
+    field,
+    thing,
+    portfolioOf: (id) => sql`select ${table.portfolioId} from ${table} where ${table.id} = ${id}`,
+  };
 }
 
 /** Picks the first source that the request fills in. It runs before validation, so that the role is checked first. */

@@ -7,13 +7,21 @@ interface LicenceColumns {
   licenceExpiresOn: Day | null;
 }
 
-export function licenceOn(today: Day, { licenceSuspended, licenceExpiresOn: expiresOn }: LicenceColumns): Licence {
+export function licenceOn(
+  today: Day,
+  { licenceSuspended, licenceExpiresOn: expiresOn }: LicenceColumns,
+): Licence {
   if (licenceSuspended) return { status: 'suspended', expiresOn };
   return { status: expiresOn !== null && expiresOn < today ? 'expired' : 'active', expiresOn };
 }
 
 export function assertLicenceActive({ status, expiresOn }: Licence): void {
   if (status === 'active') return;
-  const reason = status === 'suspended' ? 'Your licence is suspended.' : `Your licence ended on ${expiresOn}.`;
-  throw new ApiError(403, LICENCE_ERROR_CODE, `${reason} Your data is kept. Ask whoever runs this server to restore it.`);
+  const reason =
+    status === 'suspended' ? 'Your licence is suspended.' : `Your licence ended on ${expiresOn}.`;
+  throw new ApiError(
+    403,
+    LICENCE_ERROR_CODE,
+    `${reason} Your data is kept. Ask whoever runs this server to restore it.`,
+  );
 }

@@ -18,7 +18,12 @@ function isWaitingFor({ email }: Person): SQL | undefined {
 
 export function listInvitations(db: Db, user: Person): Promise<Invitation[]> {
   return db
-    .select({ id: memberships.id, role: memberships.role, portfolioId: portfolios.id, portfolioName: portfolios.name })
+    .select({
+      id: memberships.id,
+      role: memberships.role,
+      portfolioId: portfolios.id,
+      portfolioName: portfolios.name,
+    })
     .from(memberships)
     .innerJoin(portfolios, eq(portfolios.id, memberships.portfolioId))
     .where(isWaitingFor(user))
@@ -37,7 +42,10 @@ export async function acceptInvitation(db: Db, user: Person, id: string): Promis
 }
 
 export async function declineInvitation(db: Db, user: Person, id: string): Promise<void> {
-  const [row] = await db.delete(memberships).where(and(eq(memberships.id, id), isWaitingFor(user))).returning();
+  const [row] = await db
+    .delete(memberships)
+    .where(and(eq(memberships.id, id), isWaitingFor(user)))
+    .returning();
   found(row, 'Invitation');
 }
 

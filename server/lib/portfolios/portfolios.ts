@@ -28,17 +28,34 @@ export async function readPortfolio(db: Db, id: string, role: Role): Promise<Por
 }
 
 /** Creates a portfolio that `user` owns. Call it in a transaction. */
-export async function createPortfolio(tx: Db, user: { id: string; email: string }, fields: CreatePortfolio): Promise<Portfolio> {
+export async function createPortfolio(
+  tx: Db,
+  user: { id: string; email: string },
+  fields: CreatePortfolio,
+): Promise<Portfolio> {
   if ((await tx.$count(portfolios, eq(portfolios.createdBy, user.id))) >= MAX_PORTFOLIOS_CREATED) {
     throw conflict(`One user can create at most ${MAX_PORTFOLIOS_CREATED} portfolios. Delete one first.`);
   }
-  const [row] = await tx.insert(portfolios).values({ ...fields, createdBy: user.id }).returning();
-  await tx.insert(memberships).values({ portfolioId: row!.id, userId: user.id, email: user.email, role: 'owner', status: 'active' });
+  const [row] = await tx
+    .insert(portfolios)
+    .values({ ...fields, createdBy: user.id })
+    .returning();
+  await tx
+    .insert(memberships)
+    .values({ portfolioId: row!.id, userId: user.id, email: user.email, role: 'owner', status: 'active' });
   return toPortfolio(row!, 'owner');
 }
 
-export async function renamePortfolio(db: Db, id: string, { name, baseVersion }: { name?: string; baseVersion?: number }): Promise<Portfolio> {
-  const [row] = await db.update(portfolios).set({ name, version: nextVersion(portfolios) }).where(eq(portfolios.id, id)).returning();
+export async function renamePortfolio(
+  db: Db,
+  id: string,
+  { name, baseVersion }: { name?: string; baseVersion?: number },
+): Promise<Portfolio> {
+  const [row] = await db
+    .update(portfolios)
+    .set({ name, version: nextVersion(portfolios) })
+    .where(eq(portfolios.id, id))
+    .returning();
   return withConflict(row && toPortfolio(row, 'owner'), baseVersion);
 }
 

@@ -12,9 +12,27 @@ import { licenceOn } from '@/lib/licence/status';
 type UserRow = typeof users.$inferSelect;
 
 export function toUser(row: UserRow): User {
-  const { id, version, authId, email, displayName, biometricEnabled, lockTimeoutMin, stealthDefault, timezone } = row;
+  const {
+    id,
+    version,
+    authId,
+    email,
+    displayName,
+    biometricEnabled,
+    lockTimeoutMin,
+    stealthDefault,
+    timezone,
+  } = row;
   return {
-    id, version, authId, email, displayName, biometricEnabled, lockTimeoutMin, stealthDefault, timezone,
+    id,
+    version,
+    authId,
+    email,
+    displayName,
+    biometricEnabled,
+    lockTimeoutMin,
+    stealthDefault,
+    timezone,
     hasPassword: row.passwordHash !== null,
     licence: licenceOn(dayInZone(new Date(), timezone), row),
   };
@@ -46,6 +64,10 @@ export async function ensureUser(db: Db, email: string, deviceTimeZone?: string)
 }
 
 export async function updateUser(db: Db, id: string, { baseVersion, ...changes }: UpdateMe): Promise<User> {
-  const [row] = await db.update(users).set({ ...changes, version: nextVersion(users) }).where(eq(users.id, id)).returning();
+  const [row] = await db
+    .update(users)
+    .set({ ...changes, version: nextVersion(users) })
+    .where(eq(users.id, id))
+    .returning();
   return withConflict(row && toUser(row), baseVersion);
 }
