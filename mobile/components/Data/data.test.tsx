@@ -1,0 +1,170 @@
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { createFamily, currentPath, renderApp, setAirplaneMode, type Family } from '@/testing/app';
+
+// The handler is not awaited, since it may be waiting for the answer to a question.
+async function press(name: string | RegExp, role = 'button'): Promise<void> {
+  const target = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(target));
+}
+const choose = (name: string | RegExp) => press(name, 'radio');
+const type = async (label: string, text: string) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
+const saveAndLeave = async (path: string) => {
+  await press('Save');
+  await waitFor(() => expect(currentPath()).toBe(path));
+};
+
+async function familyWithAHouse(): Promise<Family & { accountId: string; houseId: string }> {
+  const family = await createFamily();
+  const { api, portfolio } = family;
+  const account = await api.post('/accounts', {
+    portfolioId: portfolio.id,
+    name: 'Properties',
+    currency: 'USD',
+    advisor: 'Northgate',
+  });
+  const firstValue = { asOf: '2025-01-31', marketValue: '512345' };
+  const house = await api.post('/holdings', {
+    accountId: account.id,
+    name: 'House',
+    assetClass: 'real_estate',
+    alreadyOwned: true,
+    firstValue,
+  });
+  return { ...family, accountId: account.id, houseId: house.id };
+}
+
+test('a second value on a day asks first, and the keypad has a minus', async () => {
+  const family = await familyWithAHouse();
+  await renderApp(`/data/valuation?holdingId=${family.houseId}&date=2025-01-31`, family);
+  await type('Value', '520 000,50');
+  expect(screen.getByText('Read as $520,000.50')).toBeTruthy();
+  expect(screen.getByLabelText('Value').props.keyboardType).toBe(
+    Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+  );
+  expect(screen.getByRole('button', { name: 'As of: 31 Jan 2025' })).toBeTruthy();
+  await press('Save');
+  await screen.findByText(/There is already a value of “House” on 31 Jan 2025/);
+  await press('Replace');
+  await waitFor(() => expect(currentPath()).toBe('/data/holdings'));
+  expect(await family.api.list(`/valuations?holdingId=${family.houseId}`)).toMatchObject([
+    { marketValue: '520000.50' },
+  ]);
+});
+
+test('a house sold at its value asks where the money went, and returns 0.00%', async () => {
+  const family = await familyWithAHouse();
+  await renderApp(`/data/close-holding?id=${family.houseId}`, family);
+  await type('Amount received', '512,345');
+  await press('Save');
+  await screen.findByText(/not taken for a gain or a loss/);
+  await choose('Outside this portfolio');
+  await saveAndLeave('/data/holdings');
+  await screen.findByText('Closed');
+  const report = await family.api.get<{ periods: { total: object }[] }>(
+    `/reports/performance?portfolioId=${family.portfolio.id}`,
+  );
+  expect(report.periods.at(-1)?.total).toMatchObject({ gain: '0.00', return: '0.000000' });
+});
+
+test('a flow after the latest value is pointed out, and one tap records the new value with it', async () => {
+  const family = await familyWithAHouse();
+  await renderApp(`/data/transaction?holdingId=${family.houseId}`, family);
+  await choose('Contribution');
+  await type('Amount', '30000');
+  await screen.findByText('Waits for a value of House');
+  await press('Add the value');
+  await type('New value of House', '542345');
+  await waitFor(() => expect(screen.queryAllByTestId('counting-note').length).toBe(0));
+  await saveAndLeave('/data/transactions');
+  await screen.findByText('+$30,000.00');
+  expect(await family.api.get(`/holdings/${family.houseId}`)).toMatchObject({ latestValue: '542345.00' });
+});
+
+test('a renamed advisor keeps its view, and deleting the account names that view and what else goes', async () => {
+  const family = await familyWithAHouse();
+  const { api, portfolio, accountId, houseId } = family;
+  const filters = { advisor: { in: ['Northgate'] }, holding: { in: [houseId] } };
+  await api.post('/views', {
+    portfolioId: portfolio.id,
+    name: 'Bricks',
+    widgetType: 'net_worth',
+    period: 'month',
+    currency: 'USD',
+    filters,
+  });
+  await renderApp('/data/accounts', family);
+  await press(/Properties/);
+  await press('Edit account');
+  await type('Advisor', 'Southgate');
+  await choose('Rename everywhere');
+  await saveAndLeave('/data/account');
+  expect(await api.list(`/views?portfolioId=${portfolio.id}`)).toMatchObject([
+    { filters: { advisor: { in: ['Southgate'] } } },
+  ]);
+
+  await screen.findByText(/advised by Southgate/);
+  await press('Delete account');
+  await screen.findByText(/its 1 holding and 1 valuation\.\s+Your view “Bricks”/);
+  await press('Delete');
+  await screen.findByText('No accounts yet');
+  await waitFor(async () => expect((await api.request('GET', `/accounts/${accountId}`)).status).toBe(404));
+});
+
+test('a grouping made offline is listed as waiting, and is sent on reconnecting', async () => {
+  const family = await familyWithAHouse();
+  await renderApp('/data/groupings', family);
+  await press('Add a grouping');
+  await press('Choose holdings');
+  await press(/^House/, 'checkbox');
+  await press('Done');
+  await setAirplaneMode(true);
+  await type('Name', 'Europe');
+  await saveAndLeave('/data/groupings');
+  await screen.findByLabelText('Waiting to sync');
+  await setAirplaneMode(false);
+  await waitFor(() => expect(screen.queryAllByLabelText('Waiting to sync').length).toBe(0));
+  expect(await family.api.list(`/groupings?portfolioId=${family.portfolio.id}`)).toMatchObject([
+    { name: 'Europe', holdingIds: [family.houseId] },
+  ]);
+});
+
+test('Stealth masks a stored amount and its note in the form, and an edit keeps both', async () => {
+  const family = await familyWithAHouse();
+  const { api, accountId } = family;
+  const rent = await api.post('/transactions', {
+    accountId,
+    date: '2025-02-03',
+    kind: 'income',
+    amount: '7654.32',
+    note: 'Rent 7654.32',
+  });
+  await api.put('/me', { stealthDefault: true });
+  await renderApp(`/data/transaction?id=${rent.id}`, family);
+  expect((await screen.findByLabelText('Amount')).props).toMatchObject({
+    value: '',
+    placeholder: '•••••',
+    secureTextEntry: true,
+  });
+  expect(screen.queryByText(/7,?654/)).toBeNull();
+  expect(screen.queryByDisplayValue(/7,?654/)).toBeNull();
+  await type('Category', 'Rent');
+  await saveAndLeave('/data/transactions');
+  expect(await api.get(`/transactions/${rent.id}`)).toMatchObject({
+    category: 'Rent',
+    amount: '7654.32',
+    note: 'Rent 7654.32',
+  });
+});
+
+test('exporting under Stealth asks first, and files are disabled offline', async () => {
+  const family = await createFamily();
+  await family.api.put('/me', { stealthDefault: true });
+  await renderApp('/data/files', family);
+  await press('Export valuations');
+  await screen.findByText('Export with amounts?');
+  await press('Cancel');
+  await setAirplaneMode(true);
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Choose a file' })).toBeDisabled());
+});
