@@ -12,6 +12,8 @@ const PIECES = 4;
 const LARGEST = 2n ** 126n;
 const SMALLEST = -LARGEST;
 const FULL_WIDTH = FIRST_PIECE + AMOUNTS.length * PIECES;
+/** In place of `firstValuedOn`, for a member with nothing to add. Most streams have nothing in a month. */
+const NO_ROW = NEVER + 1;
 /** A currency's code, read as a number in this base, stands for it. */
 const CODE_BASE = 36;
 
@@ -72,7 +74,7 @@ export function tableOf(rows: Rows): Table {
   numbers.set(rates, rows.length * width);
   plain.forEach((row, index) => {
     const at = index * width;
-    numbers[at] = row?.firstValuedOn ?? NEVER;
+    numbers[at] = row?.firstValuedOn ?? NO_ROW;
     if (!row) return;
     numbers[at + 1] = row.measured;
     numbers[at + 2] = row.count;
@@ -101,7 +103,7 @@ export class Adder {
     const { sums } = this;
     for (let index = 0, from = 0; index < cellOf.length; index += 1, from += width) {
       const to = cellOf[index]! * FULL_WIDTH;
-      if (to < 0) continue;
+      if (to < 0 || numbers[from] === NO_ROW) continue;
       if (numbers[from]! < sums[to]!) sums[to] = numbers[from]!;
       for (let place = 1; place < width; place += 1) sums[to + place]! += numbers[from + place]!;
     }

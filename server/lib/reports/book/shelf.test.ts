@@ -132,7 +132,9 @@ describe('a book in memory', () => {
 
   it("reads signed-in members' books ahead at a start", async () => {
     const shelf = createShelf(db);
-    await warmBooks({ ...api.runtime, shelf });
+    const home = vi.fn();
+    await warmBooks({ ...api.runtime, shelf }, home);
+    expect(home).toHaveBeenCalledWith(expect.objectContaining({ portfolioId }));
     const queries = vi.spyOn(db, 'execute');
     await current(shelf);
     expect(queries).toHaveBeenCalledTimes(1);
