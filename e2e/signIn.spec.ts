@@ -100,8 +100,10 @@ test('an invitation is accepted in the picker; a 401 that a refresh cannot mend 
   await button(page, /^S?\s*Smith Family/).tap();
   await expect(page.getByTestId('headline')).toHaveText(NET_WORTH);
 
+  // Closed first, or a request still under way would end the session before the launch does.
+  await page.goto('about:blank');
   network.fail(401);
-  await page.reload();
+  await page.goto('/app/home');
   await expect(page.getByText('Your session has ended. Sign in again.')).toBeVisible();
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))

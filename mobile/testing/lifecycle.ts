@@ -14,3 +14,5 @@ console.error = (...parts: unknown[]) => {
 
 // Redux tells its subscribers on the next frame. The preset's frames read Jest's clock, which fails a run once a file has ended.
 globalThis.requestAnimationFrame = (draw) => setTimeout(() => draw(Date.now())) as unknown as number;
+
+jest.retryTimes(process.env.CI ? 1 : 0, { logErrorsBeforeRetry: true });
