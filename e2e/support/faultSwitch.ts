@@ -23,6 +23,8 @@ export interface FaultScope {
   method?: string;
   /** The start of the path. Without it, the fault hits every route but the app's own files. */
   path?: string;
+  /** Part of the query string, such as `owner=others`. */
+  query?: string;
   times?: number;
 }
 
@@ -68,12 +70,13 @@ export async function openFaultSwitch(): Promise<FaultSwitch> {
   let held: (() => void)[] = [];
 
   const server = createServer({ maxHeaderSize: 128 * 1024 }, (request, response) => {
-    const path = request.url?.split('?')[0] ?? '/';
+    const [path = '/', query = ''] = request.url?.split('?') ?? [];
     const isApi = !/^\/(app(\/|$)|favicon|$)/.test(path);
     if (isApi) requests.push(`${request.method} ${path}`);
     const rule = rules.findLast(
       (each) =>
         each.times > 0 &&
+        query.includes(each.query ?? '') &&
         (each.method ?? request.method) === request.method &&
         (each.path ? path.startsWith(each.path) : isApi || each.fault === 'offline'),
     );

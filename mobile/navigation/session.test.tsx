@@ -93,6 +93,21 @@ describe('signing in', () => {
   });
 });
 
+test('a declined invitation leaves the picker, and gives no access', async () => {
+  const [owner, invited] = [await createFamily(), await createFamily()];
+  const { id: portfolioId } = await owner.api.post('/portfolios', {
+    name: 'Abbott Trust',
+    baseCurrency: 'EUR',
+  });
+  await owner.api.post('/members', { portfolioId, email: invited.email, role: 'viewer' });
+  await renderApp('/portfolios', invited);
+
+  await press('Decline Abbott Trust');
+  await waitFor(() => expect(screen.queryAllByText('Abbott Trust')).toHaveLength(0));
+  expect(await invited.api.list('/invitations')).toEqual([]);
+  expect(await invited.api.list('/portfolios')).toMatchObject([{ id: invited.portfolio.id }]);
+});
+
 describe('the device cache', () => {
   test('a later launch paints Home before any answer, and a return or a reconnect refreshes it', async () => {
     const { api, portfolio } = await renderApp('/home', await wealthyFamily());

@@ -241,6 +241,26 @@ it('recategorises from the transaction form, asks for a re-link, and unlinks del
   );
 });
 
+it('says on Home and in Widget detail that a view rests on a stale link', async () => {
+  const family = await createFamily();
+  const { api, portfolio } = family;
+  const { id } = await link(family, 'attention');
+  await api.post(`/links/${id}/sync`);
+  const view = await api.post('/views', {
+    portfolioId: portfolio.id,
+    name: 'Everything',
+    widgetType: 'net_worth',
+    bookmarked: true,
+  });
+
+  await renderApp('/home', family);
+  await screen.findByText('Link out of date');
+  await launchApp(`/widget/${view.id}`);
+  await screen.findByText(/^The link to .+ is not up to date\. Its figures are as of /);
+  await press('Check');
+  await waitFor(() => expect(currentPath()).toBe('/data/accounts'));
+});
+
 it('names only the bank that needs a sign-in, gives a viewer no controls, and disables them offline', async () => {
   const family = await createFamily();
   const { id } = await link(family, 'attention');

@@ -2,10 +2,12 @@ import type { View as SavedView } from '@family-office/core/schemas/views';
 import { dimensionNoun } from '@family-office/core/views/labels';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Banner } from '@/components/Kit/Banner';
 import { Button } from '@/components/Kit/Button';
 import { IconButton } from '@/components/Kit/IconButton';
 import { Row } from '@/components/Kit/Row';
 import { SectionLabel } from '@/components/Kit/SectionLabel';
+import { errorMessage } from '@/lib/api/errors';
 import { widgetAppearance } from '@/lib/appearance';
 import type { ViewCommands } from '@/lib/hooks/useViewCommands';
 import { colors } from '@/lib/theme';
@@ -13,18 +15,27 @@ import { styles } from './style';
 
 const BATCH = 20;
 
-export function OthersViews({
-  views,
-  commands,
-}: {
+interface OthersViewsProps {
   views: SavedView[];
+  error: unknown;
+  onRetry: () => void;
   commands: ViewCommands;
-}): ReactElement | null {
+}
+
+export function OthersViews({ views, error, onRetry, commands }: OthersViewsProps): ReactElement | null {
   const [shown, setShown] = useState(BATCH);
-  if (views.length === 0) return null;
+  if (views.length === 0 && !error) return null;
   return (
     <View style={styles.others}>
       <SectionLabel>From other members</SectionLabel>
+      {error ? (
+        <Banner
+          tone="loss"
+          title="Couldn't load their views"
+          message={errorMessage(error)}
+          action={{ label: 'Try again', onPress: onRetry }}
+        />
+      ) : null}
       {views.slice(0, shown).map((view) => {
         const { label, icon, color } = widgetAppearance[view.widgetType];
         const summary = [label, view.groupBy && `by ${dimensionNoun(view.groupBy)}`, view.ownerName]

@@ -89,7 +89,7 @@ export function ViewsScreen(): ReactElement {
           Swipe right to bookmark, left to copy or delete. Hold and drag to reorder.
         </Text>
       )}
-      <OthersViews views={others} commands={commands} />
+      <OthersViews views={others} error={list.othersError} onRetry={list.refetch} commands={commands} />
     </>
   );
 

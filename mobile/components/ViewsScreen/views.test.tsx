@@ -18,7 +18,7 @@ import {
 const user = userEvent.setup();
 
 const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  void fireEvent.press(await screen.findByRole(role, { name }));
 const listed = () =>
   screen.queryAllByTestId('view-row').map((row) => String(row.props.accessibilityLabel).split(', ')[0]);
 const expectListed = (names: string[]) => waitFor(() => expect(listed()).toEqual(names));
@@ -87,6 +87,15 @@ describe('the Views list', () => {
 
     await press('Regroup');
     await expectListed(['Trusts', 'Worth', 'Trusts (copy)', 'Zürich']);
+    await press('Undo');
+    await expectListed(['Trusts', 'Worth', 'Zürich', 'Trusts (copy)']);
+    await expectSaved(
+      family,
+      ['Trusts', 'Worth', 'Zürich', 'Trusts (copy)'].map((name) => ({ name })),
+    );
+
+    await press('Regroup');
+    await expectListed(['Trusts', 'Worth', 'Trusts (copy)', 'Zürich']);
     await press('More for Zürich');
     await press('Move to top');
     await expectSaved(family, [
@@ -147,6 +156,51 @@ describe('the Views list', () => {
     fireEvent.changeText(screen.getByLabelText('Search views'), 'nothing like it');
     expect(screen.getByText('No views match')).toBeOnTheScreen();
   });
+
+  test("when other members' views fail to load, the section says so and offers a retry", async () => {
+    const family = await createFamily();
+    const editor = {
+      ...(await addMember(family, family.portfolio.id, 'editor')),
+      portfolio: family.portfolio,
+    };
+    await addView(family, 'Mine', 'cash');
+    await addView(editor, 'Theirs', 'cash');
+    network.fail(500, { path: '/views', query: 'owner=others' });
+    await renderApp('/views', family);
+    await screen.findByText("Couldn't load their views");
+    expect(screen.getByText('Something went wrong on the server.')).toBeOnTheScreen();
+    await expectListed(['Mine']);
+
+    network.restore();
+    await press('Try again');
+    await screen.findByText('Theirs');
+    expect(screen.queryByText("Couldn't load their views")).toBeNull();
+  });
+});
+
+test("deleting an account names the caller's views that it affects, or says that they have not loaded", async () => {
+  const { family, alpine, harbor } = await familyWithAccounts();
+  const editor = { ...(await addMember(family, family.portfolio.id, 'editor')), portfolio: family.portfolio };
+  const [fund] = await family.api.list(`/holdings?portfolioId=${family.portfolio.id}&accountId=${alpine}`);
+  await addView(family, 'Alpine alone', 'net_worth', { filters: { account: { in: [alpine] } } });
+  await addView(family, 'Without the fund', 'net_worth', { filters: { holding: { notIn: [fund?.id] } } });
+  await addView(family, 'Harbor alone', 'net_worth', { filters: { account: { in: [harbor] } } });
+  await addView(editor, 'Theirs', 'net_worth', { filters: { account: { in: [alpine] } } });
+
+  network.fail(500, { path: '/views' });
+  await renderApp(`/data/account?id=${alpine}`, family);
+  await press('Delete account');
+  await screen.findByText(/Your views have not loaded/);
+
+  network.restore();
+  await launchApp('/views');
+  await expectListed(['Alpine alone', 'Without the fund', 'Harbor alone']);
+  await act(async () => router.push(`/data/account?id=${alpine}`));
+  await screen.findByText('Alpine fund');
+  await press('Delete account');
+  await screen.findByText(
+    /Your views “Alpine alone” and “Without the fund” name it, and will say that it is gone\.$/,
+  );
 });
 
 describe('the view editor', () => {

@@ -1,3 +1,4 @@
+import type { DrillTransaction } from '@family-office/core/schemas/drillDowns';
 import type { Home } from '@family-office/core/schemas/home';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
@@ -97,6 +98,32 @@ test('Widget detail selects a period, shares its picture and drills down to valu
     '$110,000.00',
     '$100,000.00',
   ]);
+});
+
+test('the breakdown shows more groups on request, and a drill-down reads past its first page', async () => {
+  const family = await createFamily();
+  const ledger = ledgerOf(family.api, family.portfolio.id);
+  const account = await ledger.account('Bank');
+  const amounts = Array.from({ length: 51 }, (_, index) => index + 1);
+  for (const amount of amounts)
+    await ledger.transaction(account, last.middle, 'income', amount, { category: `Source ${amount % 12}` });
+  await renderApp(`/widget/${await ledger.view('Earnings', 'income', { groupBy: 'category' })}`, family);
+
+  fireEvent.press(await screen.findByLabelText(new RegExp(`^${last.name}: `)));
+  const groups = () => within(screen.getByTestId('breakdown')).getAllByText(/^Source \d+$/);
+  const showMore = await screen.findByText('Show more (2)');
+  expect(groups()).toHaveLength(10);
+  fireEvent.press(showMore);
+  expect(groups()).toHaveLength(12);
+  expect(screen.queryByText(/^Show more/)).toBeNull();
+
+  await pressRow('Total');
+  // The list mounts only the rows in sight, so its data is read instead.
+  const listed = (): number[] =>
+    screen.getByTestId('drill-list').props.data.map(({ value }: DrillTransaction) => Number(value));
+  await waitFor(() => expect(listed()).toHaveLength(50));
+  fireEvent(screen.getByTestId('drill-list'), 'endReached');
+  await waitFor(() => expect(listed().sort((one, other) => one - other)).toEqual(amounts));
 });
 
 test('shared files are removed from the cache, and nothing else is', () => {

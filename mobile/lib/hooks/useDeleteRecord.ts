@@ -15,17 +15,24 @@ interface Deletion {
   target?: DeleteTarget;
 }
 
+const VIEWS_UNKNOWN = 'Your views have not loaded. Any that name it will say that it is gone.';
+
 /** Asks, then deletes. Answers whether the user agreed. */
 export function useDeleteRecord(collection: Collection): (deletion: Deletion) => Promise<boolean> {
   const confirm = useConfirm();
   const write = useWrite();
-  const { views } = useViews();
+  const { views, isLoaded } = useViews();
 
-  return async ({ id, name, loss, target = {} }) => {
-    const affected = viewsAffectedBy(views, target).map((view) => view.name);
+  return async ({ id, name, loss, target }) => {
+    const affected = viewsAffectedBy(views, target ?? {}).map((view) => view.name);
+    const paragraphs = [
+      loss,
+      affected.length > 0 && affectedViewsText(affected),
+      target && !isLoaded && VIEWS_UNKNOWN,
+    ];
     const agreed = await confirm({
       title: `Delete ${name}?`,
-      message: affected.length > 0 ? `${loss}\n\n${affectedViewsText(affected)}` : loss,
+      message: paragraphs.filter(Boolean).join('\n\n'),
       confirmLabel: 'Delete',
       destructive: true,
     });

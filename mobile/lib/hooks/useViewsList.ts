@@ -12,6 +12,8 @@ interface ViewsList {
   views: ListedView[];
   entries: ListEntry[];
   others: View[];
+  /** Why some or all of the other members' views are missing. */
+  othersError: unknown;
   isLoaded: boolean;
   error: unknown;
   refetch: () => void;
@@ -51,6 +53,8 @@ export function useViewsList(): ViewsList {
     views,
     entries,
     others: useMemo(() => searchViews(others.views, search ?? ''), [others.views, search]),
+    // Until the user's own views load, their error stands for both.
+    othersError: isLoaded && !others.isLoaded ? others.error : undefined,
     isLoaded,
     error,
     refetch: () => void Promise.all([refetch(), others.refetch()]),

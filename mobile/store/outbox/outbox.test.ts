@@ -1,6 +1,8 @@
 import type { Account } from '@family-office/core/schemas/accounts';
 import type { Page } from '@family-office/core/schemas/common';
+import { LICENCE_ERROR_CODE } from '@family-office/core/schemas/me';
 import { waitFor } from '@testing-library/react-native';
+import axios from 'axios';
 import { readTokens } from '@/lib/api/tokens';
 import { newId } from '@/lib/device/ids';
 import { showToast } from '@/lib/toast';
@@ -9,9 +11,10 @@ import { api } from '@/store/api';
 import { chooseAnswers, MAX_ANSWER_BYTES, MAX_ANSWERS } from '@/store/cache/budget';
 import type { CachedAnswer } from '@/store/cache/actions';
 import { connectionLost } from '@/store/connection';
+import { portfoliosApi } from '@/store/endpoints/portfolios';
 import { restoreSession, signIn, signOut } from '@/store/session/lifecycle';
 import { probeServer } from '@/store/sync';
-import { createFamily, network, storeSession, type Family } from '@/testing/app';
+import { addMember, createFamily, network, storeSession, type Family } from '@/testing/app';
 import { device } from '@/testing/device';
 import type { Edit, QueuedEdit } from './edit';
 import { applyEdit, type Pending } from './overlay';
@@ -144,6 +147,68 @@ test('a 500 is retried three times, and the edit then stays queued ahead of late
   await store.dispatch(sendEdits());
   expect(await onServer()).toHaveLength(2);
   await settled();
+});
+
+test('a timeout is retried three times with backoff, and the edit then stays queued', async () => {
+  goOffline();
+  await store.dispatch(write(creation('Slow')));
+  network.fail('hang');
+  const { request } = axios;
+  const attempts = jest
+    .spyOn(axios, 'request')
+    .mockImplementation((config) => request({ ...config, timeout: 50 }));
+  const timers = jest.spyOn(globalThis, 'setTimeout');
+  await store.dispatch(sendEdits());
+  const keys = attempts.mock.calls.map(([{ headers }]) => headers?.['Idempotency-Key']);
+  const delays = timers.mock.calls.map(([, delay]) => delay);
+  attempts.mockRestore();
+  timers.mockRestore();
+
+  expect(keys).toEqual(Array(4).fill(store.getState().outbox.edits[0]?.key));
+  expect(delays).toEqual(expect.arrayContaining([500, 1_000, 2_000]));
+  expect(shownNames()).toEqual(['Slow*']);
+  expect(toasts()).toEqual([]);
+
+  await reconnect();
+  await settled();
+  expect(await onServer()).toMatchObject([{ name: 'Slow' }]);
+});
+
+test("a removed member's queued edits are dropped, with a notice that counts them", async () => {
+  const { portfolio } = family;
+  const member = await addMember(family, portfolio.id, 'editor');
+  await storeSession({ ...member, portfolio });
+  await launch();
+  network.fail('offline', { path: '/accounts' });
+  for (const name of ['First', 'Second']) await store.dispatch(write(creation(name)));
+  expect(storedKeys('.outbox.')).toHaveLength(2);
+
+  const members = await family.api.list(`/members?portfolioId=${portfolio.id}`);
+  await family.api.delete(`/members/${members.find(({ email }) => email === member.email)?.id}`);
+  await store.dispatch(portfoliosApi.endpoints.getPortfolios.initiate());
+  await settled();
+  await waitFor(() => expect(storedKeys('.outbox.')).toEqual([]));
+  expect(store.getState().session.notice).toBe(
+    'You no longer have access to “Smith Family”. 2 unsent changes could not be saved.',
+  );
+  expect(await onServer()).toEqual([]);
+});
+
+test('queued edits outlast a licence refusal and a restart, and are sent when the licence returns', async () => {
+  network.fail(
+    { status: 403, code: LICENCE_ERROR_CODE, message: 'Your licence is suspended.' },
+    { path: '/accounts' },
+  );
+  expect(await store.dispatch(write(creation('Patient')))).toEqual({ status: 'queued' });
+  await waitFor(() => expect(store.getState().session.profile?.portfolio).toBeNull());
+  expect(toasts()).toEqual([]);
+
+  await launch();
+  expect(selectUnsentCount(store.getState())).toBe(1);
+  network.restore();
+  await store.dispatch(sendEdits());
+  await settled();
+  expect(await onServer()).toMatchObject([{ name: 'Patient' }]);
 });
 
 test('a refusal is undone with a toast and blocks nothing, and a conflict is won with a toast', async () => {
