@@ -33,9 +33,10 @@ async function newAmong(
 ): Promise<NewEntry[]> {
   const rows: NewEntry[] = [];
   const inFile = new Tally();
-  await forEachPolitely(entries, (row) => {
-    rows.push({ ...row, fileFingerprint: fingerprintOf(row.entry) });
-    inFile.add(rows.at(-1)!.fileFingerprint);
+  await forEachPolitely(entries, ({ entry, movement }) => {
+    const fileFingerprint = fingerprintOf(entry);
+    rows.push({ entry, movement, fileFingerprint });
+    inFile.add(fileFingerprint);
   });
 
   const stored = new Tally();
@@ -71,7 +72,7 @@ export const transactionImporter: Importer = {
       const sides = movement ? [] : tradeMoney.sidesOf(entry);
       const transferId = sides.length > 0 ? randomUUID() : (movementIds.get(movement) ?? null);
       const category = sides.length > 1 ? TRANSFER_CATEGORY : entry.category;
-      add.push({ ...entry, portfolioId, transferId, fileFingerprint });
+      add.push({ portfolioId, transferId, fileFingerprint, ...entry });
       add.push(
         ...sides.map((side) => ({
           ...entry,
