@@ -13,6 +13,6 @@ export function currentMoment(): Moment {
 export function mustLock(left: Moment, returned: Moment, timeoutMin: number): boolean {
   const wall = returned.wall - left.wall;
   const monotonic = returned.monotonic - left.monotonic;
-  const clockWasSetBack = wall < monotonic - CLOCK_DRIFT_MS;
-  return clockWasSetBack || Math.max(wall, monotonic) >= timeoutMin * 60_000;
+  // A short sleep looks the same as a long one with the clock set back, so any disagreement locks.
+  return Math.abs(wall - monotonic) > CLOCK_DRIFT_MS || Math.max(wall, monotonic) >= timeoutMin * 60_000;
 }

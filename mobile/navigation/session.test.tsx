@@ -44,6 +44,9 @@ async function stayAway(wallClockMs: number): Promise<void> {
   await setAppState('background');
   const now = Date.now;
   jest.spyOn(Date, 'now').mockImplementation(() => now() + wallClockMs);
+  // Never turned back, since React schedules its work by this clock.
+  const monotonic = performance.now.bind(performance);
+  performance.now = () => monotonic() + Math.max(0, wallClockMs);
   await setAppState('active');
   jest.mocked(Date.now).mockRestore();
 }
@@ -266,6 +269,7 @@ describe('the lock', () => {
     ['while the phone slept', 60 * MINUTE, 1_000, true],
     ['with the clock set back to hide the time away', 1_000, 60 * MINUTE, true],
     ['with the clock set back to hide part of a sleep', 10_000, 30_000, true],
+    ['with the clock set back to just after leaving, following a long sleep', 40_000, 20_000, true],
   ])('a return %s', (_case, wall, monotonic, locks) => {
     expect(mustLock({ wall: 0, monotonic: 0 }, { wall, monotonic }, 1)).toBe(locks);
   });

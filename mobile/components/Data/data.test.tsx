@@ -112,6 +112,33 @@ test('a renamed advisor keeps its view, and deleting the account names that view
   await waitFor(async () => expect((await api.request('GET', `/accounts/${accountId}`)).status).toBe(404));
 });
 
+test('a holding bought with money from another account records both sides, and is no gain', async () => {
+  const family = await familyWithAHouse();
+  const { api, portfolio, accountId } = family;
+  await api.post('/accounts', { portfolioId: portfolio.id, name: 'Harbor', currency: 'USD' });
+  await renderApp(`/data/holding?accountId=${accountId}`, family);
+  await type('Name', 'Barn');
+  await choose('Real estate');
+  await choose(/^Bought in this account/);
+  await type('Price paid', '70,000');
+  await type('Value', '70,000');
+  await choose(/^Another account/);
+  await press(/^From account/);
+  await choose(/^Harbor/);
+  await press('Save');
+
+  await waitFor(async () => {
+    const rows = await api.list(`/transactions?portfolioId=${portfolio.id}`);
+    expect(rows.map((row) => `${row.accountName} ${row.kind} ${row.amount}`).sort()).toEqual([
+      'Harbor withdrawal 70000.00',
+      'Properties buy 70000.00',
+      'Properties contribution 70000.00',
+    ]);
+  });
+  const { periods } = await api.get(`/reports/performance?portfolioId=${portfolio.id}`);
+  expect(periods[11].total.gain).toBe('0.00');
+});
+
 test('a grouping made offline is listed as waiting, and is sent on reconnecting', async () => {
   const family = await familyWithAHouse();
   await renderApp('/data/groupings', family);
