@@ -1,8 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { migrationsFolder } from '@/lib/paths';
 import type { Database, Db } from './client';
 import { toStatement } from './prepared';
 
@@ -20,7 +18,7 @@ async function withConnection<Result>(
   }
 }
 
-/** Connects to PostgreSQL and migrates it. */
+/** Fails at once if PostgreSQL cannot be reached. */
 export async function openPostgres(connectionString: string): Promise<Database> {
   const pool = new pg.Pool({
     connectionString,
@@ -37,15 +35,9 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   db.transaction = (work, config) =>
     withConnection(pool, (client) => drizzle({ client }).transaction(work, config));
 
-  const inTurn: Database['inTurn'] = (work) =>
-    db.transaction(async (tx) => {
-      await tx.execute(sql`select pg_advisory_xact_lock(${SET_UP_LOCK})`);
-      return work();
-    });
-  await inTurn(() => migrate(drizzle({ client: pool }), { migrationsFolder }));
+  await pool.query('select');
 
   return {
-    inTurn,
     db: db as unknown as Db,
     isEmbedded: false,
     async query<Row>(text: string, values?: unknown[]) {
@@ -54,6 +46,11 @@ export async function openPostgres(connectionString: string): Promise<Database> 
       return { rows, rowCount: rows.length || (results.at(-1)?.rowCount ?? 0) };
     },
     queryPrepared: async (query) => (await pool.query(toStatement(query))).rows,
+    inTurn: (work) =>
+      db.transaction(async (tx) => {
+        await tx.execute(sql`select pg_advisory_xact_lock(${SET_UP_LOCK})`);
+        return work();
+      }),
     close: () => pool.end(),
   };
 }

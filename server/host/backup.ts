@@ -5,6 +5,7 @@ import { createGzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import type { Db } from '@/db/client';
 import { schemaFingerprint } from '@/db/fingerprint';
+import { schemaVersion } from '@/db/migrate';
 import { BACKUP_FORMAT, keyFingerprint, tablesInOrder, type BackupHeader } from './backupFormat';
 import type { Storage } from './storage';
 
@@ -26,11 +27,16 @@ async function* backupLines(tx: Db, header: BackupHeader): AsyncGenerator<string
 }
 
 /** Writes every table as of one moment. The file appears only once it is whole. */
-export async function writeBackup({ database, settings, secretKey }: Storage, file: string): Promise<string> {
+export async function writeBackup(
+  { database, settings, secretKey }: Omit<Storage, 'close'>,
+  file: string,
+): Promise<string> {
   if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
+  const version = await schemaVersion(database.db);
+  if (version === 0) throw new Error('The database is empty: no server has used it yet.');
   const header: BackupHeader = {
     format: BACKUP_FORMAT,
-    schema: schemaFingerprint(),
+    schema: schemaFingerprint(version),
     key: keyFingerprint(secretKey),
     generatedKey: settings.SECRET_KEY ? undefined : secretKey,
   };

@@ -7,7 +7,8 @@ import { createSecrets } from '@/lib/secrets';
  * A backup is gzipped text that either database can read: a line of JSON, then lines of a table's name and an array
  * of its rows. Only PostgreSQL parses the rows, so no amount passes through a floating-point number.
  */
-export const BACKUP_FORMAT = 'family-office-backup-1';
+export const BACKUP_FAMILY = 'family-office-backup';
+export const BACKUP_FORMAT = `${BACKUP_FAMILY}-1`;
 
 export const backupHeaderSchema = z.object({
   format: z.literal(BACKUP_FORMAT),

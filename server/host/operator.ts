@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import type { Socket } from 'node:net';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
+import { migrate } from '@/db/migrate';
 import { rootCause } from '@/lib/http/errors';
 import { changeLicence, type LicenceChange } from '@/lib/licence/change';
 import type { Settings } from '@/lib/settings';
@@ -15,10 +16,11 @@ export type OperatorTask = { name: 'licence'; change: LicenceChange } | { name: 
 
 type Outcome = { message: string } | { failure: string };
 
-function perform(storage: Storage, task: OperatorTask): Promise<string> {
-  return task.name === 'licence'
-    ? changeLicence(storage.database.db, task.change)
-    : writeBackup(storage, task.file);
+async function perform(storage: Storage, task: OperatorTask): Promise<string> {
+  // A backup leaves the database at its version, so that it can be made ahead of an upgrade.
+  if (task.name === 'backup') return writeBackup(storage, task.file);
+  await migrate(storage.database);
+  return changeLicence(storage.database.db, task.change);
 }
 
 /** Only one process may open the embedded database, so the server takes tasks on the socket that is its lock. */

@@ -6,6 +6,7 @@ import pg from 'pg';
 import type { Database } from '@/db/client';
 import { openEmbedded } from '@/db/embedded';
 import { schemaFingerprint } from '@/db/fingerprint';
+import { migrate } from '@/db/migrate';
 import { openPostgres } from '@/db/postgres';
 import { serverFolder } from '@/lib/paths';
 
@@ -16,6 +17,7 @@ async function openFromTemplate(): Promise<Database> {
   if (existsSync(template)) return openEmbedded({ loadDataDir: new Blob([await readFile(template)]) });
 
   const database = await openEmbedded();
+  await migrate(database);
   const draft = join(folder, randomUUID());
   await mkdir(folder, { recursive: true });
   await writeFile(draft, (await database.client.dumpDataDir('none')).stream());
@@ -44,5 +46,6 @@ export async function openTestDatabase(): Promise<Database> {
   if (!process.env.TEST_DATABASE_URL) return openFromTemplate();
   const { url, drop } = await createPostgresDatabase(process.env.TEST_DATABASE_URL);
   const database = await openPostgres(url);
+  await migrate(database);
   return { ...database, close: () => database.close().then(drop) };
 }
