@@ -1,6 +1,7 @@
 import { Redirect, Stack } from 'expo-router';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { ScreenNoticeContext } from '@/components/Kit/Screen';
+import { ImportNotice } from '@/components/Session/ImportNotice';
 import { OfflineBanner } from '@/components/Session/OfflineBanner';
 import { useBiometricsOffer } from '@/lib/hooks/useBiometricsOffer';
 import { useOpenPortfolio } from '@/lib/hooks/usePortfolio';
@@ -16,11 +17,16 @@ const OPEN_WITHOUT_PORTFOLIO = [
   'settings/password',
 ];
 
-const offlineBanner = <OfflineBanner />;
+const notices = (
+  <>
+    <OfflineBanner />
+    <ImportNotice />
+  </>
+);
 
 export function SignedInStack(): ReactElement {
   return (
-    <ScreenNoticeContext value={offlineBanner}>
+    <ScreenNoticeContext value={notices}>
       <Services />
       <Stack
         // iOS 26 would take a swipe anywhere for Back, and rows and pages have swipes of their own.

@@ -12,6 +12,7 @@ import {
   renderApp,
   setAirplaneMode,
   setAppState,
+  stayAway,
   type Family,
 } from '@/testing/app';
 import { device } from '@/testing/device';
@@ -38,17 +39,6 @@ async function wealthyFamily(settings?: object): Promise<Family> {
   await addNetWorth(family.api, family.portfolio.id);
   if (settings) await family.api.put('/me', settings);
   return family;
-}
-
-async function stayAway(wallClockMs: number): Promise<void> {
-  await setAppState('background');
-  const now = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => now() + wallClockMs);
-  // Never turned back, since React schedules its work by this clock.
-  const monotonic = performance.now.bind(performance);
-  performance.now = () => monotonic() + Math.max(0, wallClockMs);
-  await setAppState('active');
-  jest.mocked(Date.now).mockRestore();
 }
 
 describe('signing in', () => {

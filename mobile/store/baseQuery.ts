@@ -1,9 +1,17 @@
 import { createAction, type Dispatch } from '@reduxjs/toolkit';
-import { NO_SESSION, toApiError, UNREACHABLE, type ApiError } from '@/lib/api/errors';
+import {
+  HELD_BY_IMPORT,
+  NO_SESSION,
+  TIMED_OUT,
+  toApiError,
+  UNREACHABLE,
+  type ApiError,
+} from '@/lib/api/errors';
 import type { ApiRequest } from '@/lib/api/http';
 import { sendAsUser } from '@/lib/api/sendAsUser';
 import type { RootState } from '@/store';
 import { connectionLost, connectionRestored } from './connection';
+import { selectIsImporting } from './imports/slice';
 import { selectUserId } from './session/selectors';
 
 /** The server said no in a way that may mean the session, a membership or the licence has ended. */
@@ -27,7 +35,12 @@ export async function baseQuery(
   );
   if (selectUserId(state()) !== userId) return { error: NO_SESSION };
 
+  if (request.signal?.aborted) return result;
+
   const { error } = result;
+  // A request with its own, longer timeout has waited for more than an import.
+  if (error?.code === TIMED_OUT.code && !request.timeoutMs && selectIsImporting(state()))
+    return { error: HELD_BY_IMPORT };
   const answered = error?.message !== UNREACHABLE.message;
   const { online } = state().connection;
   if (!answered && online) dispatch(connectionLost());

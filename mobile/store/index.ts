@@ -9,6 +9,7 @@ import {
 import { api } from './api';
 import './cache/persistence';
 import { connectionSlice } from './connection';
+import { importsSlice } from './imports/slice';
 import { listeners } from './listeners';
 import { lockSlice } from './lock/slice';
 import './notifications/refreshing';
@@ -19,7 +20,7 @@ import './session/persistence';
 import { sessionSlice } from './session/slice';
 import './sync';
 
-const reducer = combineSlices(api, connectionSlice, lockSlice, outboxSlice, sessionSlice);
+const reducer = combineSlices(api, connectionSlice, importsSlice, lockSlice, outboxSlice, sessionSlice);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, unknown, UnknownAction>;

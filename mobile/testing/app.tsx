@@ -78,6 +78,18 @@ export async function leaveAndReturn(): Promise<void> {
   await setAppState('active');
 }
 
+/** Returns from the background after this long by the wall clock. */
+export async function stayAway(wallClockMs: number): Promise<void> {
+  await setAppState('background');
+  const now = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => now() + wallClockMs);
+  // Never turned back, since React schedules its work by this clock.
+  const monotonic = performance.now.bind(performance);
+  performance.now = () => monotonic() + Math.max(0, wallClockMs);
+  await setAppState('active');
+  jest.mocked(Date.now).mockRestore();
+}
+
 export function setAirplaneMode(on: boolean): Promise<void> {
   if (on) network.fail('offline');
   else network.restore();

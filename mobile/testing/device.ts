@@ -10,6 +10,13 @@ export interface NotificationRequest {
   trigger: { type: string; date: number };
 }
 
+export interface FileToPick {
+  name: string;
+  text: string;
+  /** Where it should differ from the text's. */
+  size?: number;
+}
+
 const factorySettings = () => ({
   /** AsyncStorage. */
   storage: new Map<string, string>(),
@@ -29,6 +36,12 @@ const factorySettings = () => ({
     lastTapped: null as NotificationRequest | null,
     dismissals: 0,
   },
+  /** The file system, by address. */
+  files: new Map<string, Buffer>(),
+  /** What the next picker hands over. With none, it is cancelled. */
+  fileToPick: null as Promise<FileToPick> | null,
+  /** What the share sheet was given. */
+  shared: [] as { name: string; text: string }[],
   registeredTasks: new Set<string>(),
   appState: 'active' as AppStateStatus,
 });

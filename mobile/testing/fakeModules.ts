@@ -88,6 +88,11 @@ jest.mock('expo-linking', () => ({
 
 jest.mock('expo-notifications', () => require('./fakeNotifications'));
 
+jest.mock('expo-document-picker', () => require('./fakeFiles'));
+jest.mock('expo-file-system', () => require('./fakeFiles'));
+jest.mock('expo-sharing', () => require('./fakeFiles'));
+jest.mock('react-native-view-shot', () => require('./fakeFiles'));
+
 jest.mock('expo-task-manager', () => ({
   defineTask: jest.fn(),
   isTaskRegisteredAsync: async (name: string) => mockDevice.registeredTasks.has(name),

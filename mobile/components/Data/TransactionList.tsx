@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Amount } from '@/components/Figures/Amount';
 import { Row } from '@/components/Kit/Row';
 import { Text } from '@/components/Kit/Text';
-import { useProviderWords } from '@/lib/hooks/useProviderWords';
+import { useMaskedWords } from '@/lib/hooks/useMaskedWords';
 import { useRecords } from '@/lib/hooks/useRecords';
 import { openData } from '@/lib/ledger/routes';
 import { kindAppearance, signedAmount } from '@/lib/ledger/transactionLook';
@@ -17,8 +17,8 @@ import { styles } from './style';
 export function TransactionRow({ transaction }: { transaction: Pending<Transaction> }): ReactElement {
   const { id, kind, note, category, holdingName, accountName, inferred, pending } = transaction;
   const { label, icon, color } = kindAppearance[kind];
-  const { payee } = useProviderWords();
-  const title = (note && payee(note)) || holdingName || category || label;
+  const { freeText } = useMaskedWords();
+  const title = (note && freeText(note)) || holdingName || category || label;
   const details = [inferred ? `${label}, inferred` : (category ?? label), accountName].filter(
     (detail) => detail !== title,
   );

@@ -8,8 +8,8 @@ import { TextField } from '@/components/Fields/TextField';
 import { Button } from '@/components/Kit/Button';
 import type { ApiError } from '@/lib/api/errors';
 import { useSchemaForm } from '@/lib/forms/useSchemaForm';
-import type { FileImport, ImportAnswers } from '@/lib/hooks/useImport';
 import { useRecords } from '@/lib/hooks/useRecords';
+import type { ImportAnswers } from '@/store/imports/slice';
 
 const DATE_ORDERS = [
   { value: 'dmy', label: 'Day first: 31/12' },
@@ -21,6 +21,11 @@ const DECIMAL_MARKS = [
   { value: 'comma', label: 'A comma: 0,5' },
 ] as const;
 
+export interface Answering {
+  answers: ImportAnswers;
+  answer: (added: ImportAnswers) => void;
+}
+
 const seriesSchema = z.object({ symbol: benchmarkSymbolSchema, currency: currencySchema.nullable() });
 
 /** The server names the parameter that it lacks among an error's fields. */
@@ -28,11 +33,7 @@ export const isQuestion = ({ fields = {} }: ApiError): boolean =>
   ['dateOrder', 'decimalMark', 'symbol'].some((name) => name in fields);
 
 /** What the file itself does not say. An answered question stays, so that the answer can be changed. */
-export function FormatQuestions({
-  answers,
-  answer,
-  error,
-}: Pick<FileImport, 'answers' | 'answer'> & { error?: ApiError }): ReactElement {
+export function FormatQuestions({ answers, answer, error }: Answering & { error?: ApiError }): ReactElement {
   const asks = (name: keyof ImportAnswers): boolean => error?.fields?.[name] !== undefined;
   return (
     <>
@@ -59,7 +60,7 @@ export function FormatQuestions({
   );
 }
 
-function SeriesQuestion({ answer }: Pick<FileImport, 'answer'>): ReactElement {
+function SeriesQuestion({ answer }: Pick<Answering, 'answer'>): ReactElement {
   const { control, handleSubmit } = useSchemaForm(seriesSchema, { symbol: '', currency: null });
   const symbols = useRecords('benchmarks').rows.map(({ symbol }) => symbol);
   return (

@@ -4,107 +4,121 @@ import type { ReactElement, ReactNode } from 'react';
 import { Banner } from '@/components/Kit/Banner';
 import { Button } from '@/components/Kit/Button';
 import { Card } from '@/components/Kit/Card';
-import { ProgressBar } from '@/components/Kit/ProgressBar';
 import { Text } from '@/components/Kit/Text';
 import { isTemporary, type ApiError } from '@/lib/api/errors';
-import type { FileImport } from '@/lib/hooks/useImport';
+import { useMaskedWords } from '@/lib/hooks/useMaskedWords';
 import { useOnline } from '@/lib/hooks/useOnline';
+import { useAppDispatch } from '@/store/hooks';
+import { importClosed, type ImportJob } from '@/store/imports/slice';
+import { answerQuestion, chooseFile, confirmImport, previewAgain } from '@/store/imports/steps';
+import { BadRows } from './BadRows';
 import { FormatQuestions, isQuestion } from './FormatQuestions';
 import { ImportOutcome } from './ImportOutcome';
+import { ImportProgressBar } from './ImportProgressBar';
 import { allAnswered, LedgerQuestions } from './LedgerQuestions';
 import { styles } from './style';
 
-const STAGES = {
-  sending: { label: 'Sending the file', from: 0.02, to: 0.15 },
-  reading: { label: 'Reading its rows', from: 0.15, to: 0.35 },
-  checking: { label: 'Checking each row', from: 0.35, to: 0.55 },
-  saving: { label: 'Saving', from: 0.55, to: 1 },
-};
-
-const PREVIEW_STAGES = { ...STAGES, checking: { ...STAGES.checking, to: 1 } };
-
 /** The chosen file, from its preview to its import. */
-export function ImportCard({ name, flow }: { name: string; flow: FileImport }): ReactElement {
-  const { step, progress, answers, answer, choose, confirm, cancel } = flow;
+export function ImportCard({ job: { id, kind, file, step, answers } }: { job: ImportJob }): ReactElement {
+  const dispatch = useAppDispatch();
   const online = useOnline();
+  const words = useMaskedWords();
 
-  function preview(result: ImportResult): ReactNode {
-    const rows = result.created + result.updated;
-    if (result.problemCount > 0)
-      return <Button label="Choose the file again" disabled={!online} onPress={choose} />;
-    if (rows === 0)
+  const action = (label: string, onPress: () => void, ready = true): ReactElement => (
+    <Button label={label} disabled={!online || !ready} onPress={onPress} />
+  );
+  const close = (): void => void dispatch(importClosed(id));
+  const choose = (): void => void dispatch(chooseFile(kind));
+  const confirm = (): void => void dispatch(confirmImport());
+  const cancel = <Button label="Cancel" variant="secondary" onPress={close} />;
+  const formatQuestions = (error?: ApiError): ReactElement => (
+    <FormatQuestions answers={answers} answer={(added) => dispatch(previewAgain(added))} error={error} />
+  );
+
+  function nextAfter(result: ImportResult): ReactNode {
+    const { created, updated, problemCount, questions } = result;
+    if (problemCount > 0) return <BadRows result={result} remedy={action('Choose the file again', choose)} />;
+    if (created + updated === 0)
       return <Banner tone="info" title="Nothing new" message="Everything in this file is here already." />;
     return (
       <>
-        <LedgerQuestions questions={result.questions} answers={answers} answer={answer} />
-        <Button
-          label={`Import ${formatCount(rows, 'row')}`}
-          disabled={!online || !allAnswered(result.questions, answers)}
-          onPress={confirm}
+        <LedgerQuestions
+          questions={questions}
+          answers={answers}
+          answer={(added) => dispatch(answerQuestion(added))}
         />
+        {action(`Import ${formatCount(created + updated, 'row')}`, confirm, allAnswered(questions, answers))}
       </>
     );
   }
 
   function failure(error: ApiError, whileSaving: boolean): ReactNode {
-    if (isQuestion(error)) return null;
+    if (isQuestion(error)) return formatQuestions(error);
     if (!isTemporary(error)) {
+      const cause = error.code === 'invalid_rows' ? words.fileProblem(error.message) : error.message;
       return (
         <>
-          <Banner tone="loss" title="Nothing was imported" message={error.message} />
-          <Button label="Choose another file" disabled={!online} onPress={choose} />
+          <Banner tone="loss" title="Nothing was imported" message={cause} />
+          {action('Choose another file', choose)}
         </>
       );
     }
-    const doubt = whileSaving
-      ? 'Either all of it was imported or none. Trying again shows which, and adds nothing twice.'
-      : undefined;
+    const doubt = 'Either all of it was imported or none. Trying again finishes it, and adds nothing twice.';
     return (
       <>
-        <Banner tone="loss" title={error.message} message={doubt} />
-        <Button label="Try again" disabled={!online} onPress={() => answer({})} />
+        <Banner tone="loss" title={error.message} message={whileSaving && doubt} />
+        {action('Try again', whileSaving ? confirm : () => dispatch(previewAgain()))}
       </>
     );
   }
 
   function content(): ReactNode {
-    if (progress || !step) {
-      const stages = progress?.dryRun ? PREVIEW_STAGES : STAGES;
-      return (
-        <ProgressBar
-          step={stages[progress?.stage ?? 'sending']}
-          done={progress?.done}
-          total={progress?.total}
-        />
-      );
+    switch (step.name) {
+      case 'previewing':
+        return (
+          <>
+            <ImportProgressBar {...step} />
+            {cancel}
+          </>
+        );
+      case 'previewed':
+        return (
+          <>
+            {formatQuestions()}
+            <ImportOutcome result={step.result} />
+            {nextAfter(step.result)}
+            {cancel}
+          </>
+        );
+      case 'saving':
+        return (
+          <>
+            <ImportProgressBar {...step} />
+            <Text variant="caption">You can leave this screen. The import carries on.</Text>
+          </>
+        );
+      case 'imported':
+        return (
+          <>
+            <Text variant="title" tone="gain" role="alert">
+              Imported
+            </Text>
+            <ImportOutcome done result={step.result} />
+            <Button label="Done" onPress={close} />
+          </>
+        );
+      case 'failed':
+        return (
+          <>
+            {failure(step.error, step.whileSaving)}
+            {cancel}
+          </>
+        );
     }
-    if (step.name === 'imported') {
-      return (
-        <>
-          <Text variant="title" tone="gain" role="alert">
-            Imported
-          </Text>
-          <ImportOutcome done result={step.result} />
-          <Button label="Done" onPress={cancel} />
-        </>
-      );
-    }
-    return (
-      <>
-        <FormatQuestions
-          answers={answers}
-          answer={answer}
-          error={step.name === 'failed' ? step.error : undefined}
-        />
-        {step.name !== 'failed' && <ImportOutcome result={step.result} />}
-        {step.name === 'failed' ? failure(step.error, step.whileSaving) : preview(step.result)}
-        <Button label="Cancel" variant="secondary" onPress={cancel} />
-      </>
-    );
   }
 
   return (
-    <Card title={answers.symbol ? `${name}, as ${answers.symbol}` : name} style={styles.card}>
+    <Card title={answers.symbol ? `${file.name}, as ${answers.symbol}` : file.name} style={styles.card}>
       {content()}
     </Card>
   );

@@ -2,8 +2,8 @@ import { formatCount, formatNumber } from '@family-office/core/format/amounts';
 import type { ImportResult } from '@family-office/core/schemas/imports';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Banner } from '@/components/Kit/Banner';
 import { Text } from '@/components/Kit/Text';
+import { useMaskedWords } from '@/lib/hooks/useMaskedWords';
 import { styles } from './style';
 
 const MAX_NAMED = 8;
@@ -30,12 +30,12 @@ export function ImportOutcome({
   result: ImportResult;
   done?: boolean;
 }): ReactElement {
-  const { problems, problemCount } = result;
+  const words = useMaskedWords();
   return (
     <>
       <View style={styles.counts}>
         {COUNTS.map(({ key, before, after }) => (
-          <View key={key} accessible testID={`import-${key}`} style={styles.count}>
+          <View key={key} accessible testID={`import-${key}`}>
             <Text variant="figure">{formatNumber(String(result[key]), 0)}</Text>
             <Text variant="caption">{done ? after : before}</Text>
           </View>
@@ -45,27 +45,9 @@ export function ImportOutcome({
       <NewNames noun="holding" names={result.newHoldings} />
       {result.notices.map((notice) => (
         <Text key={notice} variant="caption">
-          {notice}
+          {words.freeText(notice)}
         </Text>
       ))}
-      {problemCount > 0 && (
-        <Banner
-          tone="loss"
-          title={`${formatCount(problemCount, 'row')} cannot be read`}
-          message="An import is all or nothing. Correct the file, then choose it again."
-        />
-      )}
-      {problems.map(({ line, message }) => (
-        <View key={`${line} ${message}`} accessible testID="import-problem" style={styles.problem}>
-          <Text variant="label" style={styles.line}>{`Line ${line}`}</Text>
-          <Text variant="label" tone="primary" style={styles.cause}>
-            {message}
-          </Text>
-        </View>
-      ))}
-      {problemCount > problems.length && (
-        <Text variant="caption">{`And ${formatCount(problemCount - problems.length, 'more row')}.`}</Text>
-      )}
     </>
   );
 }

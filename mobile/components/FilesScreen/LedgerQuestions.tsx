@@ -4,9 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { Choices } from '@/components/Fields/ChoiceField';
 import { OptionList } from '@/components/Fields/OptionList';
 import { Sheet } from '@/components/Kit/Sheet';
-import type { FileImport, ImportAnswers } from '@/lib/hooks/useImport';
 import { useRecord } from '@/lib/hooks/useRecord';
 import { useRecords } from '@/lib/hooks/useRecords';
+import type { ImportAnswers } from '@/store/imports/slice';
+import type { Answering } from './FormatQuestions';
 
 const WAYS_ACQUIRED = [
   { value: true, label: 'Already owned', hint: 'Each first value is an opening balance, not a gain.' },
@@ -23,7 +24,7 @@ export const allAnswered = ({ newHoldings, tradesWithoutCash }: Questions, answe
   (newHoldings === 0 || answers.alreadyOwned !== undefined) &&
   (tradesWithoutCash === 0 || answers.tradeMoney !== undefined);
 
-type QuestionProps = Pick<FileImport, 'answers' | 'answer'> & { questions: Questions };
+type QuestionProps = Answering & { questions: Questions };
 
 /** What the forms would ask of each row, asked once for all of them. */
 export function LedgerQuestions(props: QuestionProps): ReactElement {
@@ -49,6 +50,12 @@ function TradeMoneyQuestion({ questions, answers: { tradeMoney }, answer }: Ques
   const accounts = useRecords('accounts');
   const accountId = tradeMoney === 'same' || tradeMoney === 'outside' ? undefined : tradeMoney;
   const account = useRecord('accounts', accountId).record;
+
+  function closeSheet(): void {
+    setChoosing(false);
+    accounts.setSearch('');
+  }
+
   return (
     <>
       <Choices
@@ -74,7 +81,7 @@ function TradeMoneyQuestion({ questions, answers: { tradeMoney }, answer }: Ques
           },
         ]}
       />
-      <Sheet visible={choosing} title="Which account?" scroll={false} onClose={() => setChoosing(false)}>
+      <Sheet visible={choosing} title="Which account?" scroll={false} onClose={closeSheet}>
         <OptionList
           remote={accounts}
           options={accounts.rows.map(({ id, name, institution }) => ({
@@ -83,7 +90,10 @@ function TradeMoneyQuestion({ questions, answers: { tradeMoney }, answer }: Ques
             detail: institution,
           }))}
           isChosen={({ value }) => value === accountId}
-          onChoose={({ value }) => answer({ tradeMoney: value })}
+          onChoose={({ value }) => {
+            closeSheet();
+            answer({ tradeMoney: value });
+          }}
         />
       </Sheet>
     </>

@@ -1,19 +1,21 @@
 import { FILE_KINDS, type FileKind } from '@family-office/core/schemas/imports';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Choices } from '@/components/Fields/ChoiceField';
 import { Button } from '@/components/Kit/Button';
 import { Card } from '@/components/Kit/Card';
 import { Screen } from '@/components/Kit/Screen';
 import { Text } from '@/components/Kit/Text';
 import { useCsvExport } from '@/lib/hooks/useCsvExport';
-import { useImport } from '@/lib/hooks/useImport';
 import { useOnline } from '@/lib/hooks/useOnline';
 import { usePortfolio } from '@/lib/hooks/usePortfolio';
 import { useToday } from '@/lib/hooks/useToday';
 import type { DataParams } from '@/lib/ledger/routes';
 import { fileNameOf } from '@/lib/reports/fileName';
 import { useExportFileMutation } from '@/store/endpoints/files';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectImport } from '@/store/imports/slice';
+import { chooseFile, leaveImport } from '@/store/imports/steps';
 import { ImportCard } from './ImportCard';
 import { KINDS } from './kinds';
 import { styles } from './style';
@@ -25,17 +27,19 @@ export function FilesScreen(): ReactElement {
   const [kind, setKind] = useState<FileKind>(FILE_KINDS.find((each) => each === params.kind) ?? 'valuations');
   const { canEdit } = usePortfolio();
   const online = useOnline();
-  const flow = useImport(kind);
+  const dispatch = useAppDispatch();
+  const job = useAppSelector(selectImport);
+  useEffect(() => () => dispatch(leaveImport()), [dispatch]);
   const { label, columns } = KINDS[kind];
 
   return (
     <Screen
       title={canEdit ? 'Import and export' : 'Export'}
-      subtitle={flow.file && label}
+      subtitle={job && KINDS[job.kind].label}
       backTo="/data/accounts"
     >
-      {flow.file ? (
-        <ImportCard name={flow.file.name} flow={flow} />
+      {job ? (
+        <ImportCard job={job} />
       ) : (
         <>
           <Choices
@@ -52,7 +56,7 @@ export function FilesScreen(): ReactElement {
                 label="Choose a file"
                 icon="document-text-outline"
                 disabled={!online}
-                onPress={flow.choose}
+                onPress={() => dispatch(chooseFile(kind))}
               />
               <ExportButton template kind={kind} />
             </Card>

@@ -3,9 +3,5 @@ import { spacing } from '@/lib/theme';
 
 export const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  counts: { flexDirection: 'row', gap: spacing.md },
-  count: { flex: 1 },
-  problem: { flexDirection: 'row', gap: spacing.md },
-  line: { minWidth: 56 },
-  cause: { flex: 1 },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl, rowGap: spacing.sm },
 });

@@ -5,7 +5,7 @@ import { RefreshControl } from '@/lib/device/RefreshControl';
 import { colors, MAX_CONTENT_WIDTH, spacing } from '@/lib/theme';
 import { Header, HEADER_HEIGHT, type HeaderProps } from './Header';
 
-/** Shown under the header of every screen: the offline banner. */
+/** Shown under the header of every screen: being offline, and an import under way. */
 export const ScreenNoticeContext = createContext<ReactNode>(null);
 
 /** What a list needs in order to scroll under the header and end clear of the home bar. */

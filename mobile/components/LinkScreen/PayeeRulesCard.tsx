@@ -7,7 +7,7 @@ import { Row } from '@/components/Kit/Row';
 import { reportFailure } from '@/lib/api/reportFailure';
 import { useCanChangeLinks } from '@/lib/hooks/useLink';
 import { usePortfolio } from '@/lib/hooks/usePortfolio';
-import { useProviderWords } from '@/lib/hooks/useProviderWords';
+import { useMaskedWords } from '@/lib/hooks/useMaskedWords';
 import { useDeletePayeeRuleMutation, useGetPayeeRulesQuery } from '@/store/endpoints/importedRows';
 
 function effectOf({ transfer, category }: PayeeRule): string {
@@ -20,12 +20,12 @@ export function PayeeRulesCard(): ReactElement | null {
   const [deleteRule] = useDeletePayeeRuleMutation();
   const canChange = useCanChangeLinks();
   const confirm = useConfirm();
-  const words = useProviderWords();
+  const words = useMaskedWords();
   if (!page?.items.length) return null;
 
   async function remove({ id, payee }: PayeeRule): Promise<void> {
     const confirmed = await confirm({
-      title: `Remove the rule for ${words.payee(payee)}?`,
+      title: `Remove the rule for ${words.freeText(payee)}?`,
       message:
         'The rows that it changed go back to how they were imported. Rows that you corrected one by one stay.',
       confirmLabel: 'Remove',
@@ -39,14 +39,14 @@ export function PayeeRulesCard(): ReactElement | null {
       {page.items.map((rule) => (
         <Row
           key={rule.id}
-          title={words.payee(rule.payee)}
+          title={words.freeText(rule.payee)}
           subtitle={effectOf(rule)}
           accessory={
             canChange && (
               <IconButton
                 variant="plain"
                 icon="trash-outline"
-                label={`Remove the rule for ${words.payee(rule.payee)}`}
+                label={`Remove the rule for ${words.freeText(rule.payee)}`}
                 onPress={() => remove(rule)}
               />
             )

@@ -10,7 +10,7 @@ import { SyncProgressBar } from '@/components/Linking/SyncProgressBar';
 import { useCanChangeLinks } from '@/lib/hooks/useLink';
 import { startRelink, type LinkActions } from '@/lib/hooks/useLinkActions';
 import { usePortfolio } from '@/lib/hooks/usePortfolio';
-import { useProviderWords } from '@/lib/hooks/useProviderWords';
+import { useMaskedWords } from '@/lib/hooks/useMaskedWords';
 import { alertFor, healthBadge, needsNewToken } from '@/lib/linking/health';
 import { palette } from '@/lib/theme';
 import { styles } from './style';
@@ -25,7 +25,7 @@ function outlook({ nextSyncAt, requestsLeft }: Link): string {
 export function StatusCard({ link, actions }: { link: Link; actions: LinkActions }): ReactElement {
   const { canEdit } = usePortfolio();
   const disabled = !useCanChangeLinks();
-  const words = useProviderWords();
+  const words = useMaskedWords();
   const { label, icon, tone } = healthBadge(link);
   const syncing = actions.syncing || link.progress !== null;
 

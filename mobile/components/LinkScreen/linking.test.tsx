@@ -15,16 +15,8 @@ import {
   setAirplaneMode,
   type Family,
 } from '@/testing/app';
+import { choose, press, turn } from '@/testing/touch';
 import { standInUrl } from '../../../e2e/support/faultSwitch';
-
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
-
-async function turn(label: string, on: boolean) {
-  await waitFor(() => expect(screen.getByLabelText(label).props.disabled).toBeFalsy());
-  fireEvent(screen.getByLabelText(label), 'valueChange', on);
-}
 
 async function tokenFor(username: string): Promise<string> {
   const submit = (page: string) =>
@@ -123,7 +115,7 @@ it('corrects an account’s type, signs and advisor, leaves one out, and hides i
 
   await turn('Reverse the balance', false);
   await screen.findByText(/^\$[\d,]+\.\d\d$/);
-  await press('Bank', 'radio');
+  await choose('Bank');
   await turn('Reverse the transactions', true);
   await press(/^Advisor/);
   fireEvent.changeText(await screen.findByLabelText('Advisor'), 'Northgate');
@@ -174,18 +166,18 @@ it('joins an account kept by hand, marks a transfer for a payee, and unlinks kee
   await renderApp(`/links/${id}`, family);
   await press(/^.?Checking/);
   await press(/Join to an account kept by hand/);
-  await press('Old checking', 'radio');
+  await choose('Old checking');
   await press('Join');
   await screen.findByText('Joined to your own account');
   expect(await netWorth(family)).toBe(linkedWorth);
   await press('Back');
 
   fireEvent.press((await screen.findAllByRole('button', { name: /Cedar Fund III/ }))[0]!);
-  await press('A transfer', 'radio');
+  await choose('A transfer');
   await press('Save');
   await screen.findByText('Choose an account');
   await press(/^To account:/);
-  await press(/^Private funds/, 'radio');
+  await choose(/^Private funds/);
   await turn('Always for this payee', true);
   await press('Save');
   await screen.findByText('Transfer: Private funds');
@@ -233,7 +225,7 @@ it('recategorises from the transaction form, asks for a re-link, and unlinks del
   await screen.findByRole('button', { name: 'Sync now' });
 
   await press('Unlink');
-  await press(/^Delete the data/, 'radio');
+  await choose(/^Delete the data/);
   await press('Unlink and delete');
   await press('Delete the data');
   await waitFor(async () =>

@@ -12,7 +12,7 @@ import { SameAccountQuestion } from '@/components/Linking/SameAccountQuestion';
 import { reportFailure } from '@/lib/api/reportFailure';
 import { goBack } from '@/lib/goBack';
 import { useCanChangeLinks } from '@/lib/hooks/useLink';
-import { useProviderWords } from '@/lib/hooks/useProviderWords';
+import { useMaskedWords } from '@/lib/hooks/useMaskedWords';
 import { healthBadge } from '@/lib/linking/health';
 import { useStopFollowingAccountMutation } from '@/store/endpoints/links';
 
@@ -23,7 +23,7 @@ function titleOf({ state, awaitingTakeover }: LinkedAccount): string {
 
 export function BalanceCard({ account }: { account: LinkedAccount }): ReactElement {
   const { state, balance, balanceDate, currency, problem, holdingCount, transactionCount } = account;
-  const words = useProviderWords();
+  const words = useMaskedWords();
   const canChange = useCanChangeLinks();
   const [stopFollowing, { isLoading }] = useStopFollowingAccountMutation();
   const badge = healthBadge(account);

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Kit/Card';
 import { Icon } from '@/components/Kit/Icon';
 import { Text } from '@/components/Kit/Text';
-import { useProviderWords } from '@/lib/hooks/useProviderWords';
+import { useMaskedWords } from '@/lib/hooks/useMaskedWords';
 import { describeChanges } from '@/lib/linking/health';
 import { colors, spacing } from '@/lib/theme';
 
@@ -18,7 +18,7 @@ const TRIGGERS: Record<SyncTrigger, string> = {
 };
 
 export function SyncHistory({ syncs }: { syncs: SyncRecord[] }): ReactElement | null {
-  const words = useProviderWords();
+  const words = useMaskedWords();
   if (syncs.length === 0) return null;
   return (
     <Card title="Last syncs">

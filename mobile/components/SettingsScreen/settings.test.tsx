@@ -17,15 +17,13 @@ import {
   type Family,
 } from '@/testing/app';
 import { device } from '@/testing/device';
+import { press, turn } from '@/testing/touch';
 import { tapNotification } from '@/testing/fakeNotifications';
 import { ApiClient } from '../../../e2e/support/apiClient';
 
 const runBackgroundTask = jest.mocked(defineTask).mock.calls[0]![1] as () => Promise<number>;
 const AMOUNT = /\$\d/;
 
-const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
-const turn = async (label: string, on: boolean) =>
-  fireEvent(await screen.findByLabelText(label), 'valueChange', on);
 const scheduled = (kind = '') =>
   [...device.notifications.scheduled.values()]
     .filter(({ content }) => content.title.includes(kind))

@@ -4,14 +4,14 @@ import { FieldFrame, type FieldProps } from '@/components/Fields/FieldFrame';
 import { styles } from '@/components/Fields/style';
 import { TextField } from '@/components/Fields/TextField';
 import { Text } from '@/components/Kit/Text';
-import { useProviderWords } from '@/lib/hooks/useProviderWords';
+import { useMaskedWords } from '@/lib/hooks/useMaskedWords';
 
 /** A stored note may spell out an amount, so Stealth shows it masked, and not in a text field. */
 export function NoteField({
   control,
   stored,
 }: Pick<FieldProps<TransactionDraft>, 'control'> & { stored: string }): ReactElement {
-  const shown = useProviderWords().payee(stored);
+  const shown = useMaskedWords().freeText(stored);
   if (shown === stored)
     return <TextField control={control} name="note" label="Note" placeholder="Optional" multiline />;
   return (

@@ -7,14 +7,14 @@ import { Fact } from '@/components/Data/Fact';
 import { Amount } from '@/components/Figures/Amount';
 import { Card } from '@/components/Kit/Card';
 import { Screen } from '@/components/Kit/Screen';
-import { useProviderWords } from '@/lib/hooks/useProviderWords';
+import { useMaskedWords } from '@/lib/hooks/useMaskedWords';
 import { kindAppearance } from '@/lib/ledger/transactionLook';
 import { OtherSides } from './OtherSides';
 
 /** What a viewer sees in place of the form. */
 export function TransactionDetails({ transaction }: { transaction: Transaction }): ReactElement {
   const { kind, date, amount, currency, household, note } = transaction;
-  const { payee } = useProviderWords();
+  const { freeText } = useMaskedWords();
   return (
     <Screen title="Transaction" backTo="/data/transactions">
       <Card title={`${kindAppearance[kind].label} on ${formatDay(date, 'long')}`}>
@@ -25,7 +25,7 @@ export function TransactionDetails({ transaction }: { transaction: Transaction }
           <Fact label="Counts as">{isIncomeOrExpense(kind) && (household ? 'Household' : 'Investment')}</Fact>
           <Fact label="Category">{transaction.category}</Fact>
           <Fact label="Grouping">{transaction.grouping}</Fact>
-          <Fact label="Note">{note && payee(note)}</Fact>
+          <Fact label="Note">{note && freeText(note)}</Fact>
           <Fact label="Source">{transaction.source === 'linked' ? 'Linked' : 'Entered by hand'}</Fact>
         </View>
       </Card>

@@ -10,6 +10,11 @@ export interface ApiError {
 
 export const UNREACHABLE: ApiError = { status: 0, code: 'unreachable', message: "Can't reach the server" };
 export const TIMED_OUT: ApiError = { ...UNREACHABLE, code: 'timeout' };
+export const HELD_BY_IMPORT: ApiError = {
+  status: 503,
+  code: 'importing',
+  message: 'The server is busy with your import. This loads once that is done.',
+};
 export const NO_SESSION: ApiError = { status: 401, code: 'no_session', message: 'Sign in to continue.' };
 
 export function isApiError(error: unknown): error is ApiError {

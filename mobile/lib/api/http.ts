@@ -13,6 +13,7 @@ export interface ApiRequest {
   responseType?: 'text';
   idempotencyKey?: string;
   timeoutMs?: number;
+  signal?: AbortSignal;
   onUploadProgress?: (fraction: number) => void;
 }
 
@@ -29,6 +30,7 @@ export async function send<Answer>(serverUrl: string, request: ApiRequest, token
       data: request.body,
       responseType: 'text',
       timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+      signal: request.signal,
       transitional: { clarifyTimeoutError: true },
       headers: {
         Authorization: token && `Bearer ${token}`,

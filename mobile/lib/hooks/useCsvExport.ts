@@ -1,7 +1,9 @@
+import { useStore } from 'react-redux';
 import { useConfirm } from '@/components/Kit/Confirm';
 import { errorMessage } from '@/lib/api/errors';
 import { saveTextFile } from '@/lib/device/files';
 import { showToast } from '@/lib/toast';
+import type { RootState } from '@/store';
 import { useStealth } from './useStealth';
 
 interface CsvExport {
@@ -18,6 +20,7 @@ const withByteOrderMark = (text: string): string => text.replace(/^\uFEFF?/, '\u
 export function useCsvExport(): (file: CsvExport) => Promise<void> {
   const { stealth } = useStealth();
   const confirm = useConfirm();
+  const store = useStore<RootState>();
 
   return async ({ fileName, fetchText, hasAmounts = true }) => {
     const allowed =
@@ -29,7 +32,9 @@ export function useCsvExport(): (file: CsvExport) => Promise<void> {
       }));
     if (!allowed) return;
     try {
-      await saveTextFile(fileName, withByteOrderMark(await fetchText()));
+      const text = await fetchText();
+      // The share sheet would open over the lock screen.
+      if (!store.getState().lock.locked) await saveTextFile(fileName, withByteOrderMark(text));
     } catch (error) {
       showToast({ message: `Couldn't export the file. ${errorMessage(error)}`, tone: 'error' });
     }

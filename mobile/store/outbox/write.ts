@@ -1,6 +1,7 @@
 import { NO_SESSION, type ApiError } from '@/lib/api/errors';
 import { newId } from '@/lib/device/ids';
 import type { AppThunk } from '@/store';
+import { selectIsImporting } from '@/store/imports/slice';
 import { selectOpenPortfolio, selectUserId } from '@/store/session/selectors';
 import type { Edit, QueuedEdit, WriteOutcome } from './edit';
 import { outcomeOf, reportQueued, reportRefused } from './outcomes';
@@ -52,7 +53,7 @@ export const write =
     }
 
     const { connection, outbox } = getState();
-    if (!connection.online || outbox.stalled) reportQueued([edit]);
+    if (!connection.online || outbox.stalled || selectIsImporting(getState())) reportQueued([edit]);
     if (connection.online) void dispatch(sendEdits());
     return outcome;
   };
