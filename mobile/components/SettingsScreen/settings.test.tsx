@@ -69,11 +69,6 @@ async function familyWithGain() {
   return { ...family, ...zone, valueToday: (amount: number) => value(zone.today, amount) };
 }
 
-/** A return in the first half second after launch refetches nothing, so it may take more than one. */
-function syncUntil(check: () => void) {
-  return waitFor(() => leaveAndReturn().then(check), { interval: 300 });
-}
-
 async function turnOnElsewhere({ api, portfolio }: Family) {
   device.notifications.status = 'granted';
   await api.put(`/notification-prefs?portfolioId=${portfolio.id}`, { daily: true });
@@ -137,7 +132,8 @@ describe('reports', () => {
     await waitFor(() => expect(nextBody()).toContain('$1,234.00'));
 
     await family.valueToday(102_000);
-    await syncUntil(() => expect(nextBody()).toContain('$2,000.00'));
+    await leaveAndReturn();
+    await waitFor(() => expect(nextBody()).toContain('$2,000.00'));
 
     await cleanupAsync();
     await family.valueToday(103_000);
@@ -181,7 +177,8 @@ describe('reports', () => {
 
     const members = await owner.api.list(`/members?portfolioId=${owner.portfolio.id}`);
     await owner.api.delete(`/members/${members.find(({ role }) => role === 'viewer')?.id}`);
-    await syncUntil(() =>
+    await leaveAndReturn();
+    await waitFor(() =>
       expect([scheduled('Smith Family').length, scheduled('My own').length]).toEqual([0, 7]),
     );
   });

@@ -56,7 +56,7 @@ startListening({
     const userId = selectUserId(state);
     if (!userId) return;
 
-    const { kept, surplus } = chooseAnswers(answersIn(state), ({ cacheKey }) => isShown(state, cacheKey));
+    const { kept, surplus } = chooseAnswers(answersIn(state), ({ cacheKey }) => dispatch(isShown(cacheKey)));
     const saving = mirror(userId, kept);
     for (const { cacheKey } of surplus) {
       dispatch(removeQueryResult({ queryCacheKey: cacheKey } as Parameters<typeof removeQueryResult>[0]));
