@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
@@ -60,6 +61,12 @@ async function serveUntilStopped(settings: Settings, args: string[]): Promise<st
   return 'Stopped.';
 }
 
+function backup(settings: Settings, args: string[]): Promise<string> {
+  const file = fileArgument(args);
+  if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
+  return runOperatorTask(settings, { name: 'backup', file });
+}
+
 async function restore(settings: Settings, args: string[]): Promise<string> {
   const file = fileArgument(args);
   const storage = await openStorage(settings);
@@ -87,7 +94,7 @@ function licence(settings: Settings, args: string[]): Promise<string> {
 
 const COMMANDS = new Map<string, (settings: Settings, args: string[]) => Promise<string>>([
   ['serve', serveUntilStopped],
-  ['backup', (settings, args) => runOperatorTask(settings, { name: 'backup', file: fileArgument(args) })],
+  ['backup', backup],
   ['restore', restore],
   ['licence', licence],
 ]);

@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Database, Db } from './client';
 import { toStatement } from './prepared';
 
+export const POOL_SIZE = 20;
 const SET_UP_LOCK = 4600;
 
 async function withConnection<Result>(
@@ -22,7 +23,7 @@ async function withConnection<Result>(
 export async function openPostgres(connectionString: string): Promise<Database> {
   const pool = new pg.Pool({
     connectionString,
-    max: 20,
+    max: POOL_SIZE,
     connectionTimeoutMillis: 10_000,
     options: '-c timezone=UTC',
   });

@@ -1,4 +1,4 @@
-import { createWriteStream, existsSync } from 'node:fs';
+import { createWriteStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
@@ -26,29 +26,32 @@ async function* backupLines(tx: Db, header: BackupHeader): AsyncGenerator<string
   }
 }
 
+export type BackupKeys = Pick<BackupHeader, 'key' | 'generatedKey'>;
+
+export function keysOf({ settings, secretKey }: Pick<Storage, 'settings' | 'secretKey'>): BackupKeys {
+  return { key: keyFingerprint(secretKey), generatedKey: settings.SECRET_KEY ? undefined : secretKey };
+}
+
 /** Writes every table as of one moment. The file appears only once it is whole. */
 export async function writeBackup(
-  { database, settings, secretKey }: Omit<Storage, 'close'>,
+  db: Db,
+  keys: BackupKeys,
   file: string,
+  signal?: AbortSignal,
 ): Promise<string> {
-  if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
-  const version = await schemaVersion(database.db);
+  const version = await schemaVersion(db);
   if (version === 0) throw new Error('The database is empty: no server has used it yet.');
-  const header: BackupHeader = {
-    format: BACKUP_FORMAT,
-    schema: schemaFingerprint(version),
-    key: keyFingerprint(secretKey),
-    generatedKey: settings.SECRET_KEY ? undefined : secretKey,
-  };
+  const header: BackupHeader = { format: BACKUP_FORMAT, schema: schemaFingerprint(version), ...keys };
 
   const draft = `${file}.partial`;
   try {
-    await database.db.transaction(
+    await db.transaction(
       (tx) =>
         pipeline(
           backupLines(tx, header),
           createGzip(),
           createWriteStream(draft, { mode: 0o600, flush: true }),
+          { signal },
         ),
       { isolationLevel: 'repeatable read', accessMode: 'read only' },
     );

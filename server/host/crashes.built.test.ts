@@ -1,11 +1,11 @@
 // One server on one data folder, killed three times, and then backed up with all that it has been through.
 import { randomUUID } from 'node:crypto';
-import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { addDays, utcDay } from '@family-office/core/calendar/days';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { BANK_PASSWORD, startBank } from '@/lib/links/testing/bank';
-import { runCommand, scratchFolder, startServer } from '@/testing/builtServer';
+import { PATIENTLY, runCommand, scratchFolder, startServer } from '@/testing/builtServer';
 import { portfolioState } from '@/testing/portfolioState';
 
 const AMOUNT = '7654321.09';
@@ -149,6 +149,10 @@ test('a backup of the running server restores to the same figures and links, who
   const asOf = createdAt.slice(0, 10);
   const file = join(scratch, 'office.backup');
   expect((await runCommand(['backup', file], settings)).output).toBe(`Backed up to ${file}.`);
+  await vi.waitUntil(
+    () => readdirSync(join(settings.DATA_DIR, 'backups-in-progress')).length === 0,
+    PATIENTLY,
+  );
   expect(statSync(file).mode & 0o077).toBe(0);
   expect((await runCommand(['backup', file], settings)).output).toContain('already exists');
   expect((await runCommand(['restore', file], settings)).succeeded).toBe(false);

@@ -1,14 +1,21 @@
 // Two instances on one PostgreSQL, which starts with data moved from the embedded database.
 import { join } from 'node:path';
 import { readFileSync } from 'node:fs';
+import { utcDay } from '@family-office/core/calendar/days';
 import pg from 'pg';
 import { afterAll, expect, test, vi } from 'vitest';
+import { POOL_SIZE } from '@/db/postgres';
 import { expiryJob } from '@/lib/auth/expiry';
+import { startBank } from '@/lib/links/testing/bank';
+import { checking, entry } from '@/lib/links/testing/stories';
 import { PATIENTLY, runCommand, scratchFolder, startServer } from '@/testing/builtServer';
+import type { Client } from '@/testing/client';
 import { portfolioState } from '@/testing/portfolioState';
 import { startPostgres } from '@/testing/postgresCluster';
 
 const EMAIL = 'owner@example.com';
+const WATCHING_A_LEASE = `select from pg_stat_activity where query like 'select "lease_expires_at" from%'`;
+const bank = await startBank();
 const scratch = scratchFolder();
 const postgres = await startPostgres();
 const inspector = new pg.Pool({ connectionString: postgres.url }).on('error', () => {});
@@ -23,7 +30,12 @@ const stateBeforeMove = await portfolioState(embedded.withToken(token), sample.i
 await embedded.stop('SIGTERM');
 
 const SECRET_KEY = readFileSync(join(embeddedSettings.DATA_DIR, 'secret.key'), 'utf8');
-const settings = { DATA_DIR: join(scratch, 'instances'), DATABASE_URL: postgres.url, SECRET_KEY };
+const settings = {
+  DATA_DIR: join(scratch, 'instances'),
+  DATABASE_URL: postgres.url,
+  SECRET_KEY,
+  AGGREGATOR_URL: bank.url,
+};
 // Together, so that both try to migrate the empty database.
 const [first, second] = await Promise.all([startServer(settings), startServer(settings)]);
 const [here, there] = [first.withToken(token), second.withToken(token)];
@@ -60,6 +72,59 @@ test("a write through one instance shows in the other's next report, and a repea
       `${day}00.00`,
     );
   }
+});
+
+test('writers that wait for one portfolio leave the connections to everyone else', async () => {
+  const { id } = await here.create('/portfolios', { name: 'Importing', baseCurrency: 'USD' });
+  const longImport = await inspector.connect();
+  await longImport.query('begin');
+  await longImport.query('select from portfolios where id = $1 for no key update', [id]);
+  const waiting = Array.from({ length: 2 * POOL_SIZE }, (_, number) =>
+    here.post('/accounts', { portfolioId: id, name: `Account ${number}`, currency: 'USD' }),
+  );
+  try {
+    await vi.waitUntil(
+      async () => (await inspector.query('select from pg_locks where not granted')).rowCount,
+      PATIENTLY,
+    );
+    for (let turn = 0; turn < POOL_SIZE; turn++) {
+      expect((await here.get('/accounts', { portfolioId: id })).status).toBe(200);
+      expect((await here.put(`/portfolios/${sample.id}`, { name: `Turn ${turn}` })).status).toBe(200);
+    }
+  } finally {
+    await longImport.query('commit');
+    longImport.release();
+  }
+  for (const { status } of await Promise.all(waiting)) expect(status).toBe(201);
+});
+
+test('a link syncs in one instance at a time, and another takes over from one that is killed', async () => {
+  const { id: portfolioId } = await here.create('/portfolios', { name: 'Linked', baseCurrency: 'USD' });
+  const customer = bank.customer([checking('100')]);
+  const { sessionId } = await here.create('/links/session', { portfolioId });
+  const { link } = await here.create('/links/complete', { sessionId, setupToken: customer.token() });
+  const sync = (client: Client) => client.create(`/links/${link.id}/sync`);
+  const held: (() => void)[] = [];
+  customer.intercept = () => new Promise((answer) => held.push(answer));
+  customer.accounts = [checking('75', entry(utcDay(new Date()), '-25', 'Shop'))];
+
+  const doomed = await startServer(settings);
+  const interrupted = sync(doomed.withToken(token)).catch(() => 'killed');
+  await vi.waitUntil(() => held.length > 0, PATIENTLY);
+  const waiting = [sync(here), sync(there)];
+  await vi.waitUntil(async () => (await inspector.query(WATCHING_A_LEASE)).rowCount! >= 2, PATIENTLY);
+  expect(held).toHaveLength(1);
+
+  await doomed.stop('SIGKILL');
+  expect(await interrupted).toBe('killed');
+  // In place of waiting for the lease to run out.
+  await inspector.query(`update links set lease_expires_at = now() - interval '1 second'`);
+  await vi.waitUntil(() => held.length > 1, PATIENTLY);
+  customer.intercept = undefined;
+  for (const answer of held) answer();
+  for (const result of await Promise.all(waiting)) expect(result.link.status).toBe('ok');
+  expect((await there.read('/transactions', { portfolioId })).items).toMatchObject([{ amount: '25.00' }]);
+  expect((await there.read('/reports/cash', { portfolioId })).periods[11].total.value).toBe('75.00');
 });
 
 test('the instances share rate limits and licences', async () => {

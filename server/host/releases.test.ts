@@ -14,7 +14,7 @@ import { serverFolder } from '@/lib/paths';
 import { createSecrets } from '@/lib/secrets';
 import { startApi } from '@/testing/api';
 import { scratchFolder } from '@/testing/builtServer';
-import { writeBackup } from './backup';
+import { keysOf, writeBackup } from './backup';
 import { tablesInOrder } from './backupFormat';
 import { loadRows, readLines, restoreBackup } from './restore';
 
@@ -89,7 +89,7 @@ test('a backup of the release restores, and its password, link and imports carry
 test("today's backup keeps every row", async () => {
   await restoreBackup(storage, BACKUP);
   const before = await storedRows(db);
-  await writeBackup(storage, join(scratch, 'today.backup'));
+  await writeBackup(db, keysOf(storage), join(scratch, 'today.backup'));
   await dropSchema(db);
   await restoreBackup(storage, join(scratch, 'today.backup'));
   expect(await storedRows(db)).toEqual(before);

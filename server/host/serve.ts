@@ -16,6 +16,7 @@ import { runtime } from '@/lib/runtime';
 import { IN_MEMORY, type Settings } from '@/lib/settings';
 import { startRuntime } from '@/lib/startRuntime';
 import { serveApi } from './api';
+import { logStrayFailures } from './failures';
 import { answerOperators } from './operator';
 import { sendError, type Listener } from './respond';
 import { proxySandboxPages, SANDBOX_PATH } from './sandboxPages';
@@ -97,9 +98,10 @@ export async function serve(settings: Settings): Promise<RunningServer> {
   const storage = await openStorage(settings);
   await migrate(storage.database);
   const { jobs, log, aggregator } = startRuntime(settings, storage.database, storage.secretKey);
+  logStrayFailures(log);
   await undoUnfinishedImports(storage.database.db);
   await finishInterruptedSyncs();
-  answerOperators(storage);
+  await answerOperators(storage);
   const { api, home } = await serveApi();
 
   let listener: Listener = () => {

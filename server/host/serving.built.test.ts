@@ -1,10 +1,22 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { JSON_BODY_LIMIT } from '@/lib/http/input';
 import { runCommand, scratchFolder, startServer } from '@/testing/builtServer';
 
 const EMAIL = 'owner@example.com';
+const AMOUNT = '7654321.09';
+// No request is known to cause these, so a signal does.
+const STRAY_FAILURES = `process.on('SIGUSR2', () => {
+  const failure = () => new Error('params: ${AMOUNT}', { cause: new RangeError('${AMOUNT}') });
+  console.error('Failed with ${AMOUNT}:', failure());
+  Promise.reject(failure());
+  setTimeout(() => { throw failure(); });
+})`;
 const settings = { DATA_DIR: scratchFolder() };
-const server = await startServer(settings);
+const preload = join(scratchFolder(), 'failures.cjs');
+writeFileSync(preload, STRAY_FAILURES);
+const server = await startServer({ ...settings, NODE_OPTIONS: `--require "${preload}"` });
 const owner = server.withToken(await server.signIn(EMAIL));
 
 describe('over HTTP', () => {
@@ -86,4 +98,10 @@ test('the licence command works while the server runs', async () => {
   expect((await licence(EMAIL, '--until', '2001-02-30')).succeeded).toBe(false);
   await licence(EMAIL, '--activate');
   expect((await owner.get('/portfolios')).status).toBe(200);
+});
+
+test('a failure that nothing handles stops the server, and is logged without its values', async () => {
+  expect(await server.stop('SIGUSR2')).toBe(1);
+  expect(server.output()).toMatch(/"type":"RangeError".*nothing handled/);
+  expect(server.output()).not.toContain(AMOUNT);
 });

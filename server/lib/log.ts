@@ -8,10 +8,8 @@ import { rootCause } from './http/errors';
 export function describeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const { name, code, constraint, routine } = rootCause(error);
-  const frames = error.stack
-    ?.split(error.message)
-    .at(-1)
-    ?.match(/(?<=^\s+at ).*/gm);
+  const afterMessage = error.message ? error.stack?.split(error.message).at(-1) : error.stack;
+  const frames = afterMessage?.match(/(?<=^\s+at ).*/gm);
   return { type: name, code, constraint, routine, frames };
 }
 

@@ -1,6 +1,6 @@
 import type { Session, SignIn } from '@family-office/core/schemas/auth';
 import type { Db } from '@/db/client';
-import { lockUser } from '@/db/locks';
+import { writeToUser } from '@/db/locks';
 import { unauthenticated } from '@/lib/http/errors';
 import { runtime } from '@/lib/runtime';
 import { ensureUser, findUserByEmail } from '@/lib/users/users';
@@ -27,9 +27,8 @@ async function signInByPassword(db: Db, email: string, password: string): Promis
     throw unauthenticated(WRONG_PASSWORD);
   await forgetAttempts(['passwordGuesses'], email);
 
-  return db.transaction(async (tx) => {
-    // A change of password ends the other sessions, and must not miss one that was being started.
-    await lockUser(tx, user.id);
+  // A change of password ends the other sessions, and must not miss one that was being started.
+  return writeToUser(db, user.id, async (tx) => {
     if ((await findUserByEmail(tx, email))?.passwordHash !== user.passwordHash)
       throw unauthenticated(WRONG_PASSWORD);
     return startSession(tx, user.id, 'password');

@@ -1,7 +1,7 @@
 import { MAX_IMPORT_BYTES } from '@family-office/core/schemas/imports';
 import type { z } from 'zod';
 import type { Db } from '@/db/client';
-import { lockPortfolio, lockUser } from '@/db/locks';
+import { writeToPortfolio, writeToUser } from '@/db/locks';
 import { runtime } from '@/lib/runtime';
 import { authorise, bearerToken, type Grant } from './access';
 import {
@@ -81,8 +81,8 @@ async function write(
 
   function finish(step: (tx: Db, current: Grant) => unknown): Promise<unknown> {
     finished = true;
-    return db.transaction(async (tx) => {
-      await (portfolioId ? lockPortfolio(tx, portfolioId) : lockUser(tx, user.id));
+    const underLock = portfolioId ? writeToPortfolio : writeToUser;
+    return underLock(db, portfolioId ?? user.id, async (tx) => {
       // The role, the record and the revision may all have changed while this waited for the lock.
       const current = await recheck(tx);
       return (await repeatedAnswer(tx)) ?? remember(tx, await step(tx, current));
