@@ -1,15 +1,26 @@
-import { obtainSetupToken } from '@family-office/sandbox/testing/setupToken';
 import type { Page } from '@playwright/test';
 import { readdirSync } from 'node:fs';
 import { AMOUNT_SHAPES, watchTexts } from './support/amountWatch';
-import type { ApiClient } from './support/apiClient';
-import { standInUrl } from './support/faultSwitch';
 import { expect, test } from './support/fixtures';
+import { plantTelltales, TELLTALE } from './support/telltales';
 
 const MASK = '•••••';
-const TELLTALE = /(?<![\d.])(7,?531|8,?642)/;
 /** Exchange rates and an index's closes are public, so these screens may show plain numbers. */
 const PUBLIC_FIGURES = ['/data/benchmark', '/data/rates'];
+
+/** The buttons that open a sheet or a question about a screen's figures or records. */
+const SHEETS: Record<string, (string | RegExp)[]> = {
+  '/home': [/^Arrange /],
+  '/views/edit': ['Filter by account', 'Filter by holding'],
+  '/data/account': ['Delete account'],
+  '/data/holding': ['Delete holding'],
+  '/data/valuation': ['Delete value'],
+  '/data/transaction': [/^Account:/, /^Holding:/, 'Delete transaction'],
+  '/data/grouping': ['Choose holdings', 'Delete grouping'],
+  '/data/files': ['Export valuations'],
+  '/links/[linkId]': [/^Remove the rule for /, 'Unlink'],
+  '/links/account': [/^Advisor/, /^Join to an account/],
+};
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const visible = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
@@ -22,64 +33,6 @@ function allScreens(): string[] {
     .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx') && file !== 'index.tsx')
     .map((file) => `/${file}`.replace(/\/\(.*?\)|(\/index)?\.tsx$/g, ''))
     .sort();
-}
-
-/** Adds a holding and a transaction with telltale figures, a missing rate and a link. Answers each screen's queries. */
-async function plantTelltales(api: ApiClient, portfolioId: string): Promise<Record<string, string[]>> {
-  const first = async (path: string) => (await api.get<{ items: { id: string }[] }>(path)).items[0]!.id;
-  const ofPortfolio = (path: string) => first(`${path}?portfolioId=${portfolioId}&limit=1`);
-
-  const account = await api.post('/accounts', {
-    portfolioId,
-    name: 'Telltale',
-    currency: 'SEK',
-    advisor: 'Ask',
-  });
-  const holding = await api.post('/holdings', {
-    accountId: account.id,
-    name: 'A telltale fund',
-    assetClass: 'equity',
-    quantity: '8642',
-    firstValue: { asOf: '2024-01-31', marketValue: '7531' },
-  });
-  const transaction = await api.post('/transactions', {
-    accountId: account.id,
-    holdingId: holding.id,
-    date: '2024-02-01',
-    kind: 'income',
-    amount: '7531',
-  });
-  const { sessionId } = await api.post('/links/session', { portfolioId });
-  const { link, accounts } = await api.post<{
-    link: { id: string; accounts: { id: string }[] };
-    accounts: { id: string }[];
-  }>('/links/complete', {
-    sessionId,
-    setupToken: await obtainSetupToken(`${standInUrl()}/sandbox`),
-  });
-  const imported = await first(`/transactions?accountId=${accounts[0]!.id}`);
-  const benchmark = await ofPortfolio('/benchmarks');
-
-  return {
-    '/views/edit': [`viewId=${await ofPortfolio('/views')}`],
-    '/data/account': [`id=${account.id}`, `id=${accounts[0]!.id}`],
-    '/data/edit-account': [`id=${account.id}`],
-    '/data/holding': [`id=${holding.id}`],
-    '/data/edit-holding': [`id=${holding.id}`],
-    '/data/close-holding': [`id=${holding.id}`],
-    '/data/valuation': [
-      `id=${await first(`/valuations?holdingId=${holding.id}`)}`,
-      `holdingId=${holding.id}&date=2024-01-31`,
-    ],
-    '/data/transaction': [`id=${transaction.id}`, `id=${imported}`],
-    '/data/grouping': [`id=${await ofPortfolio('/groupings')}`],
-    '/data/benchmark': [`id=${benchmark}`],
-    '/data/edit-benchmark': [`id=${benchmark}`],
-    '/data/label': ['dimension=advisor&name=Ask'],
-    '/links/[linkId]': [`linkId=${link.id}&review=1`],
-    '/links/account': [`linkId=${link.id}&id=${link.accounts[0]!.id}`],
-    '/links/transaction': [`id=${imported}`],
-  };
 }
 
 /** Moves within the running app, which is many times quicker than loading it again. */
@@ -152,12 +105,22 @@ test('under Stealth no screen ever holds an amount, in text, fields, labels or t
     );
   }
 
+  async function inspectSheet(opener: string | RegExp): Promise<void> {
+    await button(page, opener).first().tap();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await inspect(`the sheet behind ${opener}`);
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+
   async function visit(screens: string[]): Promise<void> {
     for (const screen of screens) {
-      for (const query of queries[screen] ?? ['']) {
+      for (const [index, query] of (queries[screen] ?? ['']).entries()) {
         await goTo(page, screen, query);
         await inspect(screen);
         expect(page.url(), 'the screen did not redirect').toContain(screen.replace(/\[.*/, ''));
+        if (index > 0) continue;
+        for (const opener of SHEETS[screen] ?? []) await inspectSheet(opener);
       }
     }
   }
@@ -170,9 +133,7 @@ test('under Stealth no screen ever holds an amount, in text, fields, labels or t
     await goTo(page, '/widget/[viewId]', `viewId=${view.id}`);
     await expect(visible(page, 'headline-card')).toBeVisible();
     await inspect(view.name);
-    await button(page, 'Share').tap();
-    await expect(page.getByRole('dialog')).toContainText(view.name);
-    await page.keyboard.press('Escape');
+    await inspectSheet('Share');
     // Early in a month, income and expenses may have no rows yet.
     if (view !== views[0] && (await visible(page, 'figure-row').count()) === 0) continue;
     await visible(page, 'figure-row').first().tap();
@@ -180,20 +141,24 @@ test('under Stealth no screen ever holds an amount, in text, fields, labels or t
     await inspect(`behind ${view.name}`);
     if (view === views[0]) await visible(page, 'drill-list').getByTestId('item-amount').first().tap();
     await inspect(`a holding of ${view.name}`);
-    await button(page, 'How this is worked out').tap();
-    await expect(page.getByRole('dialog')).toBeVisible();
-    await page.keyboard.press('Escape');
+    await inspectSheet('How this is worked out');
   }
 
   await visit(
     allScreens().filter((screen) => !['/widget/[viewId]', '/drill', ...PUBLIC_FIGURES].includes(screen)),
   );
 
+  await goTo(page, '/data/valuation', queries['/data/valuation']![1]);
+  await page.getByLabel('Value', { exact: true }).filter({ visible: true }).fill('8642');
+  await inspectSheet('Save');
+  await button(page, 'Close').tap();
+  await button(page, 'Discard').tap();
+
   await goTo(page, '/data/files');
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose a file').tap();
   const csv =
-    'account,holding,date,value\nTelltale,New one,2024-03-31,7531\nTelltale,New one,2024-04-30,8642.123\nTelltale,New one,8642,7531\n';
+    'account,holding,date,value,asset class,Total 7531\nTelltale,New one,2024-03-31,1,7531\nTelltale,New one,2024-04-30,8642.123\nTelltale,New one,8642,7531\n';
   await (await chooser).setFiles({ name: 'values.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
   await expect(page.getByText(/Line 4/)).toBeVisible();
   await inspect('import preview');

@@ -1,6 +1,11 @@
 import type { z } from 'zod';
 import type { Day } from '../calendar/days';
-import { isIncomeOrExpense, isTrade, transactionProblems } from '../ledger/transactionRules';
+import {
+  isIncomeOrExpense,
+  isTrade,
+  transactionProblems,
+  TRANSFER_CATEGORY,
+} from '../ledger/transactionRules';
 import type { Account } from '../schemas/accounts';
 import { currencySchema } from '../schemas/common';
 import { amountSchema } from '../schemas/decimals';
@@ -105,6 +110,11 @@ export const newTransactionSchema = (today: Day): z.ZodType<TransactionBody, Tra
     const entry = { ...readEntry(reader, today), newValue: readNewValue(reader) };
     if (isTrade(entry.kind) && entry.holdingId === null)
       refuse('holdingId', 'Choose the holding that was traded');
-    if (draft.kind === 'transfer') return { ...entry, counterpart: readOtherAccount(reader) };
+    if (draft.kind === 'transfer')
+      return {
+        ...entry,
+        category: entry.category ?? TRANSFER_CATEGORY,
+        counterpart: readOtherAccount(reader),
+      };
     return asksWhereMoneyWent(draft) ? { ...entry, counterpart: readCounterpart(reader) } : entry;
   });

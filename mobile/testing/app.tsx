@@ -1,7 +1,7 @@
 import type { User } from '@family-office/core/schemas/me';
 import type { Portfolio } from '@family-office/core/schemas/portfolios';
 import { act, cleanupAsync, renderAsync } from '@testing-library/react-native';
-import { ExpoRoot } from 'expo-router';
+import { ExpoRoot, router, type Href } from 'expo-router';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
 import { join } from 'node:path';
@@ -64,6 +64,8 @@ export async function renderApp(path: string, family?: Family): Promise<Family> 
   await launchApp(path);
   return signedIn;
 }
+
+export const goTo = (path: Href): Promise<void> => act(async () => router.push(path));
 
 export const currentPath = (): string => routerStore.getRouteInfo().pathname;
 

@@ -8,6 +8,12 @@ export async function press(name: string | RegExp, role = 'button'): Promise<voi
 
 export const choose = (name: string | RegExp): Promise<void> => press(name, 'radio');
 
+/** Picks an option from a field's sheet. */
+export async function select(label: string, option: string | RegExp): Promise<void> {
+  await press(new RegExp(`^${label}:`));
+  await choose(option);
+}
+
 export async function type(label: string, text: string): Promise<void> {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }

@@ -8,7 +8,7 @@ import { MissingRates } from '@/components/Data/MissingRates';
 import { RecordActions } from '@/components/Data/RecordActions';
 import { RecordGate } from '@/components/Data/RecordGate';
 import { TransactionList } from '@/components/Data/TransactionList';
-import { Amount } from '@/components/Figures/Amount';
+import { HeroAmount } from '@/components/Figures/HeroAmount';
 import { Card } from '@/components/Kit/Card';
 import { Segments } from '@/components/Kit/Segments';
 import { Text } from '@/components/Kit/Text';
@@ -42,11 +42,7 @@ function AccountPage({ account }: { account: Account }): ReactElement {
   const header = (
     <>
       <Card title={`Value in ${values.currency}`} accessory={<SyncBadge accounts={[account]} />}>
-        <Amount
-          variant="hero"
-          value={values.byAccount.get(accountId)?.value ?? null}
-          currency={values.currency}
-        />
+        <HeroAmount value={values.byAccount.get(accountId)?.value ?? null} currency={values.currency} />
         <Text variant="caption">
           {[
             source === 'linked' ? 'Linked' : 'Entered by hand',

@@ -1,8 +1,8 @@
 import { formatCount } from '@family-office/core/format/amounts';
 import type { Account } from '@family-office/core/schemas/accounts';
 import type { ReactElement } from 'react';
+import { AmountRow } from '@/components/Data/AmountRow';
 import { Amount } from '@/components/Figures/Amount';
-import { Row } from '@/components/Kit/Row';
 import type { AccountValues } from '@/lib/hooks/useAccountValues';
 import { openData } from '@/lib/ledger/routes';
 import { accountTypeAppearance } from '@/lib/linking/accountTypes';
@@ -23,7 +23,7 @@ export function AccountRow({
       ? type.label.toLowerCase()
       : formatCount(account.holdingCount, 'holding');
   return (
-    <Row
+    <AmountRow
       icon={type?.icon ?? 'briefcase'}
       color={(group && seriesColors[group.colour]) ?? palette.slate}
       title={account.name}
@@ -31,7 +31,7 @@ export function AccountRow({
         .filter(Boolean)
         .join(' · ')}
       pending={account.pending}
-      trailing={<Amount medium form="whole" value={group?.value ?? null} currency={values.currency} />}
+      amount={<Amount medium form="whole" value={group?.value ?? null} currency={values.currency} />}
       onPress={() => openData('account', { id: account.id })}
     />
   );

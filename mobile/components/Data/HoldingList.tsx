@@ -2,16 +2,14 @@ import { isClosed } from '@family-office/core/entry/closingDraft';
 import { formatDay } from '@family-office/core/format/dates';
 import type { Holding } from '@family-office/core/schemas/holdings';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Amount } from '@/components/Figures/Amount';
-import { Row } from '@/components/Kit/Row';
 import { Text } from '@/components/Kit/Text';
 import { assetClassAppearance } from '@/lib/appearance';
 import { useRecords } from '@/lib/hooks/useRecords';
 import { openData } from '@/lib/ledger/routes';
 import type { Pending } from '@/store/outbox/overlay';
+import { AmountRow } from './AmountRow';
 import { PagedList, type ListFrame } from './PagedList';
-import { styles } from './style';
 
 function HoldingRow({
   holding,
@@ -22,24 +20,20 @@ function HoldingRow({
 }): ReactElement {
   const { label, icon, color } = assetClassAppearance[holding.assetClass];
   return (
-    <Row
+    <AmountRow
       icon={icon}
       color={color}
       title={holding.name}
       subtitle={withAccount ? `${label} · ${holding.accountName}` : label}
       pending={holding.pending}
       onPress={() => openData('holding', { id: holding.id })}
-      trailing={
-        <View style={styles.figure}>
-          {isClosed(holding) ? (
-            <Text tone="secondary">Closed</Text>
-          ) : (
-            <Amount medium form="whole" value={holding.latestValue} currency={holding.currency} />
-          )}
-          <Text variant="caption">
-            {holding.lastValuedOn ? formatDay(holding.lastValuedOn) : 'No value yet'}
-          </Text>
-        </View>
+      caption={holding.lastValuedOn ? formatDay(holding.lastValuedOn) : 'No value yet'}
+      amount={
+        isClosed(holding) ? (
+          <Text tone="secondary">Closed</Text>
+        ) : (
+          <Amount medium form="whole" value={holding.latestValue} currency={holding.currency} />
+        )
       }
     />
   );

@@ -2,45 +2,40 @@ import { formatDay, formatPeriod } from '@family-office/core/format/dates';
 import { isTrade } from '@family-office/core/ledger/transactionRules';
 import type { Transaction } from '@family-office/core/schemas/transactions';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Amount } from '@/components/Figures/Amount';
-import { Row } from '@/components/Kit/Row';
-import { Text } from '@/components/Kit/Text';
 import { useMaskedWords } from '@/lib/hooks/useMaskedWords';
 import { useRecords } from '@/lib/hooks/useRecords';
 import { openData } from '@/lib/ledger/routes';
 import { kindAppearance, signedAmount } from '@/lib/ledger/transactionLook';
 import type { Pending } from '@/store/outbox/overlay';
+import { AmountRow } from './AmountRow';
 import { PagedList, type ListFrame } from './PagedList';
-import { styles } from './style';
 
 export function TransactionRow({ transaction }: { transaction: Pending<Transaction> }): ReactElement {
   const { id, kind, note, category, holdingName, accountName, inferred, pending } = transaction;
   const { label, icon, color } = kindAppearance[kind];
   const { freeText } = useMaskedWords();
   const title = (note && freeText(note)) || holdingName || category || label;
-  const details = [inferred ? `${label}, inferred` : (category ?? label), accountName].filter(
-    (detail) => detail !== title,
-  );
+  // A trade has no sign, so only its kind says which way it went.
+  const what = isTrade(kind) ? label : (category ?? label);
+  const details = [inferred ? `${label}, inferred` : what, accountName].filter((detail) => detail !== title);
   return (
-    <Row
+    <AmountRow
       icon={icon}
       color={color}
       title={title}
       subtitle={details.join(' · ')}
       pending={pending}
       onPress={() => openData('transaction', { id })}
-      trailing={
-        <View style={styles.figure}>
-          <Amount
-            medium
-            tone="primary"
-            signed={!isTrade(kind)}
-            value={signedAmount(transaction)}
-            currency={transaction.currency}
-          />
-          <Text variant="caption">{formatDay(transaction.date, 'withoutYear')}</Text>
-        </View>
+      caption={formatDay(transaction.date, 'withoutYear')}
+      amount={
+        <Amount
+          medium
+          tone="primary"
+          signed={!isTrade(kind)}
+          value={signedAmount(transaction)}
+          currency={transaction.currency}
+        />
       }
     />
   );

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { createFamily, currentPath, renderApp, setAirplaneMode, type Family } from '@/testing/app';
-import { choose, press, type } from '@/testing/touch';
+import { createFamily, currentPath, goTo, renderApp, setAirplaneMode, type Family } from '@/testing/app';
+import { choose, press, select, type } from '@/testing/touch';
+import { ledgerOf } from '../../../e2e/support/ledger';
 
 const saveAndLeave = async (path: string) => {
   await press('Save');
@@ -116,8 +117,7 @@ test('a holding bought with money from another account records both sides, and i
   await type('Price paid', '70,000');
   await type('Value', '70,000');
   await choose(/^Another account/);
-  await press(/^From account/);
-  await choose(/^Harbor/);
+  await select('From account', /^Harbor/);
   await press('Save');
 
   await waitFor(async () => {
@@ -130,6 +130,102 @@ test('a holding bought with money from another account records both sides, and i
   });
   const { periods } = await api.get(`/reports/performance?portfolioId=${portfolio.id}`);
   expect(periods[11].total.gain).toBe('0.00');
+});
+
+test('a transfer between currencies records both sides, which are deleted together', async () => {
+  const family = await familyWithAHouse();
+  const { api, portfolio, accountId } = family;
+  await ledgerOf(api, portfolio.id).account('Zürich', 'CHF');
+  const sides = async () =>
+    (await api.list(`/transactions?portfolioId=${portfolio.id}`))
+      .map((row) => `${row.accountName} ${row.kind} ${row.amount} ${row.currency} ${row.category}`)
+      .sort();
+  await renderApp(`/data/transaction?accountId=${accountId}`, family);
+  await choose('Transfer');
+  await type('Amount', '1,000');
+  await select('To account', /^Properties/);
+  await press('Save');
+  await screen.findByText('Choose a different account');
+  await select('To account', /^Zürich/);
+  await type('Amount in CHF', '880.50');
+  await saveAndLeave('/data/transactions');
+  expect(await sides()).toEqual([
+    'Properties withdrawal 1000.00 USD Transfer',
+    'Zürich contribution 880.50 CHF Transfer',
+  ]);
+
+  await screen.findByText(/^\+CHF\s880\.50$/);
+  await press(/1,000\.00/);
+  await screen.findByText('Its other side');
+  await press('Delete transaction');
+  await screen.findByText(/^Its other sides that were entered by hand go too/);
+  await press('Delete');
+  await waitFor(async () => expect(await sides()).toEqual([]));
+});
+
+test('editing a holding sends only what changed, so another member’s edit stays', async () => {
+  const family = await familyWithAHouse();
+  const { api, portfolio, houseId } = family;
+  const trust = await ledgerOf(api, portfolio.id).account('Trust', 'EUR');
+  await api.put(`/holdings/${houseId}`, { quantity: '1.5' });
+  await renderApp(`/data/edit-holding?id=${houseId}`, family);
+  await type('Name', 'Lake house');
+  await api.put(`/holdings/${houseId}`, { quantity: '2', symbol: 'LAKE' });
+  await select('Account', /^Trust/);
+  await choose('Alternative');
+  await saveAndLeave('/data/holdings');
+  await screen.findByText('Alternative · Trust');
+  expect(await api.get(`/holdings/${houseId}`)).toMatchObject({
+    name: 'Lake house',
+    accountId: trust,
+    quantity: '2',
+    symbol: 'LAKE',
+    currency: 'USD',
+    latestValue: '512345.00',
+  });
+});
+
+test('rates, closes and labels are changed from their pages', async () => {
+  const family = await familyWithAHouse();
+  const { api, portfolio } = family;
+  const ledger = ledgerOf(api, portfolio.id);
+  const list = (path: string) => api.list(`${path}?portfolioId=${portfolio.id}`);
+  await ledger.rate('EUR', '2025-01-31', 1.04);
+  await ledger.close('SPX', '2025-01-31', 6040.53);
+  await ledger.close('SPX', '2025-02-28', 5954.5);
+  await api.post('/accounts', { portfolioId: portfolio.id, name: 'Bank', currency: 'USD', advisor: 'Alder' });
+
+  await renderApp('/data/rates', family);
+  await press(/1\.04 USD/);
+  await type('1 EUR in USD', '1,0385');
+  await saveAndLeave('/data/rates');
+  expect(await list('/fx-rates')).toMatchObject([{ rate: '1.0385', date: '2025-01-31' }]);
+  await press(/1\.0385 USD/);
+  await press('Delete rate');
+  await press('Delete');
+  await screen.findByText('No rates yet');
+
+  await goTo('/data/benchmarks');
+  await press(/^2 closes/);
+  await press('Delete the close of 28 Feb 2025');
+  await press('Delete');
+  await press('Edit benchmark');
+  await select('Currency', /^USD/);
+  await saveAndLeave('/data/benchmark');
+  await screen.findByText('Closes in USD');
+  expect(await list('/benchmarks')).toMatchObject([
+    { currency: 'USD', closeCount: 1, lastDate: '2025-01-31' },
+  ]);
+
+  await goTo('/data/labels');
+  await press(/^Northgate/);
+  await type('New name', 'Alder');
+  await press('Save');
+  await screen.findByText('Not saved');
+  await type('New name', 'Southgate');
+  await saveAndLeave('/data/labels');
+  await screen.findByText('Southgate');
+  expect((await list('/accounts')).map(({ advisor }) => advisor)).toEqual(['Alder', 'Southgate']);
 });
 
 test('a grouping made offline is listed as waiting, and is sent on reconnecting', async () => {

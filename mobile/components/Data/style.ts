@@ -27,7 +27,7 @@ export const styles = StyleSheet.create({
   },
   sectionLine: { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   grow: { flex: 1 },
-  figure: { maxWidth: '55%', alignItems: 'flex-end' },
+  figure: { maxWidth: '70%', alignItems: 'flex-end' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, marginBottom: -spacing.sm },
   fact: {

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Fact } from '@/components/Data/Fact';
 import { styles } from '@/components/Data/style';
-import { Amount } from '@/components/Figures/Amount';
+import { HeroAmount } from '@/components/Figures/HeroAmount';
 import { Quantity } from '@/components/Figures/Quantity';
 import { Button } from '@/components/Kit/Button';
 import { Card } from '@/components/Kit/Card';
@@ -22,7 +22,7 @@ export function HoldingSummary({ holding }: { holding: Holding }): ReactElement 
         lastValuedOn ? `${closed ? 'Closed' : 'Value'} on ${formatDay(lastValuedOn, 'long')}` : 'No value yet'
       }
     >
-      <Amount variant="hero" value={latestValue} currency={currency} />
+      <HeroAmount value={latestValue} currency={currency} />
       <View>
         <Fact label="Asset class">{ASSET_CLASS_LABELS[holding.assetClass]}</Fact>
         <Fact label="Symbol">{holding.symbol}</Fact>

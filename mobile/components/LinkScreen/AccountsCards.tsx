@@ -2,15 +2,13 @@ import { formatDay } from '@family-office/core/format/dates';
 import type { Link, LinkedAccount } from '@family-office/core/schemas/links';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { AmountRow } from '@/components/Data/AmountRow';
 import { Amount } from '@/components/Figures/Amount';
 import { Card } from '@/components/Kit/Card';
-import { Row } from '@/components/Kit/Row';
 import { Text } from '@/components/Kit/Text';
 import { accountTypeAppearance } from '@/lib/linking/accountTypes';
 import { healthBadge } from '@/lib/linking/health';
 import { palette } from '@/lib/theme';
-import { styles } from './style';
 
 function warningFor(account: LinkedAccount): string | undefined {
   if (account.state === 'undecided') return 'Not counted yet';
@@ -25,7 +23,7 @@ function AccountRow({ account }: { account: LinkedAccount }): ReactElement {
   const { label, icon, color } = accountTypeAppearance[account.type];
   const warning = warningFor(account);
   return (
-    <Row
+    <AmountRow
       icon={icon}
       color={state === 'included' ? color : palette.slate}
       title={name}
@@ -39,17 +37,15 @@ function AccountRow({ account }: { account: LinkedAccount }): ReactElement {
           )}
         </>
       }
-      trailing={
+      caption={balanceDate && formatDay(balanceDate)}
+      amount={
         balance !== null && (
-          <View style={styles.end}>
-            <Amount
-              value={balance}
-              currency={currency}
-              form="whole"
-              tone={state === 'included' ? 'primary' : 'secondary'}
-            />
-            {balanceDate && <Text variant="caption">{formatDay(balanceDate)}</Text>}
-          </View>
+          <Amount
+            value={balance}
+            currency={currency}
+            form="whole"
+            tone={state === 'included' ? 'primary' : 'secondary'}
+          />
         )
       }
       chevron

@@ -9,14 +9,16 @@ import {
   addMember,
   createFamily,
   currentPath,
+  goTo,
   launchApp,
   network,
   renderApp,
   setAirplaneMode,
   type Family,
 } from '@/testing/app';
-import { choose, press, turn } from '@/testing/touch';
+import { choose, press, select, turn } from '@/testing/touch';
 import { standInUrl } from '../../../e2e/support/faultSwitch';
+import { ledgerOf } from '../../../e2e/support/ledger';
 
 async function tokenFor(username: string): Promise<string> {
   const submit = (page: string) =>
@@ -104,6 +106,73 @@ it('finds the link when the answer is lost, and says why a later sync failed', a
   expect(await list(family, '/links')).toHaveLength(1);
 });
 
+it('reports a refusal and a failed first import after their screen was left, and keeps the link', async () => {
+  const family = await renderApp('/data/accounts');
+  async function pasteAndLeave(token: string) {
+    await press('Link account');
+    network.fail('hang', { path: '/links/complete' });
+    await paste(token);
+    await screen.findByText('Importing your accounts');
+    await press('Close');
+    network.restore();
+  }
+
+  await pasteAndLeave('hello');
+  await screen.findByText(/^Linking did not finish\./);
+  await pasteAndLeave(await tokenFor('outage'));
+  await press('Review');
+  await screen.findByText(/^First import · /);
+  expect(screen.getAllByText(/^The provider is not answering/)).toHaveLength(2);
+  expect(screen.queryByText('Here is what came in')).not.toBeOnTheScreen();
+  await press('Done');
+  await screen.findByText('Nothing has been imported yet');
+  expect(await list(family, '/links')).toMatchObject([{ status: 'error', accounts: [] }]);
+});
+
+it('keeps a possible double out of totals until asked, separates a join, and classes a remainder', async () => {
+  const family = await createFamily();
+  const { api, portfolio } = family;
+  const byHand = await api.post('/accounts', {
+    portfolioId: portfolio.id,
+    name: 'Checking',
+    institution: 'Sandbox Trust',
+    currency: 'USD',
+  });
+  await ledgerOf(api, portfolio.id).holding(byHand.id, 'Cash', 'cash', { '2020-01-31': 90_000 });
+  const { id, accounts } = await link(family, 'demo');
+  const [brokerage, checking] = ['Brokerage', 'Checking'].map((name) =>
+    accounts.find((account) => account.name === name),
+  );
+  const expectWorth = async (...parts: unknown[]) =>
+    expect(await netWorth(family)).toBe(
+      parts.reduce<number>((sum, part) => sum + Number(part), 0).toFixed(2),
+    );
+
+  await renderApp('/data/accounts', family);
+  await screen.findByText('1 account may be here twice');
+  await press('Details');
+  await screen.findByText('Is Checking already here?');
+  await expectWorth(brokerage!.balance, 90_000);
+  await press('Same as Checking (kept by hand)');
+  await waitFor(() => expect(screen.queryByText('Is Checking already here?')).not.toBeOnTheScreen());
+  await expectWorth(brokerage!.balance, checking!.balance);
+
+  await goTo(`/links/account?linkId=${id}&id=${checking!.id}`);
+  await press(/^Joined to your own account/);
+  await press('Separate');
+  await screen.findByText('Join to an account kept by hand');
+  await expectWorth(brokerage!.balance, checking!.balance, 90_000);
+
+  // As a brokerage account with no positions, all of its balance is a remainder.
+  await choose('Brokerage');
+  await screen.findByText(/is in no position that the provider lists/);
+  await choose('Real estate');
+  await screen.findByText(/^Counted as real estate/);
+  expect(await list(family, '/holdings')).toContainEqual(
+    expect.objectContaining({ assetClass: 'real_estate', latestValue: checking!.balance }),
+  );
+});
+
 it('corrects an account’s type, signs and advisor, leaves one out, and hides its figures under Stealth', async () => {
   const family = await createFamily();
   const { id } = await link(family, 'debts');
@@ -176,8 +245,7 @@ it('joins an account kept by hand, marks a transfer for a payee, and unlinks kee
   await choose('A transfer');
   await press('Save');
   await screen.findByText('Choose an account');
-  await press(/^To account:/);
-  await choose(/^Private funds/);
+  await select('To account', /^Private funds/);
   await turn('Always for this payee', true);
   await press('Save');
   await screen.findByText('Transfer: Private funds');

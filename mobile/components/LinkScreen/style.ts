@@ -12,5 +12,4 @@ export const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  end: { alignItems: 'flex-end' },
 });

@@ -1,5 +1,5 @@
 import { ACCOUNT_TYPES } from '@family-office/core/schemas/accounts';
-import { ASSET_CLASS_LABELS, ASSET_CLASSES } from '@family-office/core/schemas/holdings';
+import { ASSET_CLASS_LABELS, ASSET_CLASSES, type AssetClass } from '@family-office/core/schemas/holdings';
 import type { LinkedAccount } from '@family-office/core/schemas/links';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,6 +11,7 @@ import { SwitchRow } from '@/components/Kit/SwitchRow';
 import { useAccountCorrection } from '@/lib/hooks/useAccountCorrection';
 import { useAmountText } from '@/lib/hooks/useAmountText';
 import { accountTypeAppearance } from '@/lib/linking/accountTypes';
+import { showToast } from '@/lib/toast';
 import { AdvisorSheet } from './AdvisorSheet';
 import { JoinSheet } from './JoinSheet';
 import { styles } from './style';
@@ -43,6 +44,13 @@ export function CorrectionCards({ account }: { account: LinkedAccount }): ReactE
     if (included || (await confirm(question))) await correct({ included });
   }
 
+  // The question goes once it is answered, so this says where the answer went.
+  async function classRemainder(remainderClass: AssetClass): Promise<void> {
+    if (!(await correct({ remainderClass }))) return;
+    const message = `Counted as ${ASSET_CLASS_LABELS[remainderClass].toLowerCase()}. To change that, edit its holding in Data.`;
+    showToast({ message, tone: 'success' });
+  }
+
   async function part(): Promise<void> {
     const question = {
       title: 'Make them two accounts again?',
@@ -70,7 +78,7 @@ export function CorrectionCards({ account }: { account: LinkedAccount }): ReactE
               options={CLASS_CHOICES}
               value={shown.remainderClass}
               disabled={disabled}
-              onChange={(remainderClass) => correct({ remainderClass })}
+              onChange={classRemainder}
             />
           )}
           <View>

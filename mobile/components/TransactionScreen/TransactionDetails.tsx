@@ -4,7 +4,7 @@ import type { Transaction } from '@family-office/core/schemas/transactions';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Fact } from '@/components/Data/Fact';
-import { Amount } from '@/components/Figures/Amount';
+import { HeroAmount } from '@/components/Figures/HeroAmount';
 import { Card } from '@/components/Kit/Card';
 import { Screen } from '@/components/Kit/Screen';
 import { useMaskedWords } from '@/lib/hooks/useMaskedWords';
@@ -18,7 +18,7 @@ export function TransactionDetails({ transaction }: { transaction: Transaction }
   return (
     <Screen title="Transaction" backTo="/data/transactions">
       <Card title={`${kindAppearance[kind].label} on ${formatDay(date, 'long')}`}>
-        <Amount variant="hero" value={amount} currency={currency} />
+        <HeroAmount value={amount} currency={currency} />
         <View>
           <Fact label="Account">{transaction.accountName}</Fact>
           <Fact label="Holding">{transaction.holdingName}</Fact>

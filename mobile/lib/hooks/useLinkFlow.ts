@@ -1,10 +1,11 @@
 import { completeLinkSchema, type LinkSession, type SyncProgress } from '@family-office/core/schemas/links';
-import { router, useNavigation } from 'expo-router';
+import { router, useNavigation, type Href } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { ApiError } from '@/lib/api/errors';
+import { errorMessage, toApiError } from '@/lib/api/errors';
 import { useSchemaForm, type SchemaForm } from '@/lib/forms/useSchemaForm';
 import { CANCELLED, describeFailure, type FlowFailure } from '@/lib/linking/failures';
 import type { Handoff } from '@/lib/linking/handoff';
+import { showToast } from '@/lib/toast';
 import {
   useCompleteLinkMutation,
   useGetLinkSessionQuery,
@@ -58,12 +59,15 @@ export function useLinkFlow(relinkId: string | undefined): LinkFlow {
     // The answer may have been lost after the token was claimed. The session knows.
     const linkId = data?.link.id ?? (await askSession(sessionId)).data?.linkId;
     if (linkId) {
-      if (navigation.isFocused()) showOutcome(linkId, relinkId);
-      return;
+      if (navigation.isFocused()) return showOutcome(linkId, relinkId);
+      const action = { label: 'Review', onPress: () => router.push(summaryOf(linkId)) };
+      return showToast({ message: 'Your link is set up.', action });
     }
     sending.current = false;
     setImporting(false);
-    setFailure(describeFailure(error as ApiError));
+    setFailure(describeFailure(toApiError(error)));
+    if (!navigation.isFocused())
+      showToast({ message: `Linking did not finish. ${errorMessage(error)}`, tone: 'error' });
   }
   const submit = form.handleSubmit(send);
 
@@ -77,9 +81,13 @@ export function useLinkFlow(relinkId: string | undefined): LinkFlow {
   return { session, startError, restart, form, submit, hearHandoff, importing, progress, failure };
 }
 
+const summaryOf = (linkId: string): Href => ({
+  pathname: '/links/[linkId]',
+  params: { linkId, review: '1' },
+});
+
 function showOutcome(linkId: string, relinkId: string | undefined): void {
-  const summary = { pathname: '/links/[linkId]', params: { linkId, review: '1' } } as const;
   // A re-link may have begun on that very screen, which should not then be stacked twice.
-  if (relinkId) router.dismissTo(summary);
-  else router.replace(summary);
+  if (relinkId) router.dismissTo(summaryOf(linkId));
+  else router.replace(summaryOf(linkId));
 }
