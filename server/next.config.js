@@ -4,6 +4,8 @@ import { fileURLToPath } from 'node:url';
 export default {
   // `npm test` checks the types, so a build need not.
   typescript: { ignoreBuildErrors: true },
+  // A logged stack should name its functions.
+  experimental: { turbopackMinify: false },
   transpilePackages: ['@family-office/core'],
   turbopack: { root: fileURLToPath(new URL('..', import.meta.url)) },
 };

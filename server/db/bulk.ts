@@ -19,7 +19,9 @@ export function rowSource<Table extends PgTable>(
   const used = Object.entries(getTableColumns(table)).filter(([field]) => field in rows[0]!);
   const types = used.map(([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`);
   const columns = used.map(([, column]) => sql`${sql.identifier(column.name)}`);
-  const records = sql`select * from json_to_recordset(${JSON.stringify(rows, bigintAsText)}::text::json) as item(${sql.join(types, sql`, `)})`;
+  // A replacer makes JSON.stringify three times slower.
+  const replacer = used.some(([, column]) => column.dataType === 'bigint') ? bigintAsText : undefined;
+  const records = sql`select * from json_to_recordset(${JSON.stringify(rows, replacer)}::text::json) as item(${sql.join(types, sql`, `)})`;
   return { columns, from: sql`(${records}) as given(${sql.join(columns, sql`, `)})` };
 }
 

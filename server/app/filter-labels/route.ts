@@ -8,6 +8,7 @@ export const GET = route({
   summary: 'Name the accounts, holdings and groupings in a set of filters',
   role: 'viewer',
   portfolio: portfolioIn('query'),
+  duringImports: true,
   query: filterLabelsQuerySchema,
   response: filterLabelsSchema,
   handler: async (context) => filterLabels(await bookOf(context), context.query.filters ?? {}),

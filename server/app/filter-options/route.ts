@@ -8,6 +8,7 @@ export const GET = route({
   summary: 'List the values that a filter can take, with counts',
   role: 'viewer',
   portfolio: portfolioIn('query'),
+  duringImports: true,
   query: filterOptionsQuerySchema,
   response: filterOptionsSchema,
   async handler(context) {

@@ -7,6 +7,7 @@ export const GET = route({
   summary: "List the caller's bookmarked views with their reports",
   role: 'viewer',
   portfolio: portfolioIn('query'),
+  duringImports: true,
   query: homeQuerySchema,
   response: homeSchema,
   handler: (context) => readHome(context.db, context, context.query.compact ?? false),

@@ -10,6 +10,7 @@ export const GET = route({
   summary: 'List the members and open invitations',
   role: 'owner',
   portfolio: portfolioIn('query'),
+  duringImports: true,
   query: listQuerySchema,
   response: pageSchema(memberSchema),
   handler: async ({ db, portfolioId, query }) => pageOfList(await listMembers(db, portfolioId), query),
@@ -19,6 +20,7 @@ export const POST = route({
   summary: 'Invite someone by e-mail',
   role: 'owner',
   portfolio: portfolioIn('body'),
+  duringImports: true,
   body: inviteMemberSchema,
   response: memberSchema,
   async handler({ db, user, body, afterCommit }) {

@@ -9,6 +9,7 @@ export const GET = route({
   summary: "List the caller's views in order, or the other members'",
   role: 'viewer',
   portfolio: portfolioIn('query'),
+  duringImports: true,
   query: viewsQuerySchema,
   response: pageSchema(viewSchema),
   handler: ({ db, portfolioId, user, query }) => listViews(db, { portfolioId, userId: user.id }, query),
@@ -18,6 +19,7 @@ export const POST = route({
   summary: 'Create a view, after the others of its widget type',
   role: 'viewer',
   portfolio: portfolioIn('body'),
+  duringImports: true,
   body: createViewSchema,
   response: viewSchema,
   handler: ({ db, portfolioId, user, body, baseCurrency }) =>

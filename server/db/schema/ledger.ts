@@ -21,7 +21,6 @@ import {
 } from 'drizzle-orm/pg-core';
 import { createdAtColumn, isCurrencyCode, recordColumns, trimmedNumeric } from './columns';
 import { portfolioRecordColumns } from './owned';
-import { searchableWords } from './searchText';
 
 export const sourceEnum = pgEnum('source', SOURCES);
 export const linkStatusEnum = pgEnum('link_status', LINK_STATUSES);
@@ -155,7 +154,6 @@ export const transactions = pgTable(
       foreignColumns: [accounts.portfolioId, accounts.id],
     }).onDelete('cascade'),
     index('transactions_by_date').on(table.portfolioId, table.date, table.id),
-    index('transactions_by_words').using('gin', searchableWords(table)),
     index('transactions_by_account').on(table.accountId, table.date, table.id),
     index('transactions_by_holding')
       .on(table.holdingId)

@@ -1,7 +1,7 @@
-import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { setImmediate as breathe } from 'node:timers/promises';
 import { MAX_IMPORT_ROWS } from '@family-office/core/schemas/imports';
-import { CsvError, parse } from 'csv-parse';
+import { CsvError, Parser } from 'csv-parse';
 import { tooLarge } from '@/lib/http/errors';
 import { unguardFormula } from './formulaGuard';
 import { type Header, findHeader, unreadable } from './header';
@@ -52,6 +52,37 @@ async function* chunksOf(
 
 const lineBreaksIn = (cell: string): number => (cell.includes('\n') ? cell.split('\n').length - 1 : 0);
 
+/** Collects the data rows with their lines. csv-parse's own `on_record` and `info` would double its time. */
+class RowParser extends Parser {
+  readonly rows: Row[] = [];
+  private filledLines = 0;
+
+  constructor(private readonly header: Header) {
+    super({
+      delimiter: header.delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      ltrim: header.delimiter !== '\t',
+      relax_quotes: true,
+      relax_column_count: true,
+      skip_empty_lines: true,
+    });
+  }
+
+  /** Where the record that is being read begins. */
+  get line(): number {
+    return this.header.line + this.filledLines + this.info.empty_lines + 1;
+  }
+
+  override push(record: string[] | null): boolean {
+    if (!record) return super.push(null);
+    const cells = record.map((cell) => unguardFormula(cell.trim()));
+    const isData = cells.some(Boolean) && this.header.titles.some((title, index) => title !== cells[index]);
+    if (isData) this.rows.push({ line: this.line, cells });
+    this.filledLines += record.reduce((lines, cell) => lines + lineBreaksIn(cell), 1);
+    return true;
+  }
+}
+
 /** Reads a table as people save it. Empty rows and repeats of the header are left out. */
 export async function readTable(
   bytes: Buffer,
@@ -61,35 +92,15 @@ export async function readTable(
   const text = decode(bytes);
   if (!/\S/.test(text)) throw unreadable('The file is empty.');
   const header = findHeader(text, missingFrom);
-  const { delimiter, titles } = header;
   const body = text.slice(header.end);
   refuseTooManyRows(body);
 
-  const rows: Row[] = [];
-  let filledLines = 0;
-  const lineAfter = (emptyLines: number): number => header.line + filledLines + emptyLines + 1;
-  const parser = parse({
-    delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    ltrim: delimiter !== '\t',
-    relax_quotes: true,
-    relax_column_count: true,
-    skip_empty_lines: true,
-    on_record(record: string[], { empty_lines: emptyLines }) {
-      const cells = record.map((cell) => unguardFormula(cell.trim()));
-      const isData = cells.some(Boolean) && titles.some((title, index) => title !== cells[index]);
-      if (isData) rows.push({ line: lineAfter(emptyLines), cells });
-      filledLines += record.reduce((lines, cell) => lines + lineBreaksIn(cell), 1);
-      return null;
-    },
-  });
+  const parser = new RowParser(header);
   try {
-    await Readable.from(chunksOf(Buffer.from(body), onProgress))
-      .pipe(parser)
-      .toArray();
+    await pipeline(chunksOf(Buffer.from(body), onProgress), parser);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw unreadable(`Line ${lineAfter(parser.info.empty_lines)} has a quotation mark that is never closed.`);
+    throw unreadable(`Line ${parser.line} has a quotation mark that is never closed.`);
   }
-  return { header, rows };
+  return { header, rows: parser.rows };
 }

@@ -1,6 +1,7 @@
 import { isTrade } from '@family-office/core/ledger/transactionRules';
 import { ASSET_CLASS_LABELS } from '@family-office/core/schemas/holdings';
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
+import { allPages } from '@/db/allPages';
 import {
   accounts,
   groupingHoldings,
@@ -11,7 +12,6 @@ import {
 } from '@/db/schema/ledger';
 import { joinNames, referencesTo } from '@/lib/csv/names';
 import type { Cell } from '@/lib/csv/write';
-import { allPages } from '@/lib/http/paging';
 import type { Scope } from '@/lib/ledger/scope';
 
 interface Contents {
@@ -20,6 +20,8 @@ interface Contents {
   /** How the file refers to an account, holding or grouping. */
   nameOf(id: string | null): string | null;
 }
+
+const VALUATION = { asOf: valuations.asOf, marketValue: valuations.marketValue };
 
 const yesNo = (value: boolean): string => (value ? 'yes' : 'no');
 
@@ -99,9 +101,7 @@ export async function* valuationPages(scope: Scope): AsyncGenerator<Cell[][]> {
         ...aboutHolding,
         ...aboutAccount,
       ];
-      for await (const page of allPages(scope.db, valuations, eq(valuations.holdingId, id), [
-        valuations.asOf,
-      ])) {
+      for await (const page of allPages(scope.db, VALUATION, eq(valuations.holdingId, id), ['asOf'])) {
         yield page.length > 0
           ? page.map(({ asOf, marketValue }) => row(asOf, marketValue))
           : [row(null, null)];
@@ -128,7 +128,7 @@ export async function* transactionPages(scope: Scope): AsyncGenerator<Cell[][]> 
   ];
   const { nameOf } = await loadContents(scope);
   const chosen = eq(transactions.portfolioId, scope.portfolioId);
-  for await (const page of allPages(scope.db, transactions, chosen, [transactions.date, transactions.id])) {
+  for await (const page of allPages(scope.db, getTableColumns(transactions), chosen, ['date', 'id'])) {
     yield page.map((row) => [
       nameOf(row.accountId),
       row.date,

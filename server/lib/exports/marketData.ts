@@ -1,17 +1,15 @@
 import { eq } from 'drizzle-orm';
+import { allPages } from '@/db/allPages';
 import { benchmarkCloses, benchmarks, fxRates } from '@/db/schema/marketData';
 import type { Cell } from '@/lib/csv/write';
-import { allPages } from '@/lib/http/paging';
 import type { Scope } from '@/lib/ledger/scope';
 
 export async function* ratePages({ db, portfolioId }: Scope): AsyncGenerator<Cell[][]> {
   yield [['date', 'base', 'quote', 'rate']];
-  for await (const page of allPages(db, fxRates, eq(fxRates.portfolioId, portfolioId), [
-    fxRates.date,
-    fxRates.base,
-    fxRates.quote,
-  ])) {
-    yield page.map(({ date, base, quote, rate }) => [date, base, quote, { number: rate }]);
+  const { date, base, quote, rate } = fxRates;
+  const chosen = eq(fxRates.portfolioId, portfolioId);
+  for await (const page of allPages(db, { date, base, quote, rate }, chosen, ['date', 'base', 'quote'])) {
+    yield page.map((row) => [row.date, row.base, row.quote, { number: row.rate }]);
   }
 }
 
@@ -22,11 +20,10 @@ export async function* benchmarkPages({ db, portfolioId }: Scope): AsyncGenerato
     .from(benchmarks)
     .where(eq(benchmarks.portfolioId, portfolioId))
     .orderBy(benchmarks.symbol);
+  const { date, close, benchmarkId } = benchmarkCloses;
   for (const { id, symbol, currency } of series) {
-    for await (const page of allPages(db, benchmarkCloses, eq(benchmarkCloses.benchmarkId, id), [
-      benchmarkCloses.date,
-    ])) {
-      yield page.map(({ date, close }) => [symbol, date, { number: close }, currency]);
+    for await (const page of allPages(db, { date, close }, eq(benchmarkId, id), ['date'])) {
+      yield page.map((row) => [symbol, row.date, { number: row.close }, currency]);
     }
   }
 }

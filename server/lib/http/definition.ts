@@ -57,6 +57,8 @@ export interface RouteDescription {
   status?: number;
   /** The handler gets the database itself and opens its own transactions. For writes that wait or take long. */
   ownTransactions?: boolean;
+  /** It uses the ledger only through its book, if at all, so it need not wait for an import. */
+  duringImports?: boolean;
   /** Open to a user whose licence is not active. */
   withoutLicence?: boolean;
 }

@@ -1,9 +1,6 @@
-import { setImmediate as breathe } from 'node:timers/promises';
 import type { Page } from '@family-office/core/schemas/common';
-import { type SQL, type SQLWrapper, and, getTableColumns, sql } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Db } from '@/db/client';
 import { invalidField } from './errors';
 
 export interface PageRequest {
@@ -14,6 +11,8 @@ export interface PageRequest {
 export interface Keyset {
   /** Select this as `position`. */
   position: SQL<string>;
+  /** The keys of the previous page's last row. */
+  after: string[] | undefined;
   afterCursor: SQL | undefined;
   order: SQL[];
   /** One more than the page holds, to learn whether another follows. */
@@ -23,14 +22,10 @@ export interface Keyset {
 
 const commaSeparated = (parts: SQLWrapper[]): SQL => sql.join(parts, sql`, `);
 
-function cursorValues(cursor: string, count: number): SQL[] {
+function cursorValues(cursor: string, count: number): string[] {
   try {
     const values: unknown = JSON.parse(Buffer.from(cursor, 'base64url').toString());
-    return z
-      .array(z.string())
-      .length(count)
-      .parse(values)
-      .map((value) => sql`${value}`);
+    return z.array(z.string()).length(count).parse(values);
   } catch {
     throw invalidField('cursor', 'The cursor is not one that this list gave out.');
   }
@@ -43,11 +38,12 @@ export function keyset(
   { cursor, limit }: PageRequest,
 ): Keyset {
   const beyond = direction === 'asc' ? sql`>` : sql`<`;
+  const after = cursor ? cursorValues(cursor, keys.length) : undefined;
   return {
     position: sql<string>`json_build_array(${commaSeparated(keys)})::text`,
-    afterCursor: cursor
-      ? sql`(${commaSeparated(keys)}) ${beyond} (${commaSeparated(cursorValues(cursor, keys.length))})`
-      : undefined,
+    after,
+    afterCursor:
+      after && sql`(${commaSeparated(keys)}) ${beyond} (${commaSeparated(after.map((key) => sql`${key}`))})`,
     order: keys.map((key) => sql`${key} ${sql.raw(direction)}`),
     limit: limit + 1,
     page: (rows) => ({
@@ -55,29 +51,4 @@ export function keyset(
       nextCursor: rows.length > limit ? Buffer.from(rows[limit - 1]!.position).toString('base64url') : null,
     }),
   };
-}
-
-const WALK_PAGE_SIZE = 2000;
-
-/** Walks a table's chosen rows in ascending order, and lets other requests run between its pages. */
-export async function* allPages<Table extends PgTable>(
-  db: Db,
-  table: Table,
-  chosen: SQL | undefined,
-  keys: SQLWrapper[],
-): AsyncGenerator<Table['$inferSelect'][]> {
-  let cursor: string | undefined;
-  do {
-    const paging = keyset(keys, 'asc', { cursor, limit: WALK_PAGE_SIZE });
-    const rows = await db
-      .select({ ...getTableColumns(table as PgTable), position: paging.position })
-      .from(table as PgTable)
-      .where(and(chosen, paging.afterCursor))
-      .orderBy(...paging.order)
-      .limit(paging.limit);
-    const { items, nextCursor } = paging.page(rows);
-    yield items as Table['$inferSelect'][];
-    cursor = nextCursor ?? undefined;
-    await breathe();
-  } while (cursor);
 }

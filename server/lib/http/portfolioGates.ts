@@ -18,6 +18,12 @@ export class PortfolioGates {
     }
   }
 
+  /** Does the work once the gate is open, and keeps it open meanwhile. */
+  async pass<Result>(portfolioId: string, work: () => Promise<Result>): Promise<Result> {
+    while (this.closures.has(portfolioId)) await this.closures.get(portfolioId);
+    return this.admit(portfolioId, work());
+  }
+
   async whileClosed<Result>(portfolioId: string, work: () => Promise<Result>): Promise<Result> {
     while (this.closures.has(portfolioId)) await this.closures.get(portfolioId);
     const underWay = [...this.inside].filter(([, id]) => id === portfolioId).map(([request]) => request);

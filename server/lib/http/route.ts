@@ -101,8 +101,9 @@ async function respond(definition: AnyDefinition, request: Request, params: unkn
   const admission = await admit(definition, request, params);
   const { input } = admission;
   let { grant } = admission;
-  while (gates.closure(grant?.portfolioId)) {
-    await gates.closure(grant?.portfolioId);
+  const gated = definition.duringImports ? undefined : grant?.portfolioId;
+  while (gates.closure(gated)) {
+    await gates.closure(gated);
     grant = await admission.recheck(db);
   }
   const tasks: (() => unknown)[] = [];
@@ -122,9 +123,7 @@ async function respond(definition: AnyDefinition, request: Request, params: unkn
     grant && isWrite ? write(definition, admission, grant, context) : definition.handler(context),
   );
   // An upload is an import, which closes the gate itself and so must not be waited for.
-  const answer = await (grant?.portfolioId && !definition.rawBody
-    ? gates.admit(grant.portfolioId, work)
-    : work);
+  const answer = await (gated && !definition.rawBody ? gates.admit(gated, work) : work);
   for (const task of tasks) {
     // The write stands, so its answer must too.
     await Promise.resolve()

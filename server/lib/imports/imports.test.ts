@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
+import { addDays } from '@family-office/core/calendar/days';
 import { FILE_KINDS } from '@family-office/core/schemas/imports';
 import { WIDGET_TYPES, groupBysOf } from '@family-office/core/schemas/widgets';
 import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { importJournal } from '@/db/schema/imports';
+import { runtime } from '@/lib/runtime';
 import { startApi } from '@/testing/api';
 
 const api = await startApi({ LOG_LEVEL: 'silent' });
@@ -222,7 +224,7 @@ test("rates in the ECB's layout are per euro", async () => {
 });
 
 test('a failure part-way leaves nothing, and no request sees the part', async () => {
-  const { send, load, stored, list } = await office();
+  const { send, load, stored, list, read } = await office();
   await load('valuations', VALUATIONS);
   const before = await stored('valuations');
   const rows = Array.from({ length: 2500 }, (_, index) => `New,Fund ${index},2025-01-31,${index + 1}`);
@@ -233,21 +235,57 @@ test('a failure part-way leaves nothing, and no request sees the part', async ()
   );
   let answer;
   const importing = send('valuations', csv).then((reply) => (answer = reply));
-  const seen = new Set();
-  while (!answer) {
-    seen.add((await list('/accounts')).length);
-    await setTimeout(5);
+  async function seenMeanwhile(look) {
+    const seen = new Set();
+    for (; !answer; await setTimeout(5)) seen.add(await look());
+    return [...seen];
   }
+  const seen = await Promise.all([
+    seenMeanwhile(async () => (await list('/accounts')).length),
+    seenMeanwhile(async () => (await stored('valuations')).length),
+    seenMeanwhile(async () => (await read('/reports/net_worth')).coverage.available),
+  ]);
   await importing;
   await api.db.execute(sql`alter table valuations drop constraint injected_fault`);
 
   expect(answer.status).toBeGreaterThanOrEqual(400);
-  expect(seen).toEqual(new Set([1]));
+  expect(seen).toEqual([[1], [2], [2]]);
   expect(await stored('valuations')).toEqual(before);
   expect(await api.db.$count(importJournal)).toBe(0);
 });
 
+test('Home, reports and views do not wait for an import, and show none of it until it is whole', async () => {
+  const { owner, portfolioId, load, read } = await office();
+  await load('valuations', VALUATIONS);
+  const netWorth = async () => (await read('/home')).items[0].report.periods.at(-1).total.value;
+  const { gates, shelf } = runtime();
+
+  await gates.whileClosed(portfolioId, () =>
+    shelf.whileFrozen(portfolioId, async () => {
+      await api.db.execute(sql`
+        update valuations set market_value = 1
+        where holding_id in (select id from holdings where portfolio_id = ${portfolioId})`);
+      await owner.create('/views', { portfolioId, name: 'All', widgetType: 'net_worth', bookmarked: true });
+      expect(await netWorth()).toBe('-1765.50');
+    }),
+  );
+  expect(await netWorth()).toBe('2.00');
+});
+
 describe('exports', () => {
+  test('run on past their first page, with every digit of an amount', async () => {
+    const { load, stored } = await office();
+    const rows = Array.from(
+      { length: 4001 },
+      (_, index) => `Bank,${addDays('2020-01-01', index % 7)},expense,9999999999${100_000 + index}.99`,
+    );
+    await load('valuations', VALUATIONS);
+    const file = ['account,date,kind,amount', ...rows].join('\n');
+    await load('transactions', file);
+    expect(await stored('transactions')).toEqual(rows.sort());
+    expect(await load('transactions', file)).toMatchObject({ created: 0, skipped: 4001 });
+  });
+
   async function copyOf(source) {
     const copy = await office(source.owner);
     for (const kind of FILE_KINDS) {

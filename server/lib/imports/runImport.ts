@@ -87,16 +87,17 @@ export async function runImport<Answer>(request: ImportRequest<Answer>): Promise
     return result;
   }
 
-  if (request.query.dryRun) return (await check(db)).result;
-  const { database, gates } = runtime();
-  if (!database.isEmbedded) return finish((tx) => save(tx, (step) => step.run(tx)));
-
-  return gates.whileClosed(portfolioId, async () => {
+  async function saveInSteps(): Promise<Answer> {
     try {
       const result = await save(db, (step) => runJournalled(db, portfolioId, step));
       return await finish((tx) => clearJournal(tx, portfolioId).then(() => result));
     } finally {
       await undoUnfinishedImports(db, portfolioId);
     }
-  });
+  }
+
+  if (request.query.dryRun) return (await check(db)).result;
+  const { database, gates, shelf } = runtime();
+  if (!database.isEmbedded) return finish((tx) => save(tx, (step) => step.run(tx)));
+  return gates.whileClosed(portfolioId, () => shelf.whileFrozen(portfolioId, saveInSteps));
 }

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, getTableColumns } from 'drizzle-orm';
+import { allPages } from '@/db/allPages';
 import { transactions } from '@/db/schema/ledger';
-import { allPages } from '@/lib/http/paging';
 import type { Scope } from '@/lib/ledger/scope';
 import type { Entry, FileEntry } from './transactionRows';
 
@@ -32,6 +32,6 @@ export async function eachStoredEntry(
     `${Math.max(...years) + 1}-12-31`,
   );
   const chosen = and(eq(transactions.portfolioId, portfolioId), span);
-  for await (const page of allPages(db, transactions, chosen, [transactions.date, transactions.id]))
+  for await (const page of allPages(db, getTableColumns(transactions), chosen, ['date', 'id']))
     page.forEach(visit);
 }

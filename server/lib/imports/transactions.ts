@@ -1,7 +1,6 @@
 import { TRANSFER_CATEGORY } from '@family-office/core/ledger/transactionRules';
 import { randomUUID } from 'node:crypto';
 import { groupings, transactions } from '@/db/schema/ledger';
-import {} from '@/lib/ledger/transfers';
 import { loadDirectory } from './directory';
 import type { Fields, ImportContext, Importer } from './plan';
 import { forEachPolitely, missingColumns } from './sheet';

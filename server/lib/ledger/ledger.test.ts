@@ -265,6 +265,35 @@ test('pages hold each row once, and search takes its words as text', async () =>
   expect(await found('shop.examp')).toEqual(['Roof tiles, SHOP.EXAMPLE']);
   expect(await list('/transactions', { search: 'roof', limit: 1 })).toHaveLength(1);
   expect(await found('Étoile')).toEqual(['Boiler']);
+  expect(await found('étoi')).toEqual(['Boiler']);
+  expect(await found('oof')).toEqual([]);
   expect(await found('brokerage school')).toEqual(['School fees']);
   expect((await owner.get('/transactions', { portfolioId, cursor: 'nonsense' })).status).toBe(400);
+});
+
+test('a search pages through several accounts in the order of the plain list, within its other conditions', async () => {
+  const { owner, portfolioId, entry } = await office();
+  const other = await owner.create('/accounts', { portfolioId, name: 'Bank', currency: 'USD' });
+  for (let index = 0; index < 14; index += 1) {
+    const fields = { date: `2025-03-0${1 + (index % 3)}`, note: index % 4 ? 'Roof' : 'Proof' };
+    const kind = index % 5 ? 'expense' : 'income';
+    await owner.create(
+      '/transactions',
+      entry({ ...fields, kind, ...(index % 2 && { accountId: other.id }) }),
+    );
+  }
+  async function everyPage(query) {
+    const rows = [];
+    for (let cursor; cursor !== null;) {
+      const page = await owner.read('/transactions', { portfolioId, ...query, ...(cursor && { cursor }) });
+      rows.push(...page.items);
+      cursor = page.nextCursor;
+    }
+    return rows;
+  }
+  for (const conditions of [{}, { kind: 'expense' }, { accountId: other.id }]) {
+    const roofs = (await everyPage(conditions)).filter(({ note }) => note === 'Roof');
+    expect(roofs.length).toBeGreaterThan(4);
+    expect(await everyPage({ ...conditions, search: 'roof', limit: 2 })).toEqual(roofs);
+  }
 });

@@ -1,12 +1,14 @@
 import type { Page } from '@family-office/core/schemas/common';
 import type { Transaction, TransactionsQuery } from '@family-office/core/schemas/transactions';
 import { type SQL, and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { isAnyOf } from '@/db/bulk';
 import { accounts, groupings, holdings, transactions } from '@/db/schema/ledger';
 import { found } from '@/lib/http/errors';
 import { type Keyset, type PageRequest, keyset } from '@/lib/http/paging';
+import { type Reader, bookOf } from '@/lib/reports/requests';
 import { equalsIfGiven } from './conditions';
 import type { Scope } from './scope';
-import { pageOfMatches } from './transactionSearch';
+import { searchTransactions } from './transactionSearch';
 
 const { editedFields, fileFingerprint, ...columns } = getTableColumns(transactions);
 
@@ -37,17 +39,41 @@ export async function findTransactions(
   return paging.page(rows);
 }
 
-export async function listTransactions(scope: Scope, query: TransactionsQuery): Promise<Page<Transaction>> {
-  const condition = and(
-    equalsIfGiven(transactions.accountId, query.accountId),
-    equalsIfGiven(transactions.holdingId, query.holdingId),
-    equalsIfGiven(transactions.transferId, query.transferId),
-    equalsIfGiven(transactions.kind, query.kind),
-  );
-  if (!query.search) return findTransactions(scope, condition, query);
-  const paging = newestFirst(query);
-  const listed = and(eq(transactions.portfolioId, scope.portfolioId), condition, paging.afterCursor);
-  return findTransactions(scope, await pageOfMatches(scope, query.search, listed, paging), query);
+async function matchingSearch(scope: Scope & Reader, query: TransactionsQuery, text: string): Promise<SQL> {
+  const { accountId, holdingId, transferId, kind } = query;
+  const { after, limit } = newestFirst(query);
+  const sides =
+    transferId &&
+    (await scope.db
+      .select({ id: transactions.id })
+      .from(transactions)
+      .where(eq(transactions.transferId, transferId)));
+  const ids = searchTransactions(await bookOf(scope), {
+    text,
+    after,
+    limit,
+    listsAccount: ({ id }) => !accountId || id === accountId,
+    lists: (each) =>
+      (!holdingId || each.holdingId === holdingId) &&
+      (!kind || each.kind === kind) &&
+      (!sides || sides.some(({ id }) => id === each.id)),
+  });
+  return isAnyOf(transactions.id, ids);
+}
+
+export async function listTransactions(
+  scope: Scope & Reader,
+  query: TransactionsQuery,
+): Promise<Page<Transaction>> {
+  const condition = query.search
+    ? await matchingSearch(scope, query, query.search)
+    : and(
+        equalsIfGiven(transactions.accountId, query.accountId),
+        equalsIfGiven(transactions.holdingId, query.holdingId),
+        equalsIfGiven(transactions.transferId, query.transferId),
+        equalsIfGiven(transactions.kind, query.kind),
+      );
+  return findTransactions(scope, condition, query);
 }
 
 export async function getTransaction(scope: Scope, id: string): Promise<Transaction> {

@@ -1,63 +1,70 @@
-import { type SQL, and, eq, inArray, or, sql } from 'drizzle-orm';
-import { accounts, groupings, holdings, transactions } from '@/db/schema/ledger';
-import { searchableWords } from '@/db/schema/searchText';
-import type { Keyset } from '@/lib/http/paging';
-import type { Scope } from './scope';
+import { dayNumber } from '@family-office/core/calendar/days';
+import type { Book, BookAccount, BookTransaction } from '@family-office/core/engine/book';
+import { NEVER } from '@family-office/core/engine/series';
 
-/** A common word fills a page from this many of the newest rows, sooner than the index can list all its matches. */
-const NEWEST_ROWS = 1000;
+// A search reads the book, which is quicker than an index of words and costs a write nothing.
+
 const MAX_WORDS = 8;
-const NAMED_BY = [
-  [accounts, transactions.accountId],
-  [holdings, transactions.holdingId],
-  [groupings, transactions.groupingId],
-] as const;
+const LETTER = String.raw`[\p{L}\p{M}\p{N}]`;
 
-const wordsOf = (text: string): string[] => text.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+type Test = (transaction: BookTransaction) => boolean;
 
-/** Each word starts a word of the note, the category, or the name of the account, holding or grouping. */
-async function matching({ db, portfolioId }: Scope, words: string[]): Promise<SQL | undefined> {
-  const ways = words.map((word) => [
-    sql`${searchableWords(transactions)} @@ to_tsquery('simple', ${`${word}:*`})`,
-  ]);
-  for (const [table, column] of NAMED_BY) {
-    const hasWord = words.map((word) => sql`${table.name} ilike ${`%${word}%`}`);
-    const named = await db
-      .select({ id: table.id, name: table.name })
-      .from(table)
-      .where(and(eq(table.portfolioId, portfolioId), or(...hasWord)));
-    words.forEach((word, index) => {
-      const ids = named
-        .filter(({ name }) => wordsOf(name).some((each) => each.startsWith(word)))
-        .map(({ id }) => id);
-      if (ids.length > 0) ways[index]!.push(sql`${column} = any(${`{${ids.join()}}`}::uuid[])`);
-    });
-  }
-  return and(...ways.map((each) => or(...each)));
+export interface Search {
+  text: string;
+  /** The tests of the list's other conditions. */
+  listsAccount(account: BookAccount): boolean;
+  lists: Test;
+  /** The date and id of the previous page's last row. */
+  after: string[] | undefined;
+  limit: number;
 }
 
-/** A condition that picks one page of the `listed` transactions that match a search. */
-export async function pageOfMatches(
-  scope: Scope,
-  search: string,
-  listed: SQL | undefined,
-  paging: Keyset,
-): Promise<SQL> {
-  const words = wordsOf(search).slice(0, MAX_WORDS);
-  if (words.length === 0) return sql`false`;
-  const matches = await matching(scope, words);
-  const order = sql.join(paging.order, sql`, `);
-  const firstIds = async (candidates: SQL, condition: SQL | undefined): Promise<string[]> => {
-    // Materialised, or the planner walks the whole date index in the hope of meeting a page of matches early.
-    const { rows } = await scope.db.execute<{ id: string }>(sql`
-      with found as materialized (select id, date from ${candidates} where ${condition})
-      select id from found as transactions order by ${order} limit ${paging.limit}`);
-    return rows.map(({ id }) => id);
-  };
-  const newest = sql`(select * from ${transactions} where ${listed} order by ${order} limit ${NEWEST_ROWS}) as transactions`;
-  const recent = await firstIds(newest, matches);
-  return inArray(
-    transactions.id,
-    recent.length === paging.limit ? recent : await firstIds(sql`${transactions}`, and(listed, matches)),
+/** The look behind comes last, so that the word itself is what is scanned for. */
+const startsOfWords = (text: string): RegExp[] =>
+  (text.match(new RegExp(`${LETTER}+`, 'gu')) ?? [])
+    .slice(0, MAX_WORDS)
+    .map((word) => new RegExp(`${word}(?<!${LETTER}${word})`, 'iu'));
+
+/** The word starts a word of the note, the category, or the name of the holding or grouping. */
+function testFor(word: RegExp, book: Book, account: BookAccount): Test {
+  const named = new Set<string | null>(
+    [...account.holdings, ...book.groupings].filter(({ name }) => word.test(name)).map(({ id }) => id),
   );
+  const categories = new Map<string, boolean>();
+  const inCategory = (category: string): boolean =>
+    categories.get(category) ?? categories.set(category, word.test(category)).get(category)!;
+  return ({ note, category, holdingId, groupingId }) =>
+    (named.size > 0 && (named.has(holdingId) || named.has(groupingId))) ||
+    (category !== null && inCategory(category)) ||
+    (note !== null && word.test(note));
+}
+
+const newestFirst = (a: BookTransaction, b: BookTransaction): number =>
+  b.day - a.day || (a.id < b.id ? 1 : -1);
+
+/** The ids of one page of the transactions that match every word, newest first. */
+export function searchTransactions(
+  book: Book,
+  { text, listsAccount, lists, after, limit }: Search,
+): string[] {
+  const words = startsOfWords(text);
+  if (words.length === 0) return [];
+  const [lastDay, lastId] = after ? [dayNumber(after[0]!), after[1]!] : [NEVER, ''];
+  let page: BookTransaction[] = [];
+  for (const account of book.accounts.filter(listsAccount)) {
+    const tests = words
+      .filter((word) => !word.test(account.name))
+      .map((word) => testFor(word, book, account));
+    const oldestWanted = page[limit - 1]?.day ?? -NEVER;
+    const full = page.length + limit;
+    for (let index = account.transactions.length - 1; index >= 0 && page.length < full; index -= 1) {
+      const transaction = account.transactions[index]!;
+      const { day, id } = transaction;
+      if (day < oldestWanted) break;
+      if (day > lastDay || (day === lastDay && id >= lastId)) continue;
+      if (tests.every((test) => test(transaction)) && lists(transaction)) page.push(transaction);
+    }
+    page = page.sort(newestFirst).slice(0, limit);
+  }
+  return page.map(({ id }) => id);
 }

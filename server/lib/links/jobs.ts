@@ -12,8 +12,7 @@ const ONE_WAITING_PER_KEY = { policy: 'short', retryLimit: 0 } as const;
 /** Like a request, a job must not see or write into a file import that may yet be undone. */
 async function betweenFileImports(portfolioId: string, work: (db: Db) => Promise<unknown>): Promise<void> {
   const { db, gates } = runtime();
-  while (gates.closure(portfolioId)) await gates.closure(portfolioId);
-  await gates.admit(portfolioId, work(db));
+  await gates.pass(portfolioId, () => work(db));
 }
 
 export const syncLinkJob: Job<{ linkId: string; portfolioId: string }> = {

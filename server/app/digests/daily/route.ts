@@ -7,6 +7,7 @@ export const GET = route({
   summary: "Write the previous day's report, for a notification",
   role: 'viewer',
   portfolio: portfolioIn('query'),
+  duringImports: true,
   query: digestQuerySchema,
   response: digestSchema,
   handler: (context) => readDigest(context.db, context, 'daily', context.query),

@@ -8,6 +8,7 @@ export const GET = route({
   summary: "Work out a widget's last 12 periods",
   role: 'viewer',
   portfolio: portfolioIn('query'),
+  duringImports: true,
   params: reportParamsSchema,
   query: reportQuerySchema,
   response: reportSchema,

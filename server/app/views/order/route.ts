@@ -7,6 +7,7 @@ export const PUT = route({
   summary: "Put the caller's views in order",
   role: 'viewer',
   portfolio: portfolioIn('body'),
+  duringImports: true,
   body: orderViewsSchema,
   response: viewOrderSchema,
   handler: async ({ db, portfolioId, user, body }) => ({

@@ -28,6 +28,8 @@ interface Edition {
 export interface Shelf {
   /** The portfolio's book at `revision` or later. */
   open(portfolioId: string, revision: number): Promise<Book>;
+  /** Keeps the book as it is now until `work` is done, so that no report shows a part of that work. */
+  whileFrozen<Result>(portfolioId: string, work: () => Promise<Result>): Promise<Result>;
 }
 
 const sizeOfAccount = derived(({ holdings, transactions }: BookAccount): number => {
@@ -75,6 +77,7 @@ export function createShelf(db: Db, limits = { books: 256 * MEGABYTE, rows: 96 *
   });
   const rows = new LRUCache<string, object>({ maxSize: limits.rows });
   const loading = new Map<string, Promise<Edition>>();
+  const frozen = new Map<string, Promise<Edition>>();
 
   function emptyEdition(portfolioId: string): Edition {
     const remember: Remember = (key, count, make) => {
@@ -100,15 +103,25 @@ export function createShelf(db: Db, limits = { books: 256 * MEGABYTE, rows: 96 *
     }
   }
 
+  function loadOnce(portfolioId: string): Promise<Edition> {
+    if (!loading.has(portfolioId)) loading.set(portfolioId, load(portfolioId));
+    return loading.get(portfolioId)!;
+  }
+
   async function open(portfolioId: string, revision: number): Promise<Book> {
     const held = editions.get(portfolioId);
     if (held && covers(held, revision)) return held.book;
     // A load that was under way may have begun before this revision. The next one cannot have.
     const underWay = await loading.get(portfolioId);
     if (underWay && covers(underWay, revision)) return underWay.book;
-    if (!loading.has(portfolioId)) loading.set(portfolioId, load(portfolioId));
-    return (await loading.get(portfolioId)!).book;
+    return (await (frozen.get(portfolioId) ?? loadOnce(portfolioId))).book;
   }
 
-  return { open };
+  async function whileFrozen<Result>(portfolioId: string, work: () => Promise<Result>): Promise<Result> {
+    const latest = Promise.allSettled([loading.get(portfolioId)]).then(() => loadOnce(portfolioId));
+    frozen.set(portfolioId, latest);
+    return latest.then(work).finally(() => frozen.delete(portfolioId));
+  }
+
+  return { open, whileFrozen };
 }

@@ -12,6 +12,7 @@ export const GET = route({
   summary: "List the holdings behind a report's row",
   role: 'viewer',
   portfolio: portfolioIn('query'),
+  duringImports: true,
   params: holdingsDrillParamsSchema,
   query: drillQuerySchema,
   response: holdingsDrillSchema,

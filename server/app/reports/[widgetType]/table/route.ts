@@ -10,6 +10,7 @@ export const GET = route({
   summary: "Export a widget's last 12 periods as CSV",
   role: 'viewer',
   portfolio: portfolioIn('query'),
+  duringImports: true,
   params: reportParamsSchema,
   query: reportQuerySchema,
   produces: 'text/csv',

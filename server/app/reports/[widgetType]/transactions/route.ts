@@ -12,6 +12,7 @@ export const GET = route({
   summary: 'List the transactions behind a row of income or expenses',
   role: 'viewer',
   portfolio: portfolioIn('query'),
+  duringImports: true,
   params: transactionsDrillParamsSchema,
   query: drillQuerySchema,
   response: transactionsDrillSchema,

@@ -10,6 +10,7 @@ export const GET = route({
   summary: "List a holding's valuations in a report's currency",
   role: 'viewer',
   portfolio: portfolioIn('query'),
+  duringImports: true,
   params: reportParamsSchema,
   query: valuationsDrillQuerySchema,
   response: valuationsDrillSchema,

@@ -9,6 +9,7 @@ export const POST = route({
   summary: "Copy any member's view to the end of the caller's list",
   role: 'viewer',
   portfolio: portfolioOfRow('View', views),
+  duringImports: true,
   params: idParamsSchema,
   body: copyViewSchema,
   response: viewSchema,

@@ -9,6 +9,7 @@ export const POST = route({
   summary: 'Bring back a view that the caller deleted, in its place and with its bookmark',
   role: 'viewer',
   portfolio: portfolioOfRow('Deleted view', deletedViews),
+  duringImports: true,
   params: idParamsSchema,
   response: viewSchema,
   handler: ({ db, portfolioId, user, params }) =>
