@@ -3,7 +3,12 @@ import type { AccountSettings } from './model';
 import { anyOf, plainText } from './text';
 
 const TYPES_BY_NAME: [AccountType, RegExp][] = [
-  ['loan', anyOf('mortgage, loans?, heloc, home equity, line of credit, credit line, hypothe\\w+, darlehen')],
+  [
+    'loan',
+    anyOf(
+      'mortgage, (?<!savings |savings and )loans?, heloc, home equity, line of credit, credit line, hypothe\\w+, darlehen',
+    ),
+  ],
   ['bank', anyOf('checking, chequing, current account, debit, prepaid, gift card, giro\\w*')],
   ['card', anyOf('card, visa, mastercard, amex, american express, credit(?! union| suisse| agricole)')],
   [

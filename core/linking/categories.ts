@@ -25,8 +25,19 @@ const PAYS_A_CARD = anyOf('credit card, credit crd, card payment(?! to), visa pa
 const PAYS_A_LOAN = anyOf('mortgage, loan, heloc');
 const INTEREST = anyOf('interest, int paid, int earned, coupon, finance charge');
 const DIVIDEND = anyOf('dividends?, div, distribution, cap(?:ital)? gains?');
-const FEE = anyOf('fees?, service charge, overdraft, commission, withholding, foreign tax');
+const FEE = anyOf(
+  'fees?, service charge, overdraft(?! protection| transfer), commission, withholding, foreign tax',
+);
 const REFUND = anyOf('refund, reversal, returned, chargeback');
+const FEE_GIVEN_BACK = anyOf('waive\\w*, rebate, reversed, reimburse\\w*, credit, adjustment');
+const NAMES_A_RETURN = anyOf('interest, dividends?');
+/** In the text of a transfer, these name an account or the reason for it. */
+const NOT_A_RETURN = new RegExp(
+  anyOf(
+    'high interest(?: savings?)?, (?:interest|dividend) (?:checking|chequing|savings?|account|bearing), no fee, fee free, distribution',
+  ),
+  'g',
+);
 const BUY = anyOf('buy, bought, (?<!card |pos )purchased?, reinvest\\w*, subscription');
 const SELL = anyOf('sell, sold, sale, redemption, redeemed, matured, maturity');
 const CASH_MOVE = anyOf('deposit, ach, eft, check, atm, debit card, bill ?pay');
@@ -102,8 +113,10 @@ function readEveryday(text: string, moneyIn: boolean, isCard: boolean): Reading 
     // What a card pays for is a purchase, even if the same sum arrives somewhere else.
     return isCard && !movesMoney ? { ...reading, wording: 'known' } : reading;
   }
-  const earned = categoryIn(INCOME, text);
-  if (earned && !isCard) return household('income', earned);
+  const earned = NAMES_A_RETURN.test(text) ? undefined : categoryIn(INCOME, text);
+  const earnsFee =
+    FEE.test(text) && !REFUND.test(text) && !FEE_GIVEN_BACK.test(text) && !NAMES_A_RETURN.test(text);
+  if ((earned || earnsFee) && !isCard) return household('income', earned);
   const returned = readReturn(text, true);
   if (returned) return returned;
   if (REFUND.test(text)) return known('expense', categoryIn(SPENDING, text) ?? UNCATEGORISED, true);
@@ -121,13 +134,14 @@ function readBrokerage(text: string, moneyIn: boolean, namesPosition: boolean): 
   return namesPosition ? trade : flow(moneyIn, 'unknown');
 }
 
-/** `text` is plain text. A position's name should be taken out first: a "Dividend Fund" is no dividend. */
+/** `wholeText` is plain text. A position's name should be taken out first: a "Dividend Fund" is no dividend. */
 export function readEntry(
   type: AccountType,
-  text: string,
+  wholeText: string,
   moneyIn: boolean,
   namesPosition: boolean,
 ): Reading {
+  const text = TRANSFER.test(wholeText) ? wholeText.replace(NOT_A_RETURN, '') : wholeText;
   if (type === 'brokerage') return readBrokerage(text, moneyIn, namesPosition);
   if (type === 'loan') return (!moneyIn && readReturn(text, false)) || flow(moneyIn, 'transfer');
   return readEveryday(text, moneyIn, type === 'card');

@@ -29,7 +29,8 @@ function needsReview(posting: Posting): boolean {
   // Until it is marked as a transfer, the debt that it repays shrinks as if by a gain.
   if (posting.category === LOAN_CATEGORY) return true;
   const large = LARGE_CENTS * (UNITS_BY_CURRENCY.get(feed.currency) ?? 1n);
-  return isFlow(posting) && posting.category !== SALARY_CATEGORY && absolute(posting.cents) >= large;
+  const mayBeTransfer = isFlow(posting) || feed.type === 'bank';
+  return mayBeTransfer && posting.category !== SALARY_CATEGORY && absolute(posting.cents) >= large;
 }
 
 function otherSideOf(marked: Posting, feeds: Feed[], idOf: IdMaker): TransactionRow[] {

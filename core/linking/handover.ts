@@ -13,7 +13,7 @@ import {
 } from './model';
 import { flowKind, isFlow } from './postings';
 
-interface Movement {
+interface Difference {
   holdingId: string | null;
   currency: string;
   cents: bigint;
@@ -21,13 +21,13 @@ interface Movement {
 
 const paysIn = (kind: TransactionRow['kind']): boolean => kind === 'income' || kind === 'contribution';
 
-function reversalOf({ holdingId, currency, kind, amount }: TransactionRow): Movement {
+function reversalOf({ holdingId, currency, kind, amount }: TransactionRow): Difference {
   const cents = parseCents(amount);
   return { holdingId, currency, cents: paysIn(kind) ? -cents : cents };
 }
 
-function adjustments(feed: Feed, day: Day, movements: Movement[], idOf: IdMaker): TransactionRow[] {
-  const groups = groupBy(movements, ({ holdingId, currency }) => `handover ${holdingId} ${currency}`);
+function adjustments(feed: Feed, day: Day, differences: Difference[], idOf: IdMaker): TransactionRow[] {
+  const groups = groupBy(differences, ({ holdingId, currency }) => `handover ${holdingId} ${currency}`);
   return [...groups].flatMap(([key, group]) => {
     const cents = sumCents(group);
     if (!group[0] || cents === 0n) return [];
@@ -69,14 +69,14 @@ export function continueHandKept(
     const since = [...values].filter(([date]) => date >= day);
     if (since.length > 0) valuations.set(holdingId, new Map(since));
   }
-  const movements: Movement[] = handover.waiting.map(({ amount, ...place }) => ({
+  const differences: Difference[] = handover.waiting.map(({ amount, ...place }) => ({
     ...place,
     cents: -parseCents(amount),
   }));
   for (const { id, currency, value } of handover.holdings) {
     const linkedValue = valuations.get(id)?.get(day) ?? 0n;
     valuations.set(id, new Map([[day, linkedValue], ...(valuations.get(id) ?? [])]));
-    movements.push({ holdingId: id, currency, cents: linkedValue - parseCents(value) });
+    differences.push({ holdingId: id, currency, cents: linkedValue - parseCents(value) });
   }
 
   const byHand = new Set(handover.holdings.map(({ id }) => id));
@@ -96,9 +96,9 @@ export function continueHandKept(
     if (!byHand.has(holdingId)) {
       // A new holding's first value is an opening balance, and needs no adjusting, unless money was paid into it.
       if (!flows.some(({ kind }) => paysIn(kind))) continue;
-      movements.push({ holdingId, currency: feed.currency, cents: values.get(day) ?? 0n });
+      differences.push({ holdingId, currency: feed.currency, cents: values.get(day) ?? 0n });
     }
-    movements.push(...flows.map(reversalOf));
+    differences.push(...flows.map(reversalOf));
   }
 
   return {
@@ -106,6 +106,6 @@ export function continueHandKept(
       .filter(({ id }) => valuations.has(id))
       .map((holding) => ({ ...holding, adopted: byHand.has(holding.id) })),
     valuations,
-    transactions: transactions.concat(adjustments(feed, day, movements, idOf)),
+    transactions: transactions.concat(adjustments(feed, day, differences, idOf)),
   };
 }

@@ -1,8 +1,8 @@
 import type { Day } from '../calendar/days';
+import type { Movement } from '../ledger/counterpart';
 import type { AccountType } from '../schemas/accounts';
 import type { AssetClass } from '../schemas/holdings';
 import type { TransferTarget } from '../schemas/importedRows';
-import type { TransactionKind } from '../schemas/transactions';
 
 /** A posted transaction, as a provider reports it. */
 export interface ReportedEntry {
@@ -92,14 +92,8 @@ export interface HoldingRow {
   adopted: boolean;
 }
 
-export interface TransactionRow {
+export interface TransactionRow extends Movement {
   id: string;
-  accountId: string;
-  holdingId: string | null;
-  date: Day;
-  kind: TransactionKind;
-  amount: string;
-  currency: string;
   category: string | null;
   note: string | null;
   household: boolean;

@@ -1,5 +1,7 @@
 import { dayNumber, daysBetween } from '../calendar/days';
+import { TRANSFER_CATEGORY } from '../ledger/transactionRules';
 import { absolute } from '../money/decimal';
+import { SALARY_CATEGORY } from './categories';
 import { groupBy, lowest } from './collections';
 import { followsEntries } from './dayEndValues';
 import type { Feed } from './model';
@@ -40,9 +42,28 @@ function otherSideOf(marked: Posting, atTarget: Posting[]): Posting | undefined 
   return lowest(near, (other) => daysApart(marked, other));
 }
 
+interface Round {
+  admits(posting: Posting): boolean;
+  joins(a: Feed, b: Feed): boolean;
+}
+
+const ROUNDS: Round[] = [
+  { admits: ({ wording }) => wording !== 'known', joins: (a, b) => a !== b },
+  // A bank names who was paid, so its side of paying off a shop's card, or of drawing a pension, reads as something else.
+  {
+    admits: ({ feed, category }) =>
+      feed.type === 'bank' ? category !== SALARY_CATEGORY : category === TRANSFER_CATEGORY,
+    joins: (a, b) => (a.type === 'bank') !== (b.type === 'bank'),
+  },
+];
+
 /** Pairs equal and opposite entries of different accounts, the closest in time first. */
-function pairUnmarked(postings: Posting[], pair: (a: Posting, b: Posting) => void): void {
-  const eligible = postings.filter((each) => each.transferKey === null && each.wording !== 'known');
+function pairUnmarked(
+  postings: Posting[],
+  { admits, joins }: Round,
+  pair: (a: Posting, b: Posting) => void,
+): void {
+  const eligible = postings.filter((each) => each.transferKey === null && admits(each));
   for (const sameSize of groupBy(eligible, sizeOf).values()) {
     const arrivals = groupBy(
       sameSize.filter(({ cents }) => cents > 0n),
@@ -53,7 +74,8 @@ function pairUnmarked(postings: Posting[], pair: (a: Posting, b: Posting) => voi
       for (const departure of departures) {
         if (departure.transferKey !== null) continue;
         const day = dayNumber(departure.date);
-        const isFree = (each: Posting): boolean => each.transferKey === null && each.feed !== departure.feed;
+        const isFree = (each: Posting): boolean =>
+          each.transferKey === null && joins(each.feed, departure.feed);
         const arrival = arrivals.get(day + gap)?.find(isFree) ?? arrivals.get(day - gap)?.find(isFree);
         if (arrival) pair(departure, arrival);
       }
@@ -91,6 +113,6 @@ export function findTransfers(postingsByFeed: Map<Feed, Posting[]>): Transfers {
     // Where values follow from the entries, a flow with no entry behind it would read as a gain or a loss.
     if (!marked.entry?.overruled && !(feed && followsEntries(feed))) transfers.oneSided.push(marked);
   }
-  pairUnmarked(postings, pair);
+  for (const round of ROUNDS) pairUnmarked(postings, round, pair);
   return transfers;
 }

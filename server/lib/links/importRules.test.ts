@@ -231,6 +231,39 @@ describe('bank and card accounts', () => {
     expect((await office.gains()).total).toBe('0.00');
   });
 
+  test.each([
+    ['Checking', 'Transfer to High Interest Savings', 'Savings', 'Transfer from Interest Checking'],
+    ['Savings', 'Overdraft protection to 1234', 'Checking', 'Overdraft protection from 5678'],
+    ['Checking', 'COSTCO CITI PAYMENT', 'Visa', 'Payment, thank you'],
+    ['Checking', 'College savings plan', '529', 'Contribution'],
+    ['IRA', 'Normal distribution', 'Checking', 'IRA distribution'],
+  ])('from %s as “%s” to %s as “%s” is a transfer too', async (from, sent, to, received) => {
+    const { office } = await linkedTo(
+      { name: from, balance: '1000', entries: [entry('2026-06-10', '-500', sent)] },
+      { name: to, balance: '0', entries: [entry('2026-06-11', '500', received)] },
+    );
+    expect((await office.transactions()).map(summaryOf)).toEqual([
+      'withdrawal 500.00',
+      'contribution 500.00',
+    ]);
+    expect((await office.gains()).total).toBe('0.00');
+  });
+
+  test('a purchase, a salary or the rent stays so beside an equal sum that something else explains', async () => {
+    const { office } = await linkedTo(
+      checking(
+        '1000',
+        entry('2026-06-10', '-500', 'Rent'),
+        entry('2026-06-12', '-500', 'Online 123'),
+        entry('2026-06-20', '900', 'Payroll'),
+      ),
+      { name: 'Savings', balance: '500', entries: [entry('2026-06-10', '500', 'Rent, flat 2')] },
+      { name: 'Visa', balance: '0', entries: [entry('2026-06-10', '500', 'Payment')] },
+      { name: 'IRA', balance: '0', entries: [entry('2026-06-20', '-900', 'Withdrawal')] },
+    );
+    expect([await office.value('income'), await office.value('expenses')]).toEqual(['1400.00', '500.00']);
+  });
+
   test('salary and purchases are household, interest and fees are not, and a brokerage purchase is a buy', async () => {
     const everyday = [
       ['4000', 'ACME PAYROLL'],

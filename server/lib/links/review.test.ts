@@ -93,9 +93,29 @@ describe('the same account under new ids', () => {
     expect(await office.value()).toBe('1000.00');
     expect((await office.accounts()).map(({ id }) => id)).toContain(account!.id);
   });
+
+  test('“the same account” doubles no transaction that the provider now words differently', async () => {
+    const visits = (id: string, text: string) =>
+      ['03', '04', '05'].map((month) => entry(`2026-${month}-10`, '-100', text, id + month));
+    const { office, customer, link } = await linkedTo(checking('900', ...visits('old', 'POS 4411 NOVE')));
+    const before = (await office.report('net_worth')).periods;
+    customer.accounts = [{ ...checking('900', ...visits('new', 'Cafe Nove')), id: 'reissued' }];
+    const { accounts } = (await office.relink(link.id, customer.token())).link;
+    const { id, candidates } = accounts.find(({ state }) => state === 'undecided')!;
+    await office.put(`/links/accounts/${id}`, { sameAs: candidates[0]!.id });
+    expect((await office.transactions()).map(({ note }) => note)).toEqual(Array(3).fill('Cafe Nove'));
+    expect((await office.report('net_worth')).periods).toEqual(before);
+  });
 });
 
 describe('transfers and payees', () => {
+  test('a large sum that reaches a bank is put up for review, even if it reads as a dividend', async () => {
+    const { office } = await linkedTo(
+      checking('900000', entry('2026-06-10', '500000', 'Cedar distribution')),
+    );
+    expect(await forReview(office)).toMatchObject([{ amount: '500000.00' }]);
+  });
+
   test('a large unmatched row is put up for review, and marking it records the other side', async () => {
     const { office } = await linkedTo(
       checking(

@@ -20,7 +20,7 @@ import { DAY_MS } from './sync/budget';
 import { NO_LEASE, isSyncing } from './sync/lease';
 import { syncLink } from './sync/syncLink';
 
-export const SESSION_MS = 30 * 60_000;
+const SESSION_MS = 30 * 60_000;
 const STORE_RETRY_MS = [1000, 3000, 10_000, 20_000];
 
 interface Linker {

@@ -43,11 +43,7 @@ export async function includeFeed(tx: Db, feed: StoredFeed): Promise<StoredFeed>
 }
 
 /** Removes what a feed wrote, the other sides of its transfers included, and nothing that was entered by hand. */
-export async function removeImportedRows(
-  tx: Db,
-  feed: StoredFeed,
-  sparedIds = new Set<string>(),
-): Promise<void> {
+async function removeImportedRows(tx: Db, feed: StoredFeed, sparedIds = new Set<string>()): Promise<void> {
   const written = await readWritten(tx, feed.id);
   const byHand = feed.handover?.holdings.map(({ id }) => id) ?? [];
   const transactionIds = Object.keys(written.transactions).filter((id) => !sparedIds.has(id));

@@ -13,7 +13,7 @@ import {
 } from './simplefinFields';
 import { type ProviderAnswer, ProviderError, type ReportedProblem, type TimedEntry } from './types';
 
-export const MAX_ACCOUNTS = 500;
+const MAX_ACCOUNTS = 500;
 const MAX_PROBLEMS = 100;
 const NEEDS_ATTENTION = /^Connection to (.+?) may need attention/i;
 

@@ -21,7 +21,7 @@ const text = (maxLength: number): z.ZodType<string> =>
 
 const name = text(MAX_NAME_LENGTH);
 const id = text(180);
-export const messageSchema = text(500);
+const messageSchema = text(500);
 
 const decimal = (scale: number): z.ZodType<bigint> =>
   scalar.transform((value, context) => {

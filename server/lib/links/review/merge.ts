@@ -15,7 +15,7 @@ export async function mergeFeeds(
   today: Day,
 ): Promise<StoredFeed> {
   const reported = await tx.select().from(entries).where(eq(entries.feedId, newcomer.id));
-  await recordEntries(tx, known.id, reported, null, today);
+  await recordEntries(tx, known.id, reported, newcomer.covered, today);
   for (const snapshot of await readSnapshots(tx, newcomer.id)) await recordSnapshot(tx, known.id, snapshot);
   await tx.update(feedAddresses).set({ feedId: known.id }).where(eq(feedAddresses.feedId, newcomer.id));
   await tx.delete(feeds).where(eq(feeds.id, newcomer.id));

@@ -7,7 +7,7 @@ import { links } from '@/db/schema/links';
 import type { StoredLink } from '../records';
 
 /** How long a crashed sync keeps others waiting. */
-export const LEASE_MS = 15_000;
+const LEASE_MS = 15_000;
 const RENEW_EVERY_MS = LEASE_MS / 5;
 const POLL_EVERY_MS = 200;
 
