@@ -6,8 +6,9 @@ import { emailSchema } from '@family-office/core/schemas/auth';
 import { daySchema } from '@family-office/core/schemas/common';
 import { runOperatorTask } from '@/host/operator';
 import { restoreBackup } from '@/host/restore';
+import { secretKeyFile } from '@/host/secretKey';
 import { serve } from '@/host/serve';
-import { defaultDataFolder, openStorage, secretKeyFile } from '@/host/storage';
+import { defaultDataFolder, openStorage } from '@/host/storage';
 import { IN_MEMORY, readSettings, type Settings } from '@/lib/settings';
 
 const HELP = `Usage: family-office [command]

@@ -39,7 +39,7 @@ export async function withDatabaseCopy(
   }
 }
 
-/** For start-up, since a server that stops during a backup leaves its copy behind. */
-export function removeDatabaseCopies(storage: Storage): Promise<void> {
-  return rm(copiesFolder(storage), { recursive: true, force: true });
+/** A server that stops during a backup would leave its copy behind. */
+export async function removeDatabaseCopies(storage: Storage): Promise<void> {
+  if (storage.lock) await rm(copiesFolder(storage), { recursive: true, force: true });
 }

@@ -7,7 +7,7 @@ import { migrate } from '@/db/migrate';
 import { changeLicence, type LicenceChange } from '@/lib/licence/change';
 import type { Settings } from '@/lib/settings';
 import { keysOf, writeBackup, type BackupKeys } from './backup';
-import { removeDatabaseCopies, withDatabaseCopy } from './databaseCopy';
+import { withDatabaseCopy } from './databaseCopy';
 import { explainFailure } from './failures';
 import { connectToHolder } from './folderLock';
 import { databaseFolder, openStorage, type Storage } from './storage';
@@ -47,10 +47,8 @@ async function answer(storage: Storage, socket: Socket): Promise<void> {
 }
 
 /** Only one process may open the embedded database, so the server takes tasks on the socket that is its lock. */
-export async function answerOperators(storage: Storage): Promise<void> {
-  if (!storage.lock) return;
-  await removeDatabaseCopies(storage);
-  storage.lock.on('connection', (socket) => answer(storage, socket));
+export function answerOperators(storage: Storage): void {
+  storage.lock?.on('connection', (socket) => answer(storage, socket));
 }
 
 async function askServer(socket: Socket, task: OperatorTask): Promise<string> {

@@ -127,6 +127,18 @@ test('a link syncs in one instance at a time, and another takes over from one th
   expect((await there.read('/reports/cash', { portfolioId })).periods[11].total.value).toBe('75.00');
 });
 
+test('a database error, which quotes its values, reaches neither the caller nor the log', async () => {
+  await inspector.query(`
+    create function refuse() returns trigger language plpgsql as $$begin raise 'Not %', new.rate; end$$;
+    create trigger refuse before insert on fx_rates for each row execute function refuse()`);
+  const rate = { portfolioId: sample.id, date: '2020-01-01', base: 'EUR', quote: 'JPY', rate: '7654321' };
+  const reply = await here.post('/fx-rates', rate);
+  await inspector.query('drop function refuse cascade');
+  expect(reply.status).toBe(500);
+  await vi.waitUntil(() => first.output().includes('P0001'), PATIENTLY);
+  expect(first.output() + JSON.stringify(reply.body)).not.toMatch(new RegExp(`${rate.rate}|${token}`));
+});
+
 test('the instances share rate limits and licences', async () => {
   const guess = async (turn: number) =>
     (await (turn % 2 ? here : there).post('/auth/sign-in', { email: EMAIL, password: 'guess' })).status;

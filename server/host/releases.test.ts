@@ -5,7 +5,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { sql, type SQL } from 'drizzle-orm';
 import { beforeEach, expect, test, vi } from 'vitest';
 import type { Db } from '@/db/client';
-import { versionOfFingerprint } from '@/db/fingerprint';
+import { schemaFingerprint, versionOfFingerprint } from '@/db/fingerprint';
 import { allMigrations, dropSchema, migrate, migrateTo, schemaVersion } from '@/db/migrate';
 import { links } from '@/db/schema/links';
 import { undoUnfinishedImports } from '@/lib/imports/journal';
@@ -22,6 +22,7 @@ const BACKUP = join(serverFolder, 'testing', 'releases', '0.1.0.backup');
 const unzip = (file: string): string => gunzipSync(readFileSync(file)).toString();
 const released = JSON.parse(unzip(BACKUP.replace(/backup$/, 'json.gz')));
 const header = JSON.parse(unzip(BACKUP).split('\n', 1)[0]!);
+const withHeader = (change: object): Buffer => gzipSync(`${JSON.stringify({ ...header, ...change })}\n`);
 
 vi.setSystemTime(`${released.today}T12:00Z`);
 const scratch = scratchFolder();
@@ -95,9 +96,17 @@ test("today's backup keeps every row", async () => {
   expect(await storedRows(db)).toEqual(before);
 });
 
+test("an older backup replaces a new server's empty tables, but not in PostgreSQL, which others may share", async () => {
+  const file = join(scratch, 'older.backup');
+  writeFileSync(file, withHeader({ schema: schemaFingerprint(1) }));
+  await migrate(runtime.database);
+  const outcome = await restoreBackup(storage, file).catch((error: Error) => error.message);
+  expect(outcome).toMatch(runtime.database.isEmbedded ? /^Restored/ : /into an empty database/);
+  expect(await schemaVersion(db)).toBe(allMigrations().length);
+});
+
 test('a backup or a database of a later release is refused, as is a damaged backup, and nothing changes', async () => {
   const file = join(scratch, 'refused.backup');
-  const withHeader = (change: object): Buffer => gzipSync(`${JSON.stringify({ ...header, ...change })}\n`);
   for (const [content, refusal] of [
     [withHeader({ schema: 'later' }), 'made by a later version'],
     [withHeader({ format: 'family-office-backup-2' }), 'made by a later version'],

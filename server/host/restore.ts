@@ -8,7 +8,8 @@ import { dropSchema, migrateTo, schemaVersion } from '@/db/migrate';
 import { users } from '@/db/schema/identity';
 import { undoUnfinishedImports } from '@/lib/imports/journal';
 import { BACKUP_FAMILY, backupHeaderSchema, keyFingerprint, type BackupHeader } from './backupFormat';
-import { replaceSecretKey, type Storage } from './storage';
+import { replaceSecretKey } from './secretKey';
+import type { Storage } from './storage';
 
 /** Throws when the file is cut short or altered, which gzip's checksum shows at its end. */
 export async function* readLines(file: string): AsyncGenerator<string, undefined> {

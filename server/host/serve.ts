@@ -16,6 +16,7 @@ import { runtime } from '@/lib/runtime';
 import { IN_MEMORY, type Settings } from '@/lib/settings';
 import { startRuntime } from '@/lib/startRuntime';
 import { serveApi } from './api';
+import { removeDatabaseCopies } from './databaseCopy';
 import { logStrayFailures } from './failures';
 import { answerOperators } from './operator';
 import { sendError, type Listener } from './respond';
@@ -101,7 +102,8 @@ export async function serve(settings: Settings): Promise<RunningServer> {
   logStrayFailures(log);
   await undoUnfinishedImports(storage.database.db);
   await finishInterruptedSyncs();
-  await answerOperators(storage);
+  await removeDatabaseCopies(storage);
+  answerOperators(storage);
   const { api, home } = await serveApi();
 
   let listener: Listener = () => {
@@ -128,6 +130,7 @@ export async function serve(settings: Settings): Promise<RunningServer> {
       clearInterval(upkeep);
       await Promise.all([drain(server), jobs.stop()]);
       await sandbox?.close();
+      await removeDatabaseCopies(storage);
       await storage.close();
     },
   };

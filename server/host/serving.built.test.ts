@@ -5,6 +5,11 @@ import { JSON_BODY_LIMIT } from '@/lib/http/input';
 import { runCommand, scratchFolder, startServer } from '@/testing/builtServer';
 
 const EMAIL = 'owner@example.com';
+const SECURITY_HEADERS = {
+  'content-security-policy': expect.stringContaining("frame-ancestors 'none'"),
+  'x-content-type-options': 'nosniff',
+  'referrer-policy': 'no-referrer',
+};
 const AMOUNT = '7654321.09';
 // No request is known to cause these, so a signal does.
 const STRAY_FAILURES = `process.on('SIGUSR2', () => {
@@ -25,10 +30,8 @@ describe('over HTTP', () => {
     const html = await page.text();
     expect(page.url).toBe(`${server.origin}/app/`);
     expect(Object.fromEntries(page.headers)).toMatchObject({
+      ...SECURITY_HEADERS,
       'cache-control': 'no-cache',
-      'content-security-policy': expect.stringContaining("frame-ancestors 'none'"),
-      'x-content-type-options': 'nosniff',
-      'referrer-policy': 'no-referrer',
     });
     expect((await owner.get('/app/data/accounts')).body).toBe(html);
 
@@ -42,7 +45,9 @@ describe('over HTTP', () => {
   });
 
   test("the sandbox's pages are at the main address, and its protocol is not", async () => {
-    expect((await owner.get('/sandbox/create')).body).toContain('<form');
+    const page = await owner.get('/sandbox/create');
+    expect(page.body).toContain('<form');
+    expect(Object.fromEntries(page.headers)).toMatchObject(SECURITY_HEADERS);
     expect((await owner.post('/sandbox/claim/anything')).status).toBe(404);
     expect(await owner.read('/auth/options')).toEqual({
       codeDelivery: 'console',

@@ -8,7 +8,7 @@ export interface Reply<Body = Json> {
   body: Body;
 }
 
-export interface SendOptions {
+interface SendOptions {
   /** Objects are sent as JSON, and undefined is left out. */
   query?: Record<string, unknown>;
   headers?: Record<string, string>;

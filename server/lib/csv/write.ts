@@ -1,4 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
+import { runtime } from '@/lib/runtime';
 import { guardFormula } from './formulaGuard';
 
 /** A string is text, and stays text in a spreadsheet. */
@@ -22,7 +23,11 @@ export function csvResponse(fileName: string, pages: Iterable<Cell[][]> | AsyncI
   })();
   const body = new ReadableStream<Uint8Array>({
     async pull(controller) {
-      const { done, value } = await chunks.next();
+      const { done, value } = await chunks.next().catch((err: unknown) => {
+        // Next drops the connection, so that the file does not pass for whole, but says nothing.
+        runtime().log.error({ err }, 'An export failed part-way');
+        throw err;
+      });
       if (done) controller.close();
       else controller.enqueue(Buffer.from(value));
     },

@@ -7,7 +7,7 @@ import { conflict, found } from '@/lib/http/errors';
 import { nextVersion, withConflict } from '@/lib/http/versioning';
 import { stopLinksOfMember } from '@/lib/links/stop';
 
-export const MAX_MEMBERS = 200;
+const MAX_MEMBERS = 200;
 
 const isCurrent = ne(memberships.status, 'removed');
 

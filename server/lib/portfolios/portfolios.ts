@@ -5,7 +5,7 @@ import { memberships, portfolios } from '@/db/schema/identity';
 import { conflict, found } from '@/lib/http/errors';
 import { nextVersion, withConflict } from '@/lib/http/versioning';
 
-export const MAX_PORTFOLIOS_CREATED = 200;
+const MAX_PORTFOLIOS_CREATED = 200;
 
 function toPortfolio(row: typeof portfolios.$inferSelect, role: Role): Portfolio {
   const { id, version, name, baseCurrency, createdBy, createdAt } = row;
