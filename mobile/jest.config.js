@@ -30,6 +30,8 @@ function project(platform) {
       // The source, as Metro takes it: the worklets plugin does not recognise the compiled gestures.
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      // As in the bundles, so that a part left out of it fails a test.
+      '^react-native-paper$': '<rootDir>/narrowed/paper',
       '^(victory-[a-z-]+)/es$': '$1/lib',
       // Node's builds: these need no transform, and axios then speaks real HTTP to the stand-in.
       '^axios$': require.resolve('axios'),

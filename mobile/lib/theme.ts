@@ -57,6 +57,7 @@ export const radius = { card: 24, row: 22, control: 16, pill: 999 } as const;
 export const fonts = { regular: 'Inter_400Regular', medium: 'Inter_500Medium' } as const;
 export const opacity = { pressed: 0.7, pending: 0.6, disabled: 0.45 } as const;
 
+/** The least height and width of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
 export const MAX_CONTENT_WIDTH = 640;
 

@@ -1,5 +1,6 @@
+import type { Account } from '@family-office/core/schemas/accounts';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { TabScreen } from '@/components/Data/ListScreen';
 import { MissingRates } from '@/components/Data/MissingRates';
 import { PagedList } from '@/components/Data/PagedList';
@@ -12,6 +13,7 @@ import { usePortfolio } from '@/lib/hooks/usePortfolio';
 import { useRecords } from '@/lib/hooks/useRecords';
 import { inSections, sectionOf } from '@/lib/ledger/accountSections';
 import { openData } from '@/lib/ledger/routes';
+import type { Pending } from '@/store/outbox/overlay';
 import { AccountRow } from './AccountRow';
 
 const addAccount = (): void => openData('account');
@@ -22,6 +24,10 @@ export function AccountsScreen(): ReactElement {
   const accounts = useRecords('accounts');
   const values = useAccountValues();
   const rows = inSections(accounts.rows);
+  const renderRow = useCallback(
+    (account: Pending<Account>) => <AccountRow account={account} values={values} />,
+    [values],
+  );
 
   return (
     <TabScreen title="Accounts" add={{ label: 'New account', onPress: addAccount }}>
@@ -40,7 +46,7 @@ export function AccountsScreen(): ReactElement {
           sectionAccessory={(first) => (
             <SyncBadge accounts={rows.filter((row) => sectionOf(row) === sectionOf(first))} />
           )}
-          renderRow={(account) => <AccountRow account={account} values={values} />}
+          renderRow={renderRow}
           empty={{
             icon: 'business-outline',
             title: 'No accounts yet',

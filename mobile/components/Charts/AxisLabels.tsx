@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Kit/Text';
 import type { Plot } from './plot';
@@ -16,12 +16,12 @@ export function widthOfLabels(texts: string[]): number {
   return Math.max(...texts.map((text) => text.length)) * CHARACTER_WIDTH + 6;
 }
 
-export function ValueLabels({ plot, labels }: { plot: Plot; labels: ValueLabel[] }): ReactElement {
+export const ValueLabels = memo(function ValueLabels({ plot, labels }: { plot: Plot; labels: ValueLabel[] }) {
   return (
     <View aria-hidden testID="value-axis" style={{ width: widthOfLabels(labels.map(({ text }) => text)) }}>
-      {labels.map(({ value, text }) => (
+      {labels.map(({ value, text }, index) => (
         <Text
-          key={value}
+          key={index}
           variant="caption"
           allowFontScaling={false}
           style={[styles.label, { top: plot.y(value) - LINE_HEIGHT / 2 }]}
@@ -31,10 +31,10 @@ export function ValueLabels({ plot, labels }: { plot: Plot; labels: ValueLabel[]
       ))}
     </View>
   );
-}
+});
 
 /** Names as many periods as fit, evenly spaced. */
-export function PeriodLabels({ plot, labels }: { plot: Plot; labels: string[] }): ReactElement {
+export const PeriodLabels = memo(function PeriodLabels({ plot, labels }: { plot: Plot; labels: string[] }) {
   const width = widthOfLabels(labels);
   const every = Math.max(2, Math.ceil(width / plot.columnWidth));
   return (
@@ -54,7 +54,7 @@ export function PeriodLabels({ plot, labels }: { plot: Plot; labels: string[] })
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   label: { position: 'absolute', fontSize: 11, lineHeight: LINE_HEIGHT },

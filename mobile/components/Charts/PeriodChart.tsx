@@ -7,9 +7,9 @@ import { AreaMarks } from './AreaMarks';
 import { PERIOD_LABELS_HEIGHT, PeriodLabels, ValueLabels, widthOfLabels } from './AxisLabels';
 import { BarMarks } from './BarMarks';
 import { PeriodColumns } from './PeriodColumns';
-import { plotOf, valueAxisOf, type Series } from './plot';
+import { plotOf, valueAxisOf, type AxisWords, type Series } from './plot';
 
-export interface PeriodChartProps {
+interface PeriodChartProps {
   shape: 'area' | 'bars';
   series: Series[];
   /** The finest difference that a value label can state. */
@@ -18,7 +18,7 @@ export interface PeriodChartProps {
   /** What a screen reader says of each period that can be selected. */
   descriptions?: string[];
   /** Grid lines come with them. */
-  labels?: { periods: string[]; value: (value: number, ticks: number[]) => string };
+  labels?: AxisWords;
   selected?: number;
   onSelect?: (index: number) => void;
 }
@@ -35,7 +35,10 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
     () => valueAxisOf(series, shape === 'bars', smallestStep),
     [series, shape, smallestStep],
   );
-  const valueLabels = labels && axis.ticks.map((value) => ({ value, text: labels.value(value, axis.ticks) }));
+  const valueLabels = useMemo(
+    () => labels && axis.ticks.map((value) => ({ value, text: labels.value(value, axis.ticks) })),
+    [axis, labels],
+  );
   const width = measuredWidth - (valueLabels ? widthOfLabels(valueLabels.map(({ text }) => text)) : 0);
   const plotHeight = height - (labels ? PERIOD_LABELS_HEIGHT : 0);
   const columns = series[0]?.values.length ?? 0;
@@ -79,8 +82,8 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
               />
             )}
             {labels &&
-              axis.ticks.map((tick) => (
-                <Line key={tick} x2={width} y1={plot.y(tick)} y2={plot.y(tick)} stroke={colors.hairline} />
+              axis.ticks.map((tick, index) => (
+                <Line key={index} x2={width} y1={plot.y(tick)} y2={plot.y(tick)} stroke={colors.hairline} />
               ))}
             {!labels && series.every(({ values }) => values[0] === null) && (
               <Line x2={width} y1={floor} y2={floor} stroke={colors.hairline} />

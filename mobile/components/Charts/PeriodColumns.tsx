@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -32,19 +32,36 @@ export function PeriodColumns(props: PeriodColumnsProps): ReactElement {
     <GestureDetector gesture={slide} touchAction="pan-y">
       <View role="radiogroup" accessibilityLabel="Chart" collapsable={false} style={styles.columns}>
         {descriptions.map((description, index) => (
-          <Pressable
+          <Column
             key={index}
-            role="radio"
-            aria-checked={index === selected}
-            accessibilityLabel={description}
-            onPress={() => onSelect(index)}
-            style={styles.column}
+            index={index}
+            description={description}
+            isSelected={index === selected}
+            onSelect={onSelect}
           />
         ))}
       </View>
     </GestureDetector>
   );
 }
+
+interface ColumnProps extends Pick<PeriodColumnsProps, 'onSelect'> {
+  index: number;
+  description: string;
+  isSelected: boolean;
+}
+
+const Column = memo(function Column({ index, description, isSelected, onSelect }: ColumnProps) {
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      accessibilityLabel={description}
+      onPress={() => onSelect(index)}
+      style={styles.column}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   columns: { ...StyleSheet.absoluteFillObject, flexDirection: 'row' },

@@ -14,6 +14,11 @@ export interface ValueAxis {
   ticks: number[];
 }
 
+export interface AxisWords {
+  periods: string[];
+  value: (value: number, ticks: number[]) => string;
+}
+
 /** Where things go within a chart, in points from its top left corner. */
 export interface Plot {
   columnWidth: number;

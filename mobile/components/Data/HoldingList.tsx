@@ -1,7 +1,7 @@
 import { isClosed } from '@family-office/core/entry/closingDraft';
 import { formatDay } from '@family-office/core/format/dates';
 import type { Holding } from '@family-office/core/schemas/holdings';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { Amount } from '@/components/Figures/Amount';
 import { Text } from '@/components/Kit/Text';
 import { assetClassAppearance } from '@/lib/appearance';
@@ -43,12 +43,17 @@ export function HoldingList({
   scope = {},
   ...frame
 }: ListFrame & { scope?: { accountId?: string; groupingId?: string } }): ReactElement {
+  const withAccount = !scope.accountId;
+  const renderRow = useCallback(
+    (holding: Pending<Holding>) => <HoldingRow holding={holding} withAccount={withAccount} />,
+    [withAccount],
+  );
   return (
     <PagedList
       {...frame}
       list={useRecords('holdings', scope)}
       searchLabel="Search holdings"
-      renderRow={(holding) => <HoldingRow holding={holding} withAccount={!scope.accountId} />}
+      renderRow={renderRow}
       empty={{
         icon: 'pie-chart-outline',
         title: 'No holdings yet',

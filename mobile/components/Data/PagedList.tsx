@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import type { RemoteOptions } from '@/components/Fields/OptionList';
+import { CardList, type RowDrawing } from '@/components/Kit/CardList';
 import type { ScreenScrollProps } from '@/components/Kit/Screen';
 import { SearchField } from '@/components/Kit/SearchField';
 import { EmptyState, ErrorState, LoadingState } from '@/components/Kit/States';
-import { Text } from '@/components/Kit/Text';
 import { usePortfolio } from '@/lib/hooks/usePortfolio';
 import type { RecordList } from '@/lib/hooks/useRecords';
 import type { Pending } from '@/store/outbox/overlay';
@@ -18,45 +18,19 @@ export interface ListFrame {
   header?: ReactNode;
 }
 
-interface PagedListProps<Row> extends ListFrame {
+interface PagedListProps<Row> extends ListFrame, RowDrawing<Pending<Row>> {
   list: RemoteOptions & Pick<RecordList<Row>, 'rows' | 'search'>;
   searchLabel?: string;
-  renderRow: (row: Pending<Row>) => ReactNode;
-  /** Neighbouring rows of one section share a card, with this as its title. */
-  sectionOf?: (row: Row) => string;
-  sectionAccessory?: (first: Row) => ReactNode;
   /** Viewers are not offered its action. */
   empty: ComponentProps<typeof EmptyState>;
   footer?: ReactNode;
 }
 
 export function PagedList<Row extends { id: string }>(props: PagedListProps<Row>): ReactElement {
-  const { list, scrollProps, header, searchLabel, renderRow, sectionOf, sectionAccessory, empty, footer } =
-    props;
+  const { list, scrollProps, header, searchLabel, empty, footer, ...drawing } = props;
   const { rows, search } = list;
   const { canEdit } = usePortfolio();
   const searchable = searchLabel !== undefined && (search !== '' || rows.length >= SEARCHABLE_FROM);
-  const differs = (row: Row, neighbour?: Row): boolean =>
-    !neighbour || sectionOf?.(row) !== sectionOf?.(neighbour);
-
-  function renderSlice({ item, index }: { item: Pending<Row>; index: number }): ReactElement {
-    const first = differs(item, rows[index - 1]);
-    return (
-      <View
-        style={[styles.slice, first && styles.firstSlice, differs(item, rows[index + 1]) && styles.lastSlice]}
-      >
-        {first && sectionOf && (
-          <View style={styles.sectionLine}>
-            <Text variant="label" role="heading" style={styles.grow}>
-              {sectionOf(item)}
-            </Text>
-            {sectionAccessory?.(item)}
-          </View>
-        )}
-        {renderRow(item)}
-      </View>
-    );
-  }
 
   function state(): ReactNode {
     if (list.loading) return <LoadingState />;
@@ -67,13 +41,11 @@ export function PagedList<Row extends { id: string }>(props: PagedListProps<Row>
   }
 
   return (
-    <FlatList
+    <CardList
       {...scrollProps}
+      {...drawing}
       data={rows}
       keyExtractor={({ id }) => id}
-      renderItem={renderSlice}
-      initialNumToRender={16}
-      windowSize={7}
       onEndReached={list.loadMore}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={

@@ -41,6 +41,10 @@ export function TransactionRow({ transaction }: { transaction: Pending<Transacti
   );
 }
 
+const renderRow = (transaction: Pending<Transaction>): ReactElement => (
+  <TransactionRow transaction={transaction} />
+);
+
 export function TransactionList({
   scope = {},
   ...frame
@@ -51,7 +55,7 @@ export function TransactionList({
       list={useRecords('transactions', scope)}
       searchLabel="Search transactions"
       sectionOf={({ date }) => formatPeriod(date, 'month')}
-      renderRow={(transaction) => <TransactionRow transaction={transaction} />}
+      renderRow={renderRow}
       empty={{
         icon: 'swap-vertical-outline',
         title: 'No transactions yet',

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { ReorderableListReorderEvent as Move } from 'react-native-reorderable-list';
 import { feelImpact } from '@/lib/device/haptics';
+import { useLatest } from '@/lib/hooks/useLatest';
 
 export const SETTLE_MS = 160;
 const MISSED_DROP_MS = SETTLE_MS + 240;
@@ -18,19 +19,22 @@ interface Drop {
 export function useDrop(onMove: (from: number, to: number) => void): Drop {
   const [counts, setCounts] = useState({ drops: 0, missedDrops: 0 });
   const awaited = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const latestOnMove = useRef(onMove);
-  useEffect(() => {
-    latestOnMove.current = onMove;
-  });
+  const latestOnMove = useLatest(onMove);
   useEffect(() => () => clearTimeout(awaited.current), []);
 
-  const finish = useCallback(({ from, to }: Move, missed: boolean) => {
-    if (awaited.current === undefined) return;
-    clearTimeout(awaited.current);
-    awaited.current = undefined;
-    latestOnMove.current(from, to);
-    setCounts(({ drops, missedDrops }) => ({ drops: drops + 1, missedDrops: missedDrops + Number(missed) }));
-  }, []);
+  const finish = useCallback(
+    ({ from, to }: Move, missed: boolean) => {
+      if (awaited.current === undefined) return;
+      clearTimeout(awaited.current);
+      awaited.current = undefined;
+      latestOnMove.current(from, to);
+      setCounts(({ drops, missedDrops }) => ({
+        drops: drops + 1,
+        missedDrops: missedDrops + Number(missed),
+      }));
+    },
+    [latestOnMove],
+  );
 
   const onRelease = useCallback(
     (move: Move) => {

@@ -1,6 +1,7 @@
 import type { Page } from '@family-office/core/schemas/common';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
+import { CardList } from '@/components/Kit/CardList';
 import { Screen } from '@/components/Kit/Screen';
 import { SectionLabel } from '@/components/Kit/SectionLabel';
 import { ErrorState, LoadingState } from '@/components/Kit/States';
@@ -10,6 +11,8 @@ import { useRefresh } from '@/lib/hooks/useRefresh';
 import type { DrillTarget } from '@/lib/reports/drillTarget';
 import { RowSummary, type OpenedRow } from './RowSummary';
 import { styles } from './style';
+
+const ROWS_UNDER_SUMMARY = 10;
 
 interface PagedQuery<Item> {
   currentData?: { pages: Page<Item>[] };
@@ -58,22 +61,13 @@ export function DrillList<Item>(props: DrillListProps<Item>): ReactElement {
   return (
     <Screen title={target.label} subtitle={target.view.name} actions={actions} {...refresh}>
       {(scrollProps) => (
-        <FlatList
+        <CardList
           {...scrollProps}
           testID="drill-list"
           data={items}
           keyExtractor={keyOf}
-          renderItem={({ item, index }) => (
-            <View
-              style={[
-                styles.item,
-                index === 0 && styles.firstItem,
-                index === items.length - 1 && styles.lastItem,
-              ]}
-            >
-              {renderRow(item)}
-            </View>
-          )}
+          renderRow={renderRow}
+          initialNumToRender={ROWS_UNDER_SUMMARY}
           onEndReached={() => query.hasNextPage && !query.isFetching && !error && query.fetchNextPage()}
           ListHeaderComponent={
             row && (

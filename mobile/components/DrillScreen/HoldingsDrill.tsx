@@ -1,7 +1,7 @@
 import { formatDay } from '@family-office/core/format/dates';
 import type { DrillHolding } from '@family-office/core/schemas/drillDowns';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { Amount } from '@/components/Figures/Amount';
 import { Percent } from '@/components/Figures/Percent';
 import { FactLine } from '@/components/Widget/FactLine';
@@ -14,6 +14,10 @@ import { DrillList } from './DrillList';
 
 export function HoldingsDrill({ target }: { target: DrillTarget }): ReactElement {
   const query = useGetRowHoldingsInfiniteQuery(rowRequestOf(target, usePortfolio().id));
+  const renderRow = useCallback(
+    (holding: DrillHolding) => <HoldingRow target={target} holding={holding} />,
+    [target],
+  );
   return (
     <DrillList<DrillHolding>
       target={target}
@@ -22,7 +26,7 @@ export function HoldingsDrill({ target }: { target: DrillTarget }): ReactElement
       query={query}
       refetch={query.refetch}
       keyOf={({ id }) => id}
-      renderRow={(holding) => <HoldingRow target={target} holding={holding} />}
+      renderRow={renderRow}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { PERIOD_COUNT } from '@family-office/core/calendar/periods';
 import type { HoldingsDrill } from '@family-office/core/schemas/drillDowns';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Kit/Button';
 import { Card } from '@/components/Kit/Card';
@@ -17,7 +17,7 @@ import { styles } from './style';
 
 export type OpenedRow = Omit<HoldingsDrill, 'items' | 'nextCursor'>;
 
-export function RowSummary({ target, row }: { target: DrillTarget; row: OpenedRow }): ReactElement {
+export const RowSummary = memo(function RowSummary({ target, row }: { target: DrillTarget; row: OpenedRow }) {
   const amountText = useAmountText();
   const { view, periodIndex } = target;
   const { total, currency, filters } = row;
@@ -48,4 +48,4 @@ export function RowSummary({ target, row }: { target: DrillTarget; row: OpenedRo
       <WarningNotices warnings={row.warnings} />
     </>
   );
-}
+});

@@ -2,7 +2,7 @@ import { formatDay } from '@family-office/core/format/dates';
 import type { DrillTransaction } from '@family-office/core/schemas/drillDowns';
 import { UNASSIGNED_LABEL } from '@family-office/core/schemas/reports';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { FactLine } from '@/components/Widget/FactLine';
 import { FigureRow } from '@/components/Widget/FigureRow';
 import { usePortfolio } from '@/lib/hooks/usePortfolio';
@@ -14,6 +14,12 @@ import { DrillList } from './DrillList';
 
 export function TransactionsDrill({ target }: { target: DrillTarget }): ReactElement {
   const query = useGetRowTransactionsInfiniteQuery(rowRequestOf(target, usePortfolio().id));
+  const renderRow = useCallback(
+    (transaction: DrillTransaction) => (
+      <TransactionRow transaction={transaction} currency={target.view.currency} />
+    ),
+    [target],
+  );
   return (
     <DrillList<DrillTransaction>
       target={target}
@@ -22,9 +28,7 @@ export function TransactionsDrill({ target }: { target: DrillTarget }): ReactEle
       query={query}
       refetch={query.refetch}
       keyOf={({ id }) => id}
-      renderRow={(transaction) => (
-        <TransactionRow transaction={transaction} currency={target.view.currency} />
-      )}
+      renderRow={renderRow}
     />
   );
 }

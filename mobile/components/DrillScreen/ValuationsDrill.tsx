@@ -1,7 +1,7 @@
 import { formatDay } from '@family-office/core/format/dates';
 import type { DrillValuation } from '@family-office/core/schemas/drillDowns';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { IconButton } from '@/components/Kit/IconButton';
 import { FigureRow } from '@/components/Widget/FigureRow';
 import { usePortfolio } from '@/lib/hooks/usePortfolio';
@@ -25,6 +25,10 @@ export function ValuationsDrill({
   const valuations = useGetHoldingValuationsInfiniteQuery({ ...request, holdingId });
   const openInData = (): void => router.push({ pathname: '/data/holding', params: { id: holdingId } });
 
+  const renderRow = useCallback(
+    (valuation: DrillValuation) => <ValuationRow valuation={valuation} currency={target.view.currency} />,
+    [target],
+  );
   return (
     <DrillList<DrillValuation>
       target={target}
@@ -34,7 +38,7 @@ export function ValuationsDrill({
       query={valuations}
       refetch={() => Promise.all([row.refetch(), valuations.refetch()])}
       keyOf={({ date }) => date}
-      renderRow={(valuation) => <ValuationRow valuation={valuation} currency={target.view.currency} />}
+      renderRow={renderRow}
       actions={<IconButton icon="server-outline" label="Open in Data" onPress={openInData} />}
     />
   );

@@ -2,7 +2,7 @@ import type { ViewSettings } from '@family-office/core/schemas/views';
 import { describeFilters } from '@family-office/core/views/describe';
 import { namedValues } from '@family-office/core/views/filterRules';
 import { DIMENSION_LABELS } from '@family-office/core/views/labels';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { Chip } from '@/components/Kit/Chip';
 import { ChipRow } from '@/components/Kit/ChipRow';
 import { useTargetNames } from '@/lib/hooks/useTargetNames';
@@ -11,15 +11,17 @@ interface FilterChipsProps {
   view: Pick<ViewSettings, 'filters' | 'currency'>;
   /** Opens the editor. Left out for another member's view. */
   onPress?: () => void;
-  wrap?: boolean;
 }
 
 /** What a view's figures cover, in a line. */
-export function FilterChips({ view: { filters, currency }, onPress, wrap }: FilterChipsProps): ReactElement {
+export const FilterChips = memo(function FilterChips({
+  view: { filters, currency },
+  onPress,
+}: FilterChipsProps) {
   const names = useTargetNames(filters);
   const summaries = describeFilters(filters, names);
   return (
-    <ChipRow wrap={wrap}>
+    <ChipRow wrap>
       {summaries.length === 0 && <Chip icon="funnel-outline" label="No filters" onPress={onPress} />}
       {summaries.map(({ dimension, text }, index) => {
         const deleted = namedValues(filters, dimension).some((value) => names[value] === null);
@@ -38,4 +40,4 @@ export function FilterChips({ view: { filters, currency }, onPress, wrap }: Filt
       <Chip label={currency} accessibilityLabel={`Shown in ${currency}`} onPress={onPress} />
     </ChipRow>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { formatInstant } from '@family-office/core/format/dates';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { DragList } from '@/components/DragList/DragList';
 import { Avatar } from '@/components/Kit/Avatar';
@@ -25,7 +25,7 @@ const CARDS_IN_FIRST_FRAME = 3;
 const addWidget = { label: 'Add a widget', onPress: () => router.push('/gallery') };
 const openAccounts = (): void => router.push('/data/accounts');
 
-export function HomeScreen(): ReactElement {
+export const HomeScreen = memo(function HomeScreen() {
   const { name, canEdit } = usePortfolio();
   const { entries, isLoaded, error, updatedAt, refetch, moveCard, actionsFor } = useHomeScreen();
   const isNarrow = useIsNarrow();
@@ -73,7 +73,8 @@ export function HomeScreen(): ReactElement {
           keyOf={({ view }) => view.id}
           onMove={moveCard}
           initialNumToRender={CARDS_IN_FIRST_FRAME}
-          maxToRenderPerBatch={CARDS_IN_FIRST_FRAME}
+          maxToRenderPerBatch={2}
+          windowSize={5}
           renderItem={({ item }) => <HomeCard {...item} actionsFor={actionsFor} refetch={refetch} />}
           ListHeaderComponent={<LinkBanners style={styles.slot} />}
           ListEmptyComponent={isLoaded ? empty : waiting}
@@ -82,9 +83,9 @@ export function HomeScreen(): ReactElement {
       )}
     </Screen>
   );
-}
+});
 
-function HeaderButtons(): ReactElement {
+const HeaderButtons = memo(function HeaderButtons() {
   const { stealth, toggleStealth } = useStealth();
   return (
     <>
@@ -98,4 +99,4 @@ function HeaderButtons(): ReactElement {
       <IconButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />
     </>
   );
-}
+});

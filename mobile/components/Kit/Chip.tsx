@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Text, toneColors } from './Text';
 import { Touchable } from './Touchable';
 
-interface ChipProps extends Pick<ViewProps, 'accessibilityLabel' | 'onLayout'> {
+interface ChipProps extends Pick<ViewProps, 'accessibilityLabel'> {
   label: string;
   /** Set, to true or false, on a chip that is one of a choice. */
   selected?: boolean;

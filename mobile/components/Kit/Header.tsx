@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
 import type { Href } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/goBack';
@@ -11,6 +11,11 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export const HEADER_HEIGHT = 64;
+
+const WAYS_OUT = {
+  back: { icon: 'chevron-back', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+} as const;
 
 export interface HeaderProps {
   title: string;
@@ -36,11 +41,9 @@ export function Header({
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
-      <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
-      <View style={styles.tint} />
+      <Glass />
       <View style={styles.bar}>
-        {leading === 'back' && <IconButton icon="chevron-back" label="Back" onPress={() => goBack(backTo)} />}
-        {leading === 'close' && <IconButton icon="close" label="Close" onPress={() => goBack(backTo)} />}
+        {(leading === 'back' || leading === 'close') && <WayOut kind={leading} backTo={backTo} />}
         {typeof leading !== 'string' && <View style={styles.leading}>{leading}</View>}
         <View style={styles.middle}>{titleContent ?? <Title {...title} />}</View>
         {actions}
@@ -48,6 +51,19 @@ export function Header({
     </View>
   );
 }
+
+const Glass = memo(function Glass() {
+  return (
+    <>
+      <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
+      <View style={styles.tint} />
+    </>
+  );
+});
+
+const WayOut = memo(function WayOut({ kind, backTo }: { kind: keyof typeof WAYS_OUT; backTo?: Href }) {
+  return <IconButton {...WAYS_OUT[kind]} onPress={() => goBack(backTo)} />;
+});
 
 function Title({ title, subtitle, onTitlePress, titleLabel }: HeaderProps): ReactElement {
   const words = (

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { colors } from '@/lib/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -11,6 +11,6 @@ interface IconProps {
 }
 
 /** Decorative: the control around an icon carries the label. */
-export function Icon({ name, size = 20, color = colors.text }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = colors.text }: IconProps) {
   return <Ionicons name={name} size={size} color={color} aria-hidden />;
-}
+});

@@ -6,6 +6,8 @@ import { RoundIcon } from './RoundIcon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+export const ROW_HEIGHT = 52;
+
 interface RowProps extends Omit<TouchableProps, 'style' | 'children'> {
   title: ReactNode;
   subtitle?: ReactNode;
@@ -47,17 +49,20 @@ export function Row(props: RowProps): ReactElement {
       {chevron && <Icon name="chevron-forward" size={16} color={colors.textSecondary} />}
     </>
   );
+  const style = [styles.main, accessory ? styles.beforeAccessory : pending && styles.pending];
+  const main = pressable.onPress ? (
+    <Touchable {...pressable} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View testID={pressable.testID} accessibilityLabel={pressable.accessibilityLabel} style={style}>
+      {content}
+    </View>
+  );
+  if (!accessory) return main;
   return (
     <View style={[styles.row, pending && styles.pending]}>
-      {pressable.onPress ? (
-        <Touchable {...pressable} style={styles.main}>
-          {content}
-        </Touchable>
-      ) : (
-        <View testID={pressable.testID} accessibilityLabel={pressable.accessibilityLabel} style={styles.main}>
-          {content}
-        </View>
-      )}
+      {main}
       {accessory}
     </View>
   );
@@ -67,12 +72,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   pending: { opacity: opacity.pending },
   main: {
-    flex: 1,
-    minHeight: 52,
+    minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: 6,
   },
+  beforeAccessory: { flex: 1 },
   words: { flex: 1, gap: 1 },
 });

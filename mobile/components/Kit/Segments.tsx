@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing, TOUCH_TARGET } from '@/lib/theme';
 import { Text } from './Text';
@@ -11,7 +11,7 @@ interface SegmentsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function Segments<Value>({ label, options, value, onChange }: SegmentsProps<Value>): ReactElement {
+function PlainSegments<Value>({ label, options, value, onChange }: SegmentsProps<Value>): ReactElement {
   return (
     <View role="radiogroup" accessibilityLabel={label} style={styles.track}>
       {options.map((option) => {
@@ -35,6 +35,9 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
     </View>
   );
 }
+
+// memo() forgets the type parameter.
+export const Segments = memo(PlainSegments) as typeof PlainSegments;
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.pressed },

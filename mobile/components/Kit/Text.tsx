@@ -33,7 +33,7 @@ export function Text({ variant = 'body', tone, medium, tabular, style, ...props 
         variants[variant],
         medium && styles.medium,
         tabular && styles.tabular,
-        tone && { color: toneColors[tone] },
+        tone && tones[tone],
         style,
       ]}
     />
@@ -45,6 +45,10 @@ const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
   medium: { fontFamily: fonts.medium },
 });
+
+const tones = StyleSheet.create(
+  Object.fromEntries(Object.entries(toneColors).map(([tone, color]) => [tone, { color }])),
+);
 
 const variants = StyleSheet.create({
   hero: { fontFamily: fonts.medium, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },

@@ -1,8 +1,8 @@
 import { formatCount } from '@family-office/core/format/amounts';
 import { WIDGET_LABELS } from '@family-office/core/views/labels';
 import { router } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, useRef, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { DragList } from '@/components/DragList/DragList';
 import { Button } from '@/components/Kit/Button';
 import { IconButton } from '@/components/Kit/IconButton';
@@ -19,11 +19,13 @@ import { styles } from './style';
 import type { OpenRow } from './SwipeRow';
 import { ViewRow } from './ViewRow';
 
+const VIEW_ROW_HEIGHT = 74;
 const keyOf = (entry: ListEntry): string => entry.key;
 
-export function ViewsScreen(): ReactElement {
+export const ViewsScreen = memo(function ViewsScreen() {
   const list = useViewsList();
   const { views, entries, others, search, setSearch, commands } = list;
+  const rowsInSight = Math.ceil(useWindowDimensions().height / VIEW_ROW_HEIGHT);
   const openRow: OpenRow = useRef(null);
 
   function renderEntry({ item }: { item: ListEntry }): ReactElement {
@@ -123,7 +125,8 @@ export function ViewsScreen(): ReactElement {
           keyOf={keyOf}
           renderItem={renderEntry}
           onMove={list.drop}
-          initialNumToRender={14}
+          initialNumToRender={rowsInSight}
+          maxToRenderPerBatch={3}
           windowSize={5}
           ListEmptyComponent={nothingListed()}
           ListFooterComponent={footer}
@@ -131,4 +134,4 @@ export function ViewsScreen(): ReactElement {
       )}
     </Screen>
   );
-}
+});

@@ -21,19 +21,19 @@ export function FigureRow({ figure, note, ...row }: FigureRowProps): ReactElemen
       {...row}
       testID="figure-row"
       trailing={
-        <View style={styles.end}>
-          <View style={styles.figures}>
+        <>
+          <View style={[styles.figures, row.onPress && styles.beforeChevron]}>
             {figure}
             {note}
           </View>
           {row.onPress && <Icon name="chevron-forward" size={14} color={colors.textSecondary} />}
-        </View>
+        </>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  end: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   figures: { alignItems: 'flex-end', gap: 1 },
+  beforeChevron: { marginRight: -spacing.sm },
 });

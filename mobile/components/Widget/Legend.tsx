@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Series } from '@/components/Charts/plot';
 import { Text } from '@/components/Kit/Text';
@@ -6,7 +6,7 @@ import { spacing } from '@/lib/theme';
 import { Dot } from './Dot';
 
 /** Names the series that have a name. */
-export function Legend({ series }: { series: Series[] }): ReactElement | null {
+export const Legend = memo(function Legend({ series }: { series: Series[] }) {
   if (!series.some(({ name }) => name)) return null;
   return (
     <View style={styles.legend}>
@@ -20,7 +20,7 @@ export function Legend({ series }: { series: Series[] }): ReactElement | null {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },

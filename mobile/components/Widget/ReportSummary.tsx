@@ -2,7 +2,7 @@ import { formatCount } from '@family-office/core/format/amounts';
 import { isNonZero } from '@family-office/core/format/digits';
 import type { Report } from '@family-office/core/schemas/reports';
 import type { WidgetType } from '@family-office/core/schemas/widgets';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Kit/Text';
 import { useAmountText } from '@/lib/hooks/useAmountText';
@@ -28,7 +28,7 @@ interface SummaryProps {
 }
 
 /** The body of a card: the latest period's headline, its change and a small chart. */
-export function ReportSummary(props: SummaryProps): ReactElement {
+export const ReportSummary = memo(function ReportSummary(props: SummaryProps) {
   const emptiness = emptinessOf(props.report);
   if (emptiness) {
     return (
@@ -39,7 +39,7 @@ export function ReportSummary(props: SummaryProps): ReactElement {
   }
   const Summary = SUMMARIES[props.report.widgetType];
   return <Summary {...props} />;
-}
+});
 
 function NetWorthSummary({ report, brief }: SummaryProps): ReactElement {
   const amountText = useAmountText();

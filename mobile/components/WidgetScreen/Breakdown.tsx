@@ -1,9 +1,10 @@
 import { formatCount } from '@family-office/core/format/amounts';
 import { formatPeriod } from '@family-office/core/format/dates';
 import type { Report, ReportGroup } from '@family-office/core/schemas/reports';
+import type { View as SavedView } from '@family-office/core/schemas/views';
 import { dimensionNoun } from '@family-office/core/views/labels';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Amount } from '@/components/Figures/Amount';
 import { Button } from '@/components/Kit/Button';
@@ -14,7 +15,7 @@ import { FigureRow } from '@/components/Widget/FigureRow';
 import { GroupRow } from '@/components/Widget/GroupRow';
 import { Headline } from '@/components/Widget/Headline';
 import { WorkingsButton } from '@/components/Workings/WorkingsButton';
-import type { ExploredReport } from '@/lib/hooks/useExploredReport';
+import { useStateFor } from '@/lib/hooks/useStateFor';
 import { drillHref, rowTargetOf } from '@/lib/reports/drillTarget';
 import { groupsInOrder, noteOnTotal } from '@/lib/reports/groups';
 import { periodAt } from '@/lib/reports/periods';
@@ -25,13 +26,15 @@ const GROUPS_AT_FIRST = 10;
 const GROUPS_AT_A_TIME = 50;
 
 interface BreakdownProps {
-  explored: ExploredReport;
+  settings: SavedView;
   report: Report;
+  index: number;
+  mostRows: number;
 }
 
 /** The selected period's groups and total. Each row opens what is behind it. */
-export function Breakdown({ explored: { settings, index }, report }: BreakdownProps): ReactElement | null {
-  const [limit, setLimit] = useState(GROUPS_AT_FIRST);
+export function Breakdown({ settings, report, index, mostRows }: BreakdownProps): ReactElement | null {
+  const [limit, setLimit] = useStateFor(settings.id, GROUPS_AT_FIRST);
   const period = periodAt(report, index);
   const { total } = period;
   if (total.value === null) return null;
@@ -44,31 +47,8 @@ export function Breakdown({ explored: { settings, index }, report }: BreakdownPr
   const note = noteOnTotal(report, period);
   const periodName = formatPeriod(period.start, report.period);
 
-  return (
-    <Card
-      testID="breakdown"
-      title={groupBy ? `By ${dimensionNoun(groupBy)}` : 'In total'}
-      accessory={
-        <Text variant="caption">
-          {showsReturns && groups.length > 1 ? `${periodName} · best first` : periodName}
-        </Text>
-      }
-      style={styles.table}
-    >
-      <ShareBar report={report} period={period} />
-      {groupBy &&
-        groups
-          .slice(0, limit)
-          .map((group) => (
-            <GroupRow
-              key={group.key ?? ''}
-              report={report}
-              groupBy={groupBy}
-              group={group}
-              exact
-              onPress={() => open(group)}
-            />
-          ))}
+  const ending = (
+    <>
       {groups.length > limit && (
         <Button
           variant="text"
@@ -101,6 +81,34 @@ export function Breakdown({ explored: { settings, index }, report }: BreakdownPr
         window={period}
         rates={period.rates}
       />
+    </>
+  );
+
+  return (
+    <Card
+      testID="breakdown"
+      title={groupBy ? `By ${dimensionNoun(groupBy)}` : 'In total'}
+      accessory={
+        <Text variant="caption">
+          {showsReturns && groups.length > 1 ? `${periodName} · best first` : periodName}
+        </Text>
+      }
+      style={styles.table}
+    >
+      <ShareBar report={report} period={period} />
+      {groupBy &&
+        groups.slice(0, Math.min(limit, mostRows)).map((group, place) => (
+          <GroupRow
+            // By place, so that another period or view redraws the rows and does not replace them.
+            key={place}
+            report={report}
+            groupBy={groupBy}
+            group={group}
+            exact
+            onPress={() => open(group)}
+          />
+        ))}
+      {Math.min(groups.length, limit) < mostRows && ending}
     </Card>
   );
 }

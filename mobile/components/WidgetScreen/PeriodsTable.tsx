@@ -10,7 +10,7 @@ import { Text } from '@/components/Kit/Text';
 import { Touchable } from '@/components/Kit/Touchable';
 import { Dot } from '@/components/Widget/Dot';
 import { Headline } from '@/components/Widget/Headline';
-import { windowNote } from '@/lib/reports/periods';
+import { listedPeriods, windowNote } from '@/lib/reports/periods';
 import { WARNING_TITLES } from '@/lib/reports/warnings';
 import { colors } from '@/lib/theme';
 import { styles } from './style';
@@ -19,13 +19,13 @@ interface PeriodsTableProps {
   report: Report;
   selected: number;
   onSelect: (index: number) => void;
+  mostRows: number;
 }
 
-/** The chart's figures, newest first. Periods from before any data are left out. */
-export function PeriodsTable({ report, selected, onSelect }: PeriodsTableProps): ReactElement {
+/** The chart's figures, as rows. */
+export function PeriodsTable({ report, selected, onSelect, mostRows }: PeriodsTableProps): ReactElement {
   const showsReturns = report.widgetType === 'performance';
-  const first = report.periods.findIndex(({ total }) => total.value !== null);
-  const rows = report.periods.map((period, index) => ({ period, index })).slice(first);
+  const rows = listedPeriods(report).slice(0, mostRows);
 
   return (
     <Card
@@ -48,7 +48,7 @@ export function PeriodsTable({ report, selected, onSelect }: PeriodsTableProps):
           </>
         )}
       </View>
-      {rows.reverse().map((row) => (
+      {rows.map((row) => (
         <PeriodRow
           key={row.index}
           {...row}
@@ -61,7 +61,7 @@ export function PeriodsTable({ report, selected, onSelect }: PeriodsTableProps):
   );
 }
 
-function ColumnName({
+const ColumnName = memo(function ColumnName({
   name,
   color,
   style,
@@ -69,7 +69,7 @@ function ColumnName({
   name: string;
   color?: string;
   style?: ViewStyle;
-}): ReactElement {
+}) {
   return (
     <View style={[styles.figureCell, styles.columnName, style]}>
       {color && <Dot color={color} />}
@@ -78,9 +78,9 @@ function ColumnName({
       </Text>
     </View>
   );
-}
+});
 
-interface PeriodRowProps extends Omit<PeriodsTableProps, 'selected'> {
+interface PeriodRowProps extends Pick<PeriodsTableProps, 'report' | 'onSelect'> {
   period: ReportPeriod;
   index: number;
   isSelected: boolean;

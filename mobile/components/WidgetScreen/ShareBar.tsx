@@ -15,9 +15,9 @@ export function ShareBar({ report, period }: { report: Report; period: ReportPer
 
   return (
     <View aria-hidden style={styles.shares}>
-      {parts.map((group) => (
+      {parts.map((group, place) => (
         <View
-          key={group.key ?? ''}
+          key={place}
           style={{ flex: Number(group.share) * 100, backgroundColor: groupAppearance(group, groupBy).color }}
         />
       ))}

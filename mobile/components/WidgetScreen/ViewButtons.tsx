@@ -1,14 +1,14 @@
+import { dayInZone } from '@family-office/core/calendar/days';
 import type { View } from '@family-office/core/schemas/views';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { IconButton } from '@/components/Kit/IconButton';
 import { useActionMenu, type MenuAction } from '@/components/Kit/useActionMenu';
-import { ShareSheet } from '@/components/Sharing/ShareSheet';
 import { editorHref } from '@/lib/editorHref';
 import { useCsvExport } from '@/lib/hooks/useCsvExport';
 import type { ExploredReport } from '@/lib/hooks/useExploredReport';
+import { useMe } from '@/lib/hooks/useMe';
 import { useStealth } from '@/lib/hooks/useStealth';
-import { useToday } from '@/lib/hooks/useToday';
 import { useViewActions } from '@/lib/hooks/useViewActions';
 import { fileNameOf } from '@/lib/reports/fileName';
 import { reportRequestOf } from '@/lib/reports/request';
@@ -20,20 +20,27 @@ interface ViewButtonsProps {
   view: View;
   isOwn: boolean;
   explored: ExploredReport;
+  onShare: () => void;
   onCopied: (copyId: string) => void;
   onDelete: (view: View) => void;
 }
 
 /** The header's actions. Another member's view can be copied, shared and exported, but never changed. */
-export function ViewButtons({ view, isOwn, explored, onCopied, onDelete }: ViewButtonsProps): ReactElement {
+export function ViewButtons({
+  view,
+  isOwn,
+  explored,
+  onShare,
+  onCopied,
+  onDelete,
+}: ViewButtonsProps): ReactElement {
   const { copy, toggleBookmark } = useViewActions();
   const saveCsv = useCsvExport();
   const [fetchTable] = useExportReportMutation();
-  const today = useToday();
+  const { timezone } = useMe();
   const showMenu = useActionMenu();
   const { stealth, toggleStealth } = useStealth();
-  const [sharing, setSharing] = useState(false);
-  const { report, index, settings } = explored;
+  const { report, settings } = explored;
 
   function copyAndOpen(): void {
     onCopied(copy(view));
@@ -42,7 +49,7 @@ export function ViewButtons({ view, isOwn, explored, onCopied, onDelete }: ViewB
 
   function exportTable(): void {
     void saveCsv({
-      fileName: fileNameOf(view.name, today, 'csv'),
+      fileName: fileNameOf(view.name, dayInZone(new Date(), timezone), 'csv'),
       fetchText: () => fetchTable(reportRequestOf(settings)).unwrap(),
     });
   }
@@ -74,15 +81,12 @@ export function ViewButtons({ view, isOwn, explored, onCopied, onDelete }: ViewB
       ) : (
         <IconButton icon="copy-outline" label="Copy to my views" onPress={copyAndOpen} />
       )}
-      <IconButton icon="share-outline" label="Share" disabled={!report} onPress={() => setSharing(true)} />
+      <IconButton icon="share-outline" label="Share" disabled={!report} onPress={onShare} />
       <IconButton
         icon="ellipsis-horizontal"
         label="More"
         onPress={() => showMenu({ title: view.name, actions: isOwn ? forOwner : forAnyone })}
       />
-      {sharing && report && (
-        <ShareSheet view={view} report={report} index={index} onClose={() => setSharing(false)} />
-      )}
     </>
   );
 }

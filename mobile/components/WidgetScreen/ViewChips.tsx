@@ -1,58 +1,63 @@
-import type { View } from '@family-office/core/schemas/views';
+import type { View as SavedView } from '@family-office/core/schemas/views';
+import type { WidgetType } from '@family-office/core/schemas/widgets';
 import { router } from 'expo-router';
-import { memo, useEffect, useRef, type ReactElement, type RefObject } from 'react';
-import type { ScrollView } from 'react-native';
+import { memo, useRef, type ReactElement } from 'react';
+import { useWindowDimensions, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { Chip } from '@/components/Kit/Chip';
 import { ChipRow } from '@/components/Kit/ChipRow';
 import { editorHref } from '@/lib/editorHref';
+import { useFirstFrame } from '@/lib/hooks/useFirstFrame';
+import { TOUCH_TARGET } from '@/lib/theme';
+import { styles } from './style';
 
 /** How much of the chip before the current one stays in sight. */
 const LEAD_IN = 56;
 
 interface ViewChipsProps {
-  views: View[];
-  current: View;
+  views: SavedView[];
+  current: SavedView;
   onSelect: (viewId: string) => void;
 }
 
 export function ViewChips({ views, current, onSelect }: ViewChipsProps): ReactElement {
   const row = useRef<ScrollView>(null);
+  const hasRevealed = useRef(false);
+  const position = views.findIndex(({ id }) => id === current.id);
+  const mostInSight = Math.ceil(useWindowDimensions().width / TOUCH_TARGET);
+  const drawn = useFirstFrame() ? views.slice(0, position + mostInSight) : views;
+
+  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // On the web a screen that another covers measures zero.
+    if (layout.height === 0) return;
+    row.current?.scrollTo({ x: layout.x - LEAD_IN, animated: hasRevealed.current });
+    hasRevealed.current = true;
+  }
+
+  // A widget may have hundreds of views, so one marker is measured in place of every chip.
+  const marker = <View key={`before ${current.id}`} onLayout={reveal} style={styles.marker} />;
   return (
     <ChipRow ref={row}>
-      {views.map(({ id, name }) => (
-        <ViewChip key={id} id={id} name={name} selected={id === current.id} onSelect={onSelect} row={row} />
-      ))}
-      <Chip
-        icon="add"
-        label="New view"
-        onPress={() => router.push(editorHref({ draft: { widgetType: current.widgetType } }))}
-      />
+      {drawn.flatMap(({ id, name }, index) => {
+        const chip = (
+          <ViewChip key={id} id={id} name={name} selected={index === position} onSelect={onSelect} />
+        );
+        return index === position ? [marker, chip] : chip;
+      })}
+      <NewViewChip widgetType={current.widgetType} />
     </ChipRow>
   );
 }
 
-interface ViewChipProps extends Pick<View, 'id' | 'name'>, Pick<ViewChipsProps, 'onSelect'> {
+interface ViewChipProps extends Pick<SavedView, 'id' | 'name'>, Pick<ViewChipsProps, 'onSelect'> {
   selected: boolean;
-  row: RefObject<ScrollView | null>;
 }
 
-/** Scrolls itself into sight when selected. Memoised, since a widget may have hundreds of views. */
-const ViewChip = memo(function ViewChip({ id, name, selected, onSelect, row }: ViewChipProps) {
-  const left = useRef<number>(undefined);
-  useEffect(() => {
-    if (selected && left.current !== undefined) row.current?.scrollTo({ x: left.current - LEAD_IN });
-  }, [row, selected]);
+const ViewChip = memo(function ViewChip({ id, name, selected, onSelect }: ViewChipProps) {
+  return <Chip label={name} selected={selected} onPress={() => onSelect(id)} />;
+});
 
+const NewViewChip = memo(function NewViewChip({ widgetType }: { widgetType: WidgetType }) {
   return (
-    <Chip
-      label={name}
-      selected={selected}
-      onPress={() => onSelect(id)}
-      onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.width === 0) return;
-        left.current = layout.x;
-        if (selected) row.current?.scrollTo({ x: layout.x - LEAD_IN, animated: false });
-      }}
-    />
+    <Chip icon="add" label="New view" onPress={() => router.push(editorHref({ draft: { widgetType } }))} />
   );
 });

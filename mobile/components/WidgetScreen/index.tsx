@@ -1,7 +1,7 @@
 import type { View } from '@family-office/core/schemas/views';
 import { WIDGET_LABELS } from '@family-office/core/views/labels';
 import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Screen } from '@/components/Kit/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/Kit/States';
@@ -17,7 +17,7 @@ import { ViewButtons } from './ViewButtons';
 import { ViewChips } from './ViewChips';
 import { ViewReport } from './ViewReport';
 
-export function WidgetScreen(): ReactElement {
+export const WidgetScreen = memo(function WidgetScreen() {
   const pager = useViewPager();
   const { remove } = useViewActions();
   // Keeps a deleted view on screen while the screen slides away.
@@ -36,7 +36,7 @@ export function WidgetScreen(): ReactElement {
       <NoView {...pager} />
     </Screen>
   );
-}
+});
 
 function NoView({ error, isLoading, refetch }: ViewPager): ReactElement {
   if (error) return <ErrorState message={errorMessage(error)} onRetry={refetch} />;
@@ -58,6 +58,8 @@ interface OpenViewProps extends ViewPager {
 function OpenView({ view, isOwn, siblings, previous, next, show, onDelete }: OpenViewProps): ReactElement {
   const explored = useExploredReport(view);
   const refresh = useRefresh(explored.refetch);
+  const [isSharing, setSharing] = useState(false);
+  const endSharing = useCallback(() => setSharing(false), []);
   const page = useRef<ScrollView>(null);
   useEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [view.id]);
 
@@ -71,7 +73,14 @@ function OpenView({ view, isOwn, siblings, previous, next, show, onDelete }: Ope
       title={WIDGET_LABELS[view.widgetType]}
       subtitle={subtitle}
       actions={
-        <ViewButtons view={view} isOwn={isOwn} explored={explored} onCopied={show} onDelete={onDelete} />
+        <ViewButtons
+          view={view}
+          isOwn={isOwn}
+          explored={explored}
+          onShare={() => setSharing(true)}
+          onCopied={show}
+          onDelete={onDelete}
+        />
       }
       {...refresh}
     >
@@ -83,7 +92,7 @@ function OpenView({ view, isOwn, siblings, previous, next, show, onDelete }: Ope
             onPrevious={previous && (() => show(previous.id))}
             onNext={next && (() => show(next.id))}
           >
-            <ViewReport isOwn={isOwn} explored={explored} />
+            <ViewReport isOwn={isOwn} explored={explored} isSharing={isSharing} onShared={endSharing} />
           </SwipeArea>
         </ScrollView>
       )}

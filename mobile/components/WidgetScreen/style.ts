@@ -8,7 +8,8 @@ const HEADLINE_HEIGHT = 76;
 
 export const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: spacing.md },
-  hidden: { display: 'none' },
+  // Takes no room in the row of chips.
+  marker: { marginRight: -spacing.sm },
   headlineCard: { gap: spacing.md },
   overviewPlaceholder: { minHeight: HEADLINE_HEIGHT + spacing.md + CHART_HEIGHT, justifyContent: 'center' },
   table: { paddingBottom: spacing.sm },

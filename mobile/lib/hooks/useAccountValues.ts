@@ -1,5 +1,6 @@
 import type { ReportGroup } from '@family-office/core/schemas/reports';
 import type { Warning } from '@family-office/core/schemas/warnings';
+import { useMemo } from 'react';
 import { usePortfolio } from './usePortfolio';
 import { useReport } from './useReport';
 
@@ -23,11 +24,14 @@ export function useAccountValues(accountId?: string): AccountValues {
     groupBy: 'account',
     benchmarkSymbol: null,
   });
-  const latest = (report?.periods.length ?? 0) - 1;
-  return {
-    currency,
-    byAccount: new Map(report?.periods[latest]?.groups.map((group) => [group.key, group])),
-    missingRates:
-      report?.warnings.filter(({ code, periods }) => code === 'missing_fx' && periods.includes(latest)) ?? [],
-  };
+  return useMemo(() => {
+    const latest = (report?.periods.length ?? 0) - 1;
+    return {
+      currency,
+      byAccount: new Map(report?.periods[latest]?.groups.map((group) => [group.key, group])),
+      missingRates:
+        report?.warnings.filter(({ code, periods }) => code === 'missing_fx' && periods.includes(latest)) ??
+        [],
+    };
+  }, [currency, report]);
 }

@@ -8,6 +8,7 @@ import { showToast } from '@/lib/toast';
 import type { ListedView } from '@/lib/views/edits';
 import { useGetHomeQuery } from '@/store/endpoints/reports';
 import { useKnownViews } from './useKnownViews';
+import { useLatest } from './useLatest';
 import { usePortfolio } from './usePortfolio';
 import { useViewActions } from './useViewActions';
 
@@ -28,7 +29,13 @@ interface HomeController {
 }
 
 export function useHomeScreen(): HomeController {
-  const { currentData: home, error, fulfilledTimeStamp, refetch } = useGetHomeQuery(usePortfolio().id);
+  const { home, error, updatedAt, refetch } = useGetHomeQuery(usePortfolio().id, {
+    selectFromResult: ({ currentData, error, fulfilledTimeStamp }) => ({
+      home: currentData,
+      error,
+      updatedAt: fulfilledTimeStamp,
+    }),
+  });
   const { reorder, toggleBookmark } = useViewActions();
   const views = useKnownViews();
 
@@ -44,14 +51,16 @@ export function useHomeScreen(): HomeController {
     [home, views],
   );
 
+  const shown = useLatest(entries);
+
   const moveCard = useCallback(
-    (from: number, to: number) => reorder(move(entries, from, to).map(({ view }) => view.id)),
-    [entries, reorder],
+    (from: number, to: number) => reorder(move(shown.current, from, to).map(({ view }) => view.id)),
+    [shown, reorder],
   );
 
   const actionsFor = useCallback(
     (view: View): MenuAction[] => {
-      const at = entries.findIndex((entry) => entry.view.id === view.id);
+      const at = shown.current.findIndex((entry) => entry.view.id === view.id);
       const unbookmark = (): void => {
         toggleBookmark(view);
         showToast({
@@ -62,7 +71,7 @@ export function useHomeScreen(): HomeController {
       const actions: (MenuAction | false)[] = [
         at > 1 && { label: 'Move to top', icon: 'arrow-up-circle-outline', onPress: () => moveCard(at, 0) },
         at > 0 && { label: 'Move up', icon: 'arrow-up', onPress: () => moveCard(at, at - 1) },
-        at < entries.length - 1 && {
+        at < shown.current.length - 1 && {
           label: 'Move down',
           icon: 'arrow-down',
           onPress: () => moveCard(at, at + 1),
@@ -71,14 +80,14 @@ export function useHomeScreen(): HomeController {
       ];
       return actions.filter((action) => action !== false);
     },
-    [entries, moveCard, toggleBookmark],
+    [shown, moveCard, toggleBookmark],
   );
 
   return {
     entries,
     isLoaded: home !== undefined,
     error,
-    updatedAt: fulfilledTimeStamp,
+    updatedAt,
     refetch,
     moveCard,
     actionsFor,

@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import type { ListedView } from '@/lib/views/edits';
 import { reportsApi } from '@/store/endpoints/reports';
 import { viewsApi } from '@/store/endpoints/views';
+import { useAppSelector } from '@/store/hooks';
 import { usePortfolio } from './usePortfolio';
 import { useViewOverlay } from './useViews';
 
@@ -11,19 +13,24 @@ import { useViewOverlay } from './useViews';
  */
 export function useKnownViews(): ListedView[] {
   const { id } = usePortfolio();
-  const home = reportsApi.endpoints.getHome.useQueryState(id);
-  const list = viewsApi.endpoints.getViews.useQueryState(id);
-  const listIsNewer = (list.fulfilledTimeStamp ?? 0) > (home.fulfilledTimeStamp ?? 0);
+  const [selectHome, selectList] = useMemo(
+    () => [reportsApi.endpoints.getHome.select(id), viewsApi.endpoints.getViews.select(id)] as const,
+    [id],
+  );
+  const { listed, newerHome } = useAppSelector((state) => {
+    const [home, list] = [selectHome(state), selectList(state)];
+    const listIsNewer = (list.fulfilledTimeStamp ?? 0) > (home.fulfilledTimeStamp ?? 0);
+    return { listed: list.data, newerHome: listIsNewer ? undefined : home.data };
+  }, shallowEqual);
 
   const saved = useMemo(() => {
-    const listed = list.currentData ?? [];
-    if (listIsNewer) return listed;
-    const bookmarks = home.currentData?.items.map(({ view }) => view) ?? [];
-    const rest = listed
-      .filter((view) => !bookmarks.some((bookmark) => bookmark.id === view.id))
-      .map((view) => ({ ...view, bookmarked: false }));
-    return [...bookmarks, ...rest].sort((one, other) => one.sortOrder - other.sortOrder);
-  }, [home.currentData, list.currentData, listIsNewer]);
+    if (!newerHome) return listed;
+    const bookmarks = new Map(newerHome.items.map(({ view }) => [view.id, view]));
+    const rest = (listed ?? [])
+      .filter((view) => !bookmarks.has(view.id))
+      .map((view) => (view.bookmarked ? { ...view, bookmarked: false } : view));
+    return [...bookmarks.values(), ...rest].sort((one, other) => one.sortOrder - other.sortOrder);
+  }, [listed, newerHome]);
 
   return useViewOverlay(saved);
 }

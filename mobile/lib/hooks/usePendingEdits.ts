@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '@/store/hooks';
 import type { QueuedEdit } from '@/store/outbox/edit';
-import { applyEdit, type OverlayOptions, type Pending } from '@/store/outbox/overlay';
+import { applyEdit, settled, type OverlayOptions, type Pending } from '@/store/outbox/overlay';
 import { selectOpenPortfolio } from '@/store/session/selectors';
 import type { Tag } from '@/store/tags';
 
@@ -23,9 +23,12 @@ export function usePendingRows<Row extends { id: string }>(
   { belongs, place }: OverlayOptions<Row> = {},
 ): Pending<Row>[] {
   const edits = usePendingEdits(resource);
-  const settled = useMemo(() => (serverRows ?? []).map((row) => ({ ...row, pending: false })), [serverRows]);
   return useMemo(
-    () => edits.reduce((rows, edit) => applyEdit<Row>(rows, edit, { belongs, place }), settled),
-    [edits, settled, belongs, place],
+    () =>
+      edits.reduce(
+        (rows, edit) => applyEdit<Row>(rows, edit, { belongs, place }),
+        (serverRows ?? []).map(settled),
+      ),
+    [edits, serverRows, belongs, place],
   );
 }

@@ -1,4 +1,6 @@
 import type { Report } from '@family-office/core/schemas/reports';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
 import { haveSameReport, reportRequestOf, type ReportSettings } from '@/lib/reports/request';
 import { reportsApi, useGetReportQuery } from '@/store/endpoints/reports';
 
@@ -11,24 +13,24 @@ export interface ReportState {
 
 /** A view's report. Home's copy serves while it is the fresher one, so a card opens at once, and offline. */
 export function useReport(settings: ReportSettings): ReportState {
-  const request = reportRequestOf(settings);
   // Selected narrowly, so that a refresh redraws nothing until it brings something new.
-  const { refetch, ...own } = useGetReportQuery(request, {
-    selectFromResult: ({ currentData, fulfilledTimeStamp, error, isFetching }) => ({
-      report: currentData,
-      arrivedAt: fulfilledTimeStamp ?? 0,
+  const { onHome, homeArrivedAt } = reportsApi.endpoints.getHome.useQueryState(settings.portfolioId, {
+    selectFromResult: ({ currentData, fulfilledTimeStamp = 0 }) => {
+      const onHome =
+        currentData?.items.find(({ view }) => haveSameReport(view, settings))?.report ?? undefined;
+      return { onHome, homeArrivedAt: onHome ? fulfilledTimeStamp : 0 };
+    },
+  });
+  const { own, error, refetch } = useGetReportQuery(reportRequestOf(settings), {
+    selectFromResult: ({ currentData, fulfilledTimeStamp = 0, error, isFetching }) => ({
+      own: fulfilledTimeStamp >= homeArrivedAt ? currentData : undefined,
       error: isFetching ? undefined : error,
     }),
   });
-  const { onHome } = reportsApi.endpoints.getHome.useQueryState(settings.portfolioId, {
-    selectFromResult: ({ currentData, fulfilledTimeStamp = 0 }) => ({
-      onHome:
-        !own.report || fulfilledTimeStamp > own.arrivedAt
-          ? currentData?.items.find(({ view }) => haveSameReport(view, settings))?.report
-          : undefined,
-    }),
-  });
 
-  const report = onHome ?? own.report;
-  return { report, error: report ? undefined : own.error, refetch };
+  const report = useMemo(
+    () => (own ? copyWithStructuralSharing<Report>(onHome, own) : onHome),
+    [onHome, own],
+  );
+  return { report, error: report ? undefined : error, refetch };
 }

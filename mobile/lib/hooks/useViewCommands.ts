@@ -1,11 +1,12 @@
 import type { View } from '@family-office/core/schemas/views';
 import { move } from '@family-office/core/views/ordering';
 import { router } from 'expo-router';
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import type { MenuAction } from '@/components/Kit/useActionMenu';
 import { feelImpact } from '@/lib/device/haptics';
 import { editorHref } from '@/lib/editorHref';
 import { showToast } from '@/lib/toast';
+import { useLatest } from './useLatest';
 import { useViewActions } from './useViewActions';
 
 /** A view's place in the user's order. */
@@ -26,10 +27,7 @@ export interface ViewCommands {
 /** What a row of the Views list can do. It keeps its identity, so that a change redraws only its own row. */
 export function useViewCommands(views: readonly View[]): ViewCommands {
   const actions = useViewActions();
-  const order = useRef(views);
-  useEffect(() => {
-    order.current = views;
-  });
+  const order = useLatest(views);
 
   return useMemo(() => {
     function moveTo(view: View, destination: (from: number) => number): void {
@@ -85,5 +83,5 @@ export function useViewCommands(views: readonly View[]): ViewCommands {
       toggleBookmark,
       menuOf,
     };
-  }, [actions]);
+  }, [actions, order]);
 }

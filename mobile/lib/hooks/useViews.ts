@@ -21,19 +21,28 @@ export function useViewOverlay(views: readonly View[] | undefined): ListedView[]
 
 /** The user's own views, in order. */
 export function useViews(): Listing<ListedView> {
-  const { currentData, error, refetch } = useGetViewsQuery(usePortfolio().id);
+  const { currentData, error, refetch } = useGetViewsQuery(usePortfolio().id, {
+    selectFromResult: ({ currentData, error }) => ({ currentData, error }),
+  });
   return { views: useViewOverlay(currentData), isLoaded: currentData !== undefined, error, refetch };
 }
 
 export function useOthersViews(wanted = true): Listing<View> {
   const { id } = usePortfolio();
-  const { currentData, error, refetch, hasNextPage, isFetching, fetchNextPage } =
-    useGetOthersViewsInfiniteQuery(wanted ? id : skipToken);
+  const { currentData, error, hasNextPage, isPageDue, refetch, fetchNextPage } =
+    useGetOthersViewsInfiniteQuery(wanted ? id : skipToken, {
+      selectFromResult: ({ currentData, error, hasNextPage, isFetching }) => ({
+        currentData,
+        error,
+        hasNextPage,
+        isPageDue: hasNextPage && !isFetching && !error,
+      }),
+    });
 
   // Search and Widget detail look through all of them, so every page is read.
   useEffect(() => {
-    if (hasNextPage && !isFetching && !error) void fetchNextPage();
-  }, [hasNextPage, isFetching, error, fetchNextPage]);
+    if (isPageDue) void fetchNextPage();
+  }, [isPageDue, currentData, fetchNextPage]);
 
   const views = useMemo(() => currentData?.pages.flatMap(({ items }) => items) ?? [], [currentData]);
   return { views, isLoaded: currentData !== undefined && !hasNextPage, error, refetch };

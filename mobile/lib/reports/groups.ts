@@ -1,5 +1,5 @@
 import { parseCents } from '@family-office/core/money/decimal';
-import { assetClassSchema } from '@family-office/core/schemas/holdings';
+import { ASSET_CLASSES } from '@family-office/core/schemas/holdings';
 import type { Report, ReportGroup, ReportPeriod } from '@family-office/core/schemas/reports';
 import type { GroupBy } from '@family-office/core/schemas/widgets';
 import type { IconName } from '@/components/Kit/Icon';
@@ -16,7 +16,7 @@ const ICONS: Record<GroupBy, IconName> = {
 };
 
 export function groupAppearance(group: ReportGroup, groupBy: GroupBy): { icon: IconName; color: string } {
-  const assetClass = groupBy === 'asset_class' && assetClassSchema.safeParse(group.key).data;
+  const assetClass = groupBy === 'asset_class' && ASSET_CLASSES.find((known) => known === group.key);
   if (assetClass) return assetClassAppearance[assetClass];
   return { icon: ICONS[groupBy], color: seriesColors[group.colour] ?? palette.slate };
 }

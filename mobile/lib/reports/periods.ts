@@ -12,6 +12,15 @@ export function periodAt(report: Report, index: number): ReportPeriod {
   return period;
 }
 
+/** Newest first, without those from before any data. */
+export function listedPeriods({ periods }: Report): { period: ReportPeriod; index: number }[] {
+  const first = periods.findIndex(({ total }) => total.value !== null);
+  return periods
+    .map((period, index) => ({ period, index }))
+    .slice(first)
+    .reverse();
+}
+
 export const sinceText = (day: string): string => `since ${formatDay(day, 'withoutYear')}`;
 
 /** "to date", "since 1 March", both, or nothing for a whole period. */

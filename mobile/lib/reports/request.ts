@@ -36,6 +36,14 @@ export function reportRequestOf(settings: ReportSettings): ReportRequest {
   };
 }
 
-export function haveSameReport(one: ReportSettings, other: ReportSettings): boolean {
-  return JSON.stringify(reportRequestOf(one)) === JSON.stringify(reportRequestOf(other));
+const keys = new WeakMap<ReportSettings, string>();
+
+/** Kept, since Home's views are compared at every change of the store. */
+function keyOf(settings: ReportSettings): string {
+  const key = keys.get(settings) ?? JSON.stringify(reportRequestOf(settings));
+  keys.set(settings, key);
+  return key;
 }
+
+export const haveSameReport = (one: ReportSettings, other: ReportSettings): boolean =>
+  keyOf(one) === keyOf(other);

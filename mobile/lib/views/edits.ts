@@ -2,7 +2,7 @@ import type { OrderViews, UpdateView, View } from '@family-office/core/schemas/v
 import { insertAt, positionForNew, reorderAmong } from '@family-office/core/views/ordering';
 import { settingsOf } from '@family-office/core/views/settings';
 import type { Edit, QueuedEdit } from '@/store/outbox/edit';
-import { applyEdit, type Pending } from '@/store/outbox/overlay';
+import { applyEdit, settled, type Pending } from '@/store/outbox/overlay';
 
 export type ListedView = Pending<View>;
 
@@ -80,15 +80,6 @@ function layOver(views: ListedView[], edit: QueuedEdit): ListedView[] {
   if (arrival.view.portfolioId !== edit.portfolioId || views.some(({ id }) => id === arrival.view.id))
     return views;
   return insertAt(views, { ...arrival.view, pending: !edit.sent }, positionOf(views, edit.action, arrival));
-}
-
-const settledCopies = new WeakMap<View, ListedView>();
-
-/** The same object each time, so that an edit redraws only the rows and cards that it changes. */
-function settled(view: View): ListedView {
-  const copy = settledCopies.get(view) ?? { ...view, pending: false };
-  settledCopies.set(view, copy);
-  return copy;
 }
 
 /** The server's views as they will be once the queued edits have reached it. */

@@ -33,7 +33,11 @@ export const restoreCache =
     );
 
     stored.clear();
-    for (const [cacheKey, answer] of latest) stored.set(cacheKey, recordOf(answer));
+    for (const [cacheKey, answer] of latest) {
+      stored.set(cacheKey, recordOf(answer));
+      // Otherwise the store would walk every answer to freeze it, while the launch waits.
+      Object.freeze(answer.entry.data);
+    }
     dispatch(cacheRestored([...latest.values()]));
   };
 

@@ -14,6 +14,15 @@ export interface OverlayOptions<Record> {
   place?: 'first' | 'last';
 }
 
+const settledCopies = new WeakMap<object, object>();
+
+/** A row as the server has it. The same object each time, so that a list redraws only the rows that change. */
+export function settled<Record extends Row>(row: Record): Pending<Record> {
+  const copy = settledCopies.get(row) ?? { ...row, pending: false };
+  settledCopies.set(row, copy);
+  return copy as Pending<Record>;
+}
+
 /** Lays one create, update or delete over a list. Changes nothing where the list already shows it. */
 export function applyEdit<Record extends Row>(
   rows: Pending<Record>[],
