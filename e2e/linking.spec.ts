@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+import { button } from './support/forms';
 
 async function openProviderWindow(page: Page): Promise<Page> {
   const opening = page.waitForEvent('popup');

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import { button } from './support/forms';
 import { addNetWorth, NET_WORTH } from './support/netWorth';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const offlineBanner = (page: Page) =>
   page.getByText(/^Offline – as of .*\d\d:\d\d$/).filter({ visible: true });
 

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 import { freshEmail, signInUser } from './support/apiClient';
 import { expect, test } from './support/fixtures';
+import { button } from './support/forms';
 import { addNetWorth, NET_WORTH } from './support/netWorth';
 import { signInCodeFor } from './support/serverConsole';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 test('check 1: a new user signs in, creates a portfolio, and is offered a widget', async ({
   page,

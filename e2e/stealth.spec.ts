@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { readdirSync } from 'node:fs';
 import { AMOUNT_SHAPES, watchTexts } from './support/amountWatch';
 import { expect, test } from './support/fixtures';
+import { button } from './support/forms';
 import { plantTelltales, TELLTALE } from './support/telltales';
 
 const MASK = '•••••';
@@ -22,7 +23,6 @@ const SHEETS: Record<string, (string | RegExp)[]> = {
   '/links/account': [/^Advisor/, /^Join to an account/],
 };
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const visible = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
 const looksLikeAmount = (text: string): boolean =>
   TELLTALE.test(text) || AMOUNT_SHAPES.some((shape) => shape.test(text));

@@ -7,8 +7,10 @@ export const words = (page: Page, text: string | RegExp): Locator => shown(page.
 
 export const field = (page: Page, label: string): Locator => shown(page.getByLabel(label, { exact: true }));
 
-export const press = (page: Page, name: string | RegExp): Promise<void> =>
-  page.getByRole('button', { name, exact: true }).tap();
+export const button = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole('button', { name, exact: true });
+
+export const press = (page: Page, name: string | RegExp): Promise<void> => button(page, name).tap();
 
 export const choose = (page: Page, name: string | RegExp): Promise<void> =>
   page.getByRole('radio', { name, exact: true }).tap();

@@ -14,7 +14,7 @@ import { signInUser, type TestUser } from '../../e2e/support/apiClient';
 import { openFaultSwitch, type FaultSwitch } from '../../e2e/support/faultSwitch';
 import { device } from './device';
 
-export { addMember, signInUser, type TestUser } from '../../e2e/support/apiClient';
+export { addMember } from '../../e2e/support/apiClient';
 
 export interface Family extends TestUser {
   portfolio: Portfolio;

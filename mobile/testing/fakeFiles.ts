@@ -28,7 +28,11 @@ export class File {
   arrayBuffer = async (): Promise<ArrayBuffer> => Uint8Array.from(this.content).buffer;
   create = (): void => this.write('');
   write = (text: string): void => void device.files.set(this.uri, Buffer.from(text));
-  delete = (): void => void device.files.delete(this.uri);
+
+  /** A folder's files go with it. */
+  delete(): void {
+    for (const uri of device.files.keys()) if (`${uri}/`.startsWith(`${this.uri}/`)) device.files.delete(uri);
+  }
 
   move(target: File): void {
     device.files.set(target.uri, this.content);
@@ -41,7 +45,9 @@ export const Paths = {
   cache: {
     uri: CACHE,
     list: () =>
-      [...device.files.keys()].filter((uri) => posix.dirname(uri) === CACHE).map((uri) => new File(uri)),
+      [...device.files.keys()]
+        .filter((uri) => uri.startsWith(`${CACHE}/`))
+        .map((uri) => new File(CACHE, uri.slice(CACHE.length + 1).split('/')[0]!)),
   },
 };
 

@@ -15,4 +15,9 @@ console.error = (...parts: unknown[]) => {
 // Redux tells its subscribers on the next frame. The preset's frames read Jest's clock, which fails a run once a file has ended.
 globalThis.requestAnimationFrame = (draw) => setTimeout(() => draw(Date.now())) as unknown as number;
 
+// Closing an app ends its timers with its process. Here the process lives on, and RTK Query's 30-second ones would hold it.
+const startTimer = globalThis.setTimeout;
+globalThis.setTimeout = ((...args: Parameters<typeof startTimer>) =>
+  (startTimer(...args) as unknown as NodeJS.Timeout).unref()) as unknown as typeof setTimeout;
+
 jest.retryTimes(process.env.CI ? 1 : 0, { logErrorsBeforeRetry: true });

@@ -2,10 +2,10 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Screen } from '@/components/Kit/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/Kit/States';
 import { useOnline } from '@/lib/hooks/useOnline';
-import { usePortfolio } from '@/lib/hooks/usePortfolio';
 import { useRecord } from '@/lib/hooks/useRecord';
 import type { Collection, Records } from '@/store/endpoints/records';
 import type { Pending } from '@/store/outbox/overlay';
+import { EditorsOnly } from './EditorsOnly';
 
 interface RecordGateProps<Name extends Collection> {
   collection: Name;
@@ -40,20 +40,6 @@ export function RecordGate<Name extends Collection>({
       ) : (
         <EmptyState icon="trash-outline" title="This is no longer here" message="It may have been deleted." />
       )}
-    </Screen>
-  );
-}
-
-/** A viewer can still reach a form by a link. */
-export function EditorsOnly({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  if (usePortfolio().canEdit) return <>{children}</>;
-  return (
-    <Screen title={title} backTo="/data/accounts">
-      <EmptyState
-        icon="lock-closed-outline"
-        title="You can only view this portfolio"
-        message="Ask an owner or an editor to make this change."
-      />
     </Screen>
   );
 }

@@ -94,7 +94,8 @@ test('each question is asked once and decides the figures, and each kind exports
   expect((await share('Export rates')).text).toContain(date);
   expect(copiesKept()).toEqual([]);
 
-  device.files.set('file:///cache/Inter.ttf', Buffer.alloc(0));
+  for (const name of ['Inter.ttf', 'Returns.png', 'DocumentPicker/abandoned.csv'])
+    device.files.set(`file:///cache/${name}`, Buffer.alloc(0));
   forgetSharedFiles();
   expect([...device.files.keys()]).toEqual(['file:///cache/Inter.ttf']);
 });

@@ -3,7 +3,7 @@ import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-export interface Question {
+interface Question {
   title: string;
   message?: ReactNode;
   confirmLabel: string;

@@ -2,7 +2,7 @@ import { renameLabelSchema, type LabelDimension } from '@family-office/core/sche
 import { DIMENSION_LABELS } from '@family-office/core/views/labels';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { EditorsOnly } from '@/components/Data/RecordGate';
+import { EditorsOnly } from '@/components/Data/EditorsOnly';
 import { FormScreen } from '@/components/Fields/FormScreen';
 import { TextField } from '@/components/Fields/TextField';
 import { useSchemaForm } from '@/lib/forms/useSchemaForm';

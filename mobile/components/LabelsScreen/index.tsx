@@ -4,7 +4,7 @@ import { DIMENSION_LABELS } from '@family-office/core/views/labels';
 import { useState, type ReactElement } from 'react';
 import { ListScreen } from '@/components/Data/ListScreen';
 import { PagedList } from '@/components/Data/PagedList';
-import { EditorsOnly } from '@/components/Data/RecordGate';
+import { EditorsOnly } from '@/components/Data/EditorsOnly';
 import { Row } from '@/components/Kit/Row';
 import { Segments } from '@/components/Kit/Segments';
 import { useDebounced } from '@/lib/hooks/useDebounced';

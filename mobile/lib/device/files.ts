@@ -38,10 +38,14 @@ export async function saveTextFile(name: string, text: string): Promise<void> {
   });
 }
 
-/** Shared tables and pictures stay in the cache, since the receiving app may read them later. Never throws. */
+/**
+ * Shared tables and pictures stay in the cache, since the receiving app may read them later. So does the picker's copy
+ * of a file, if the app was closed before it was done with it. Never throws.
+ */
 export function forgetSharedFiles(): void {
   try {
-    for (const entry of Paths.cache.list()) if (/\.(csv|png)$/.test(entry.name)) entry.delete();
+    for (const entry of Paths.cache.list())
+      if (/\.(csv|png)$|^DocumentPicker$/.test(entry.name)) entry.delete();
   } catch {
     // The system empties the cache in time, and signing out must go on.
   }

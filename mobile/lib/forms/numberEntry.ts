@@ -10,7 +10,7 @@ export const DECIMALS: Record<NumberKind, number> = {
 };
 
 /** What a form holds while its text is no number. No schema accepts it, so it cannot be saved. */
-export const UNREADABLE = 'NaN';
+const UNREADABLE = 'NaN';
 
 export interface NumberEntry {
   text: string;

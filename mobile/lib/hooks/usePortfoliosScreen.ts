@@ -2,9 +2,8 @@ import type { Invitation } from '@family-office/core/schemas/members';
 import type { Portfolio } from '@family-office/core/schemas/portfolios';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
-import { errorMessage } from '@/lib/api/errors';
+import { reportFailure } from '@/lib/api/reportFailure';
 import { newId } from '@/lib/device/ids';
-import { showToast } from '@/lib/toast';
 import {
   useAcceptInvitationMutation,
   useCreateSampleMutation,
@@ -30,8 +29,6 @@ interface PortfoliosController {
   trySample: () => void;
 }
 
-const showFailure = (error: unknown): void => showToast({ message: errorMessage(error), tone: 'error' });
-
 export function usePortfoliosScreen(): PortfoliosController {
   const enter = useEnterPortfolio();
   const lastUsedId = useAppSelector((state) => state.session.habits.lastPortfolioId);
@@ -48,6 +45,11 @@ export function usePortfoliosScreen(): PortfoliosController {
   // The likeliest choice's Home loads while the user is still choosing.
   useGetHomeQuery(portfolios?.[0]?.id ?? skipToken);
 
+  async function enterOnceMade(request: { unwrap(): Promise<Portfolio> }): Promise<void> {
+    const answer = await reportFailure(request);
+    if (answer) enter(answer.data);
+  }
+
   return {
     portfolios,
     lastUsedId,
@@ -55,9 +57,9 @@ export function usePortfoliosScreen(): PortfoliosController {
     error,
     enter,
     answering: accepting.isLoading || declining.isLoading,
-    accept: ({ id }) => void acceptInvitation(id).unwrap().then(enter, showFailure),
-    decline: ({ id }) => void declineInvitation(id).unwrap().catch(showFailure),
+    accept: ({ id }) => enterOnceMade(acceptInvitation(id)),
+    decline: ({ id }) => reportFailure(declineInvitation(id)),
     makingSample: sampling.isLoading,
-    trySample: () => void createSample({ idempotencyKey }).unwrap().then(enter, showFailure),
+    trySample: () => enterOnceMade(createSample({ idempotencyKey })),
   };
 }
