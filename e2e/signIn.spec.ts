@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { freshEmail, signInUser } from './support/apiClient';
 import { expect, test } from './support/fixtures';
 import { button } from './support/forms';
