@@ -18,9 +18,10 @@ import { ledgerOf } from '../../../e2e/support/ledger';
 const VALUES = ['account,holding,date,value', 'Bank,Fund,2025-01-31,100', 'Bank,Fund,2025-02-28,110'];
 const LONG_AWAY_MS = 20 * 60_000;
 
+const request = axios.request.bind(axios);
 const fileOf = (lines: string[]): FileToPick => ({ name: 'office.csv', text: lines.join('\n') });
 const list = ({ api, portfolio }: Family, path: string) => api.list(`${path}?portfolioId=${portfolio.id}`);
-const uploads = () => network.requests.filter((request) => request.startsWith('POST /imports')).length;
+const uploads = () => network.requests.filter((line) => line.startsWith('POST /imports')).length;
 const copiesKept = () => [...device.files.keys()].filter((uri) => uri.includes('DocumentPicker'));
 
 function pick(file: FileToPick, button = 'Choose a file'): Promise<void> {
@@ -121,7 +122,7 @@ test('a bad file is refused with its cause, and Stealth masks its cells and asks
   await press('Export transactions');
   await screen.findByText('Export with amounts?');
   await press('Cancel');
-  expect(network.requests.filter((request) => request.startsWith('GET /exports'))).toHaveLength(1);
+  expect(network.requests.filter((line) => line.startsWith('GET /exports'))).toHaveLength(1);
   await setAirplaneMode(true);
   await screen.findByRole('button', { name: 'Choose a file', disabled: true });
   await setAirplaneMode(false);
@@ -160,7 +161,6 @@ test('an import outlasts the lock, its screen and a lost answer, and edits made 
   await setAirplaneMode(false);
   network.fail('hang', { method: 'POST' });
   // What a long import looks like: the server reports its progress, and other requests time out.
-  const request = axios.request.bind(axios);
   const longImport = jest.spyOn(axios, 'request').mockImplementation(async (config) => {
     if (config.url?.startsWith('/imports/progress')) return { data: { stage: 'saving', done: 1, total: 3 } };
     if (config.url === '/accounts' && config.method === 'POST') throw new AxiosError('', 'ETIMEDOUT');

@@ -25,11 +25,11 @@ const KIND_CHOICES = FILE_KINDS.map((value) => ({ value, label: KINDS[value].lab
 export function FilesScreen(): ReactElement {
   const params = useLocalSearchParams<DataParams<'files'>>();
   const [kind, setKind] = useState<FileKind>(FILE_KINDS.find((each) => each === params.kind) ?? 'valuations');
-  const { canEdit } = usePortfolio();
+  const { id: portfolioId, canEdit } = usePortfolio();
   const online = useOnline();
   const dispatch = useAppDispatch();
   const job = useAppSelector(selectImport);
-  useEffect(() => () => dispatch(leaveImport()), [dispatch]);
+  useEffect(() => () => dispatch(leaveImport(portfolioId)), [dispatch, portfolioId]);
   const { label, columns } = KINDS[kind];
 
   return (

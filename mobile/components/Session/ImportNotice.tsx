@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Text } from '@/components/Kit/Text';
 import { Touchable } from '@/components/Kit/Touchable';
 import { openData } from '@/lib/ledger/routes';
@@ -24,7 +25,7 @@ export function ImportNotice(): ReactElement | null {
     <Touchable
       accessibilityLabel={`${STATES[step]}. Open`}
       onPress={() => openData('files')}
-      style={{ minHeight: TOUCH_TARGET }}
+      style={styles.target}
     >
       <Notice icon="document-text-outline" warning={step === 'failed'}>
         <Text variant="label" tone="primary" medium>
@@ -37,3 +38,5 @@ export function ImportNotice(): ReactElement | null {
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ target: { minHeight: TOUCH_TARGET } });

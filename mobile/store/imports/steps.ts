@@ -104,10 +104,12 @@ export const confirmImport = (): AppThunk<Promise<void>> => async (dispatch, get
 };
 
 /** A file goes with its screen, unless it is being saved or the lock has taken the screen's place. */
-export const leaveImport = (): AppThunk => (dispatch, getState) => {
-  const job = selectImport(getState());
-  if (job && job.step.name !== 'saving' && !getState().lock.locked) dispatch(importClosed(job.id));
-};
+export const leaveImport =
+  (portfolioId: string): AppThunk =>
+  (dispatch, getState) => {
+    const job = getState().imports.find((each) => each.portfolioId === portfolioId);
+    if (job && job.step.name !== 'saving' && !getState().lock.locked) dispatch(importClosed(job.id));
+  };
 
 startListening({
   predicate: (_action, state, before) => state.imports !== before.imports,
