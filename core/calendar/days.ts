@@ -10,7 +10,11 @@ export const dayNumber = (day: Day): number => Date.parse(day) / MS_PER_DAY;
 
 export const utcDay = (instant: Date): Day => instant.toISOString().slice(0, 10);
 
-export const dayFromNumber = (days: number): Day => utcDay(new Date(days * MS_PER_DAY));
+// A report writes hundreds of days, and a Date is slow to print.
+const writtenDays = new Map<number, Day>();
+
+export const dayFromNumber = (days: number): Day =>
+  writtenDays.get(days) ?? writtenDays.set(days, utcDay(new Date(days * MS_PER_DAY))).get(days)!;
 
 export const addDays = (day: Day, days: number): Day => dayFromNumber(dayNumber(day) + days);
 
@@ -21,7 +25,7 @@ export const isoWeekday = (day: Day): number => new Date(day).getUTCDay() || 7;
 
 /** Months and days past their range roll over, so day 0 is the last of the month before. */
 export const dayOf = (year: number, month: number, dayOfMonth: number): Day =>
-  utcDay(new Date(Date.UTC(year, month - 1, dayOfMonth)));
+  dayFromNumber(Date.UTC(year, month - 1, dayOfMonth) / MS_PER_DAY);
 
 // Building a formatter costs far more than using one, and every request asks for today.
 const formatters = new Map<string, Intl.DateTimeFormat>();

@@ -1,5 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import { runtime } from '@/lib/runtime';
+import { Download } from '@/lib/http/definition';
 import { guardFormula } from './formulaGuard';
 
 /** A string is text, and stays text in a spreadsheet. */
@@ -16,26 +17,14 @@ const csvText = (rows: Cell[][]): string =>
   );
 
 /** Streams the rows, a page at a time. The byte-order mark tells spreadsheets that it is UTF-8. */
-export function csvResponse(fileName: string, pages: Iterable<Cell[][]> | AsyncIterable<Cell[][]>): Response {
-  const chunks = (async function* () {
+export function csvDownload(fileName: string, pages: Iterable<Cell[][]> | AsyncIterable<Cell[][]>): Download {
+  async function* text(): AsyncGenerator<string> {
     yield '\uFEFF';
     for await (const page of pages) yield csvText(page);
-  })();
-  const body = new ReadableStream<Uint8Array>({
-    async pull(controller) {
-      const { done, value } = await chunks.next().catch((err: unknown) => {
-        // Next drops the connection, so that the file does not pass for whole, but says nothing.
-        runtime().log.error({ err }, 'An export failed part-way');
-        throw err;
-      });
-      if (done) controller.close();
-      else controller.enqueue(Buffer.from(value));
-    },
-  });
-  return new Response(body, {
-    headers: {
-      'content-type': 'text/csv; charset=utf-8',
-      'content-disposition': `attachment; filename="${fileName.replace(/[^\w.-]+/g, '-')}"`,
-    },
-  });
+  }
+  const headers = {
+    'content-type': 'text/csv; charset=utf-8',
+    'content-disposition': `attachment; filename="${fileName.replace(/[^\w.-]+/g, '-')}"`,
+  };
+  return new Download(headers, text());
 }

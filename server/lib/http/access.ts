@@ -7,6 +7,7 @@ import { assertLicenceActive, licenceOn } from '@/lib/licence/status';
 import { runtime } from '@/lib/runtime';
 import type { RouteDescription } from './definition';
 import { forbidden, notFound, unauthenticated } from './errors';
+import type { Call } from './exchange';
 import { outlivedPortfolio } from './idempotency';
 import type { PortfolioTarget } from './portfolioSource';
 
@@ -44,8 +45,8 @@ type GrantRow = Caller['user'] & {
   baseCurrency: string;
 };
 
-export function bearerToken(request: Request): string | undefined {
-  return /^Bearer +(\S+)$/i.exec(request.headers.get('authorization') ?? '')?.[1];
+export function bearerToken(request: Call): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(request.header('authorization') ?? '')?.[1];
 }
 
 // Plain SQL, because this runs for every request and the query builder would cost more than the query.

@@ -1,4 +1,5 @@
 import type { IncomingMessage } from 'node:http';
+import type { Call } from './exchange';
 
 /** Set by the server on every request, over anything that the caller sent. Empty for this machine itself. */
 export const CLIENT_ADDRESS_HEADER = 'x-client-address';
@@ -12,6 +13,6 @@ export function findClientAddress({ headers, socket }: IncomingMessage, trustedP
   return LOOPBACK.test(address) ? '' : address;
 }
 
-export function clientAddress(request: Request): string {
-  return request.headers.get(CLIENT_ADDRESS_HEADER) ?? '';
+export function clientAddress(request: Call): string {
+  return request.header(CLIENT_ADDRESS_HEADER) ?? '';
 }

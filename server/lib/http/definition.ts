@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { Role } from '@family-office/core/schemas/portfolios';
 import type { Db } from '@/db/client';
 import type { Caller, Membership } from './access';
+import type { Call, Reply } from './exchange';
 import type { PortfolioSource } from './portfolioSource';
 
 /** `anyone` needs no session and `user` no portfolio; the rest are the least role in the request's portfolio. */
@@ -14,10 +15,18 @@ export class JsonText {
   constructor(readonly text: string) {}
 }
 
-export type Answer<R extends Schema> = (R extends z.ZodType ? z.output<R> : void) | JsonText | Response;
+/** A file, which is sent as it is made. */
+export class Download {
+  constructor(
+    readonly headers: Record<string, string>,
+    readonly text: AsyncIterable<string>,
+  ) {}
+}
+
+export type Answer<R extends Schema> = (R extends z.ZodType ? z.output<R> : void) | JsonText | Download;
 
 interface RequestContext<P extends Schema, Q extends Schema, B extends Schema, R extends Schema> {
-  request: Request;
+  request: Call;
   params: Parsed<P>;
   query: Parsed<Q>;
   body: Parsed<B>;
@@ -78,8 +87,10 @@ export type RouteDefinition<
   handler(context: Context<A, P, Q, B, R>): NoInfer<Answer<R> | Promise<Answer<R>>>;
 };
 
+/** A Next route handler, and the `answer` behind it. */
 export interface RouteHandler {
   (request: Request, segment: { params: Promise<unknown> }): Promise<Response>;
+  answer(request: Call, params: unknown): Promise<Reply>;
   description: RouteDescription;
 }
 

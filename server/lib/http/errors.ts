@@ -92,7 +92,3 @@ export function asApiError(error: unknown): ApiError | undefined {
   }
   return undefined;
 }
-
-export function errorResponse({ status, code, message, fields, headers }: ApiError): Response {
-  return Response.json({ error: { code, message, fields } }, { status, headers });
-}

@@ -4,16 +4,17 @@ import { portfolios } from '@/db/schema/identity';
 import { idempotencyKeys } from '@/db/schema/sessions';
 import { hashToken } from '@/lib/auth/tokens';
 import { invalid } from './errors';
+import type { Call } from './exchange';
 
 const MAX_KEY_LENGTH = 255;
 
 /** The Idempotency-Key joined with the method and address that it was sent to, or undefined without one. */
-export function requestKey(request: Request, url: URL): string | undefined {
-  const key = request.headers.get('idempotency-key');
+export function requestKey({ method, url, header }: Call): string | undefined {
+  const key = header('idempotency-key');
   if (!key || url.pathname.startsWith('/auth/')) return undefined;
   if (key.length > MAX_KEY_LENGTH)
     throw invalid(`Idempotency-Key has more than ${MAX_KEY_LENGTH} characters.`);
-  return hashToken(`${request.method} ${url.pathname}${url.search} ${key}`);
+  return hashToken(`${method} ${url.pathname}${url.search} ${key}`);
 }
 
 function isKey(userId: string, key: string): SQL | undefined {

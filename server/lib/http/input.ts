@@ -1,31 +1,27 @@
 import { UNSTORABLE } from '@family-office/core/schemas/common';
 import type { z } from 'zod';
 import { invalid, tooLarge, type FieldErrors } from './errors';
+import type { Call } from './exchange';
 
 const MEGABYTE = 1024 * 1024;
 export const JSON_BODY_LIMIT = MEGABYTE;
 const MAX_DEPTH = 16;
 const MAX_FIELD_ERRORS = 20;
-const CUT_SHORT = 'The request ended before its body was complete.';
 
-export async function readBytes(request: Request, limit: number): Promise<Buffer> {
+export async function readBytes(request: Call, limit: number): Promise<Buffer> {
   const refusal = `The request is larger than ${limit / MEGABYTE} MB.`;
-  if (Number(request.headers.get('content-length')) > limit) throw tooLarge(refusal);
-
-  // Next drops the body of a request whose caller has gone. Taken as empty, it would use up its Idempotency-Key.
-  if (request.signal.aborted) throw invalid(CUT_SHORT);
+  if (Number(request.header('content-length')) > limit) throw tooLarge(refusal);
 
   const chunks: Uint8Array[] = [];
   let size = 0;
   try {
-    // Cancelling the stream would close the connection before the refusal is sent.
-    for await (const chunk of request.body?.values({ preventCancel: true }) ?? []) {
+    for await (const chunk of request.body()) {
       size += chunk.length;
       if (size > limit) break;
       chunks.push(chunk);
     }
   } catch {
-    throw invalid(CUT_SHORT);
+    throw invalid('The request ended before its body was complete.');
   }
   if (size > limit) throw tooLarge(refusal);
   return Buffer.concat(chunks);
@@ -44,7 +40,7 @@ function assertStorable(value: unknown, depth = 0): void {
 }
 
 /** An empty body reads as `{}`. */
-export async function readJson(request: Request): Promise<unknown> {
+export async function readJson(request: Call): Promise<unknown> {
   const bytes = await readBytes(request, JSON_BODY_LIMIT);
   if (bytes.length === 0) return {};
   try {

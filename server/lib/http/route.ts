@@ -5,6 +5,7 @@ import { writeToPortfolio, writeToUser } from '@/db/locks';
 import { runtime } from '@/lib/runtime';
 import { authorise, bearerToken, type Grant } from './access';
 import {
+  Download,
   JsonText,
   successStatus,
   type Access,
@@ -12,7 +13,8 @@ import {
   type RouteDescription,
   type RouteHandler,
 } from './definition';
-import { asApiError, errorResponse, SERVER_FAULT } from './errors';
+import { asApiError, SERVER_FAULT } from './errors';
+import { callOf, errorReply, jsonReply, responseOf, type Call, type Reply } from './exchange';
 import { firstAnswer, requestKey, storeAnswer } from './idempotency';
 import { readBytes, readJson, validate } from './input';
 import { findTarget, type Place, type PortfolioTarget } from './portfolioSource';
@@ -30,12 +32,12 @@ interface Admission {
 const NO_BYTES = Buffer.alloc(0);
 
 /** Reads the request and checks who is calling. A missing session is reported ahead of bad input. */
-async function admit(definition: AnyDefinition, request: Request, params: unknown): Promise<Admission> {
+async function admit(definition: AnyDefinition, request: Call, params: unknown): Promise<Admission> {
   const { db } = runtime();
   const isPublic = definition.role === 'anyone';
   const token = bearerToken(request) ?? '';
-  const url = new URL(request.url);
-  const input: Admission['input'] = { params, query: Object.fromEntries(url.searchParams), body: undefined };
+  const query = Object.fromEntries(request.url.searchParams);
+  const input: Admission['input'] = { params, query, body: undefined };
   let key: string | undefined;
   let target: PortfolioTarget | undefined;
   const recheck = (connection: Db): Promise<Grant> =>
@@ -43,7 +45,7 @@ async function admit(definition: AnyDefinition, request: Request, params: unknow
 
   try {
     if (definition.body) input.body = await readJson(request);
-    if (request.method !== 'GET') key = requestKey(request, url);
+    if (request.method !== 'GET') key = requestKey(request);
     if (definition.portfolio) target = findTarget([definition.portfolio].flat(), input);
   } catch (error) {
     if (!isPublic) await recheck(db);
@@ -73,7 +75,7 @@ async function write(
   }
 
   async function remember(connection: Db, answer: unknown): Promise<unknown> {
-    if (key && !(answer instanceof Response)) {
+    if (key) {
       await storeAnswer(connection, { userId: user.id, key, portfolioId, answer: serialise(answer) });
     }
     return answer;
@@ -96,7 +98,7 @@ async function write(
   return finished ? answer : remember(db, answer);
 }
 
-async function respond(definition: AnyDefinition, request: Request, params: unknown): Promise<Response> {
+async function respond(definition: AnyDefinition, request: Call, params: unknown): Promise<Reply> {
   const { db, log, gates } = runtime();
   const admission = await admit(definition, request, params);
   const { input } = admission;
@@ -131,10 +133,9 @@ async function respond(definition: AnyDefinition, request: Request, params: unkn
       .catch((err: unknown) => log.error({ err }, 'A task after a write failed'));
   }
 
-  if (answer instanceof Response) return answer;
   const status = successStatus(definition, request.method);
-  if (status === 204) return new Response(null, { status });
-  return new Response(serialise(answer), { status, headers: { 'content-type': 'application/json' } });
+  if (answer instanceof Download) return { status, headers: answer.headers, body: answer.text };
+  return status === 204 ? { status } : jsonReply(status, serialise(answer));
 }
 
 /** The one way to make a route: it does the session, licence, role, validation, transaction, repeats and errors. */
@@ -150,14 +151,16 @@ export function route<
     throw new Error(`"${definition.summary}" must declare a portfolio role and a portfolio together.`);
   }
 
-  const handle = async (request: Request, segment: { params: Promise<unknown> }): Promise<Response> => {
+  async function answer(request: Call, params: unknown): Promise<Reply> {
     try {
-      return await respond(definition as AnyDefinition, request, (await segment.params) ?? {});
+      return await respond(definition as AnyDefinition, request, params ?? {});
     } catch (err) {
       const refusal = asApiError(err) ?? SERVER_FAULT;
       if (refusal.status >= 500) runtime().log.error({ err, route: definition.summary }, 'A request failed');
-      return errorResponse(refusal);
+      return errorReply(refusal);
     }
-  };
-  return Object.assign(handle, { description: definition });
+  }
+  const handle = async (request: Request, segment: { params: Promise<unknown> }): Promise<Response> =>
+    responseOf(await answer(callOf(request), await segment.params));
+  return Object.assign(handle, { answer, description: definition });
 }

@@ -6,30 +6,24 @@ export function routePath(page: string): string {
     .replaceAll(']', '}');
 }
 
-function matchPath(pattern: string, pathname: string): Record<string, string> | undefined {
-  const expected = pattern.split('/');
-  const actual = pathname.split('/');
-  if (expected.length !== actual.length) return undefined;
-
-  const params: Record<string, string> = {};
-  for (const [index, segment] of expected.entries()) {
-    const value = actual[index]!;
-    if (segment.startsWith('{') && value) params[segment.slice(1, -1)] = value;
-    else if (segment !== value) return undefined;
-  }
-  return params;
+interface Match<Route> {
+  route: Route;
+  params: Record<string, string>;
 }
 
-/** The route for an address, with its parameters. As in Next, a fixed segment wins over a parameter. */
-export function findRoute<Route extends { path: string }>(
+/** Finds the route for an address, with its parameters. As in Next, a fixed segment wins over a parameter. */
+export function routeFinder<Route extends { path: string }>(
   routes: Route[],
-  pathname: string,
-): { route: Route; params: Record<string, string> } | undefined {
-  let best: { route: Route; params: Record<string, string> } | undefined;
-  for (const route of routes) {
-    const params = matchPath(route.path, pathname);
+): (pathname: string) => Match<Route> | undefined {
+  const patterns = routes
     // "{" sorts after every letter.
-    if (params && (!best || route.path < best.route.path)) best = { route, params };
-  }
-  return best;
+    .toSorted((a, b) => (a.path < b.path ? -1 : 1))
+    .map((route) => {
+      const source = route.path.replaceAll('.', '\\.').replace(/\{(\w+)\}/g, '(?<$1>[^/]+)');
+      return { route, pattern: new RegExp(`^${source}$`) };
+    });
+  return (pathname) => {
+    const found = patterns.find(({ pattern }) => pattern.test(pathname));
+    return found && { route: found.route, params: { ...found.pattern.exec(pathname)!.groups } };
+  };
 }

@@ -10,6 +10,7 @@ import type { Db } from '@/db/client';
 import { writeToPortfolio } from '@/db/locks';
 import { linkSessions, links } from '@/db/schema/links';
 import { ApiError, asApiError, found } from '@/lib/http/errors';
+import type { Call } from '@/lib/http/exchange';
 import { runtime } from '@/lib/runtime';
 import { configuredProvider } from './provider/configured';
 import { REQUEST_LIMITS } from './provider/request';
@@ -63,15 +64,15 @@ const REFUSALS: Record<
 const refusal = (reason: keyof typeof REFUSALS): ApiError => new ApiError(...REFUSALS[reason]);
 
 /** The sandbox's pages are served through this server, at the address that the caller reached it on. */
-function signInUrl({ headers, url }: Request): string {
+function signInUrl({ header, url }: Call): string {
   const { signInUrl: atProvider } = configuredProvider();
   if (!runtime().aggregator.isSandbox) return atProvider;
-  const protocol = headers.get('x-forwarded-proto')?.startsWith('https') ? 'https' : 'http';
-  return `${protocol}://${headers.get('host') ?? new URL(url).host}/sandbox/create`;
+  const protocol = header('x-forwarded-proto')?.startsWith('https') ? 'https' : 'http';
+  return `${protocol}://${header('host') ?? url.host}/sandbox/create`;
 }
 
 export async function startSession(
-  { db, portfolioId, user, request }: Linker & { request: Request },
+  { db, portfolioId, user, request }: Linker & { request: Call },
   linkId: string | null,
 ): Promise<LinkSession> {
   const url = signInUrl(request);

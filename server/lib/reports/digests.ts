@@ -3,12 +3,13 @@ import type { Digest, DigestKind, DigestQuery } from '@family-office/core/schema
 import { eq } from 'drizzle-orm';
 import type { Db } from '@/db/client';
 import { portfolios } from '@/db/schema/identity';
+import type { Caller } from '@/lib/http/access';
 import { found } from '@/lib/http/errors';
 import { bookOf, type Reader } from './requests';
 
 export async function readDigest(
   db: Db,
-  reader: Reader,
+  reader: Reader & Caller,
   kind: DigestKind,
   { sendOn = reader.today, stealth = false }: DigestQuery,
 ): Promise<Digest> {

@@ -1,3 +1,4 @@
+import type { Day } from '@family-office/core/calendar/days';
 import type { Book } from '@family-office/core/engine/book';
 import type { DrillRequest } from '@family-office/core/engine/openRow';
 import type { ReportRequest } from '@family-office/core/engine/report';
@@ -7,12 +8,15 @@ import type { ReportQuery } from '@family-office/core/schemas/reports';
 import type { ViewDraft } from '@family-office/core/schemas/views';
 import type { WidgetType } from '@family-office/core/schemas/widgets';
 import { misappliedSettings, settingsOf } from '@family-office/core/views/settings';
-import type { Caller, Membership } from '@/lib/http/access';
+import type { Membership } from '@/lib/http/access';
 import { invalid, invalidField } from '@/lib/http/errors';
 import { runtime } from '@/lib/runtime';
 
 /** A member who is asking for figures. */
-export type Reader = Caller & Membership;
+export interface Reader extends Omit<Membership, 'role'> {
+  user: { id: string };
+  today: Day;
+}
 
 export const bookOf = ({ portfolioId, revision }: Reader): Promise<Book> =>
   runtime().shelf.open(portfolioId, revision);

@@ -1,5 +1,5 @@
 import { exportQuerySchema, fileKindParamsSchema } from '@family-office/core/schemas/imports';
-import { csvResponse } from '@/lib/csv/write';
+import { csvDownload } from '@/lib/csv/write';
 import { exportPages } from '@/lib/exports/files';
 import { templateRows } from '@/lib/exports/templates';
 import { portfolioIn } from '@/lib/http/portfolioSource';
@@ -15,7 +15,7 @@ export const GET = route({
   handler: (context) => {
     const { kind } = context.params;
     return context.query.template
-      ? csvResponse(`${kind}-template.csv`, [templateRows(kind)])
-      : csvResponse(`${kind}-${context.today}.csv`, exportPages(context, kind));
+      ? csvDownload(`${kind}-template.csv`, [templateRows(kind)])
+      : csvDownload(`${kind}-${context.today}.csv`, exportPages(context, kind));
   },
 });

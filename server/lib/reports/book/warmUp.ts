@@ -1,13 +1,15 @@
 import { dayInZone } from '@family-office/core/calendar/days';
 import { sql } from 'drizzle-orm';
+import type { Db } from '@/db/client';
 import type { Runtime } from '@/lib/runtime';
+import type { Reader } from '../requests';
 
 const MAX_MEMBERS = 20;
 /** No further book is begun after this, so that a start never waits long. */
 const BUDGET_MS = 5000;
 
 /** The handler of GET /home as Next built it, since what the engine derives stays with that copy of its code. */
-export type HomeHandler = (context: object) => unknown;
+export type HomeHandler = (context: Reader & { db: Db; query: object }) => unknown;
 
 type LastVisit = Record<'portfolioId' | 'revision' | 'baseCurrency' | 'userId' | 'timezone', string>;
 

@@ -1,6 +1,6 @@
 import { buildReport } from '@family-office/core/engine/report';
 import { reportParamsSchema, reportQuerySchema } from '@family-office/core/schemas/reports';
-import { csvResponse } from '@/lib/csv/write';
+import { csvDownload } from '@/lib/csv/write';
 import { portfolioIn } from '@/lib/http/portfolioSource';
 import { route } from '@/lib/http/route';
 import { bookOf, reportRequest } from '@/lib/reports/requests';
@@ -17,6 +17,6 @@ export const GET = route({
   async handler(context) {
     const request = reportRequest(context, context.params.widgetType, context.query);
     const report = buildReport(await bookOf(context), request);
-    return csvResponse(`${report.widgetType}-${report.asOf}.csv`, [tableOf(report)]);
+    return csvDownload(`${report.widgetType}-${report.asOf}.csv`, [tableOf(report)]);
   },
 });
