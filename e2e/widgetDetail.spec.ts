@@ -98,6 +98,41 @@ test('touch selects a period, the benchmark stands beside it, and chips and swip
   await expect(page.getByText('View 1 of 2')).toBeVisible();
 });
 
+test('a view arrives with its first rows and none of the last one’s, and the rest follow', async ({
+  api,
+  portfolio,
+  openApp,
+}) => {
+  const ledger = ledgerOf(api, portfolio.id);
+  const account = await ledger.account('Bank');
+  for (let source = 1; source <= 12; source += 1)
+    await ledger.transaction(account, monthsAgo(0).start, 'income', source, { category: `Source ${source}` });
+  await ledger.rate('EUR', last.start, 2);
+  const bySource = { groupBy: 'category', bookmarked: true } as const;
+  const ids: string[] = [];
+  for (let view = 1; view <= 8; view += 1)
+    ids.push(await ledger.view(`In dollars ${view}`, 'income', bySource));
+  await ledger.view('In euros', 'income', { ...bySource, currency: 'EUR' });
+  const page = await openApp(portfolio, { path: `/widget/${ids.at(-1)}` });
+  await expect(radio(page, 'In dollars 8')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Show more (2)').tap();
+  await expect(groups(page)).toHaveCount(13);
+
+  const firstTableInEuros = await page.evaluateHandle(() => ({
+    text: new Promise<string>((resolve) =>
+      new MutationObserver(() => {
+        if (document.querySelector('[data-testid=headline]')?.textContent === '€39')
+          resolve(document.querySelector('[data-testid=breakdown]')?.textContent ?? '');
+      }).observe(document.body, { subtree: true, childList: true, characterData: true }),
+    ),
+  }));
+  await radio(page, 'In euros').tap();
+  expect(await firstTableInEuros.evaluate(({ text }) => text)).toMatch(/^[^$]*Source 12€6\.00[^$]*$/);
+  await expect(groups(page)).toHaveCount(11);
+  await expect(groups(page).last()).toHaveText(/^Total.*€39\.00/);
+  await expect(page.getByTestId('period-row').first()).toContainText('€39');
+});
+
 test('a row opens what adds up to it, shows its workings, and can be saved as a view', async ({
   api,
   portfolio,

@@ -2,10 +2,12 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// Libraries import these whether or not they are used: zod's other languages, and Paper's 1.3 MB icon font.
+// Libraries import these whether or not they are used: zod's other languages, Paper's 1.3 MB icon font, and the
+// 17 MB of icon fonts for the router's native tabs on Android.
 const isUnused = (name, importer) =>
   (/[\\/]zod[\\/]/.test(importer) && /\/locales\/index\.c?js$/.test(name)) ||
-  name.endsWith('vector-icons/MaterialCommunityIcons');
+  name.endsWith('vector-icons/MaterialCommunityIcons') ||
+  name === 'expo-symbols';
 
 // Metro bundles all that a package's index exports, so these stand in for the indexes.
 const NARROWED = new Map([

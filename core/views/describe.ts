@@ -1,4 +1,4 @@
-import { formatCount } from '../format/amounts';
+import { formatCount, formatNumber } from '../format/amounts';
 import type { FilterLabels } from '../schemas/filterOptions';
 import {
   FILTER_DIMENSIONS,
@@ -8,7 +8,7 @@ import {
   type Filters,
 } from '../schemas/filters';
 import { ASSET_CLASS_LABELS, type AssetClass } from '../schemas/holdings';
-import { UNASSIGNED_LABEL } from '../schemas/reports';
+import { UNASSIGNED_LABEL, type Coverage } from '../schemas/reports';
 import type { ViewSettings } from '../schemas/views';
 import { isIdDimension, modeOf } from './filterRules';
 import { dimensionNoun, PERIOD_ADJECTIVES } from './labels';
@@ -52,6 +52,12 @@ export function describeFilters(filters: Filters, names: TargetNames): FilterSum
     const rule = filters[dimension];
     return rule ? [{ dimension, text: describeRule(dimension, rule, names) }] : [];
   });
+}
+
+/** How much the filters let through: "41 of 63 holdings", or "63 holdings" when that is all. */
+export function describeCoverage({ matched, available, unit }: Coverage): string {
+  const part = matched === available ? '' : `${formatNumber(String(matched), 0)} of `;
+  return part + formatCount(available, unit);
 }
 
 /** The line under a view's name: "Yearly · by strategy · 1 filter · USD". */

@@ -1,5 +1,5 @@
 import type { FilterDimension } from '../schemas/filters';
-import type { Period, WidgetType } from '../schemas/widgets';
+import { PERIODS, type Period, type WidgetType } from '../schemas/widgets';
 
 export const WIDGET_LABELS: Record<WidgetType, string> = {
   net_worth: 'Net worth',
@@ -11,6 +11,8 @@ export const WIDGET_LABELS: Record<WidgetType, string> = {
 };
 
 export const PERIOD_LABELS: Record<Period, string> = { month: 'Month', quarter: 'Quarter', year: 'Year' };
+
+export const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
 
 /** Of filters, and so of group-bys too. */
 export const DIMENSION_LABELS: Record<FilterDimension, string> = {

@@ -12,8 +12,6 @@ import type { DrillTarget } from '@/lib/reports/drillTarget';
 import { RowSummary, type OpenedRow } from './RowSummary';
 import { styles } from './style';
 
-const ROWS_UNDER_SUMMARY = 10;
-
 interface PagedQuery<Item> {
   currentData?: { pages: Page<Item>[] };
   error?: unknown;
@@ -67,7 +65,6 @@ export function DrillList<Item>(props: DrillListProps<Item>): ReactElement {
           data={items}
           keyExtractor={keyOf}
           renderRow={renderRow}
-          initialNumToRender={ROWS_UNDER_SUMMARY}
           onEndReached={() => query.hasNextPage && !query.isFetching && !error && query.fetchNextPage()}
           ListHeaderComponent={
             row && (

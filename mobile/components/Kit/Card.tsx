@@ -18,14 +18,7 @@ interface CardProps {
 export function Card({ title, accessory, onPress, style, children, ...props }: CardProps): ReactElement {
   const content = (
     <>
-      {title !== undefined && (
-        <View style={styles.titleLine}>
-          <Text variant="label" role="heading" style={styles.title}>
-            {title}
-          </Text>
-          {accessory}
-        </View>
-      )}
+      {title !== undefined && <CardTitle title={title} accessory={accessory} style={styles.titleGap} />}
       {children}
     </>
   );
@@ -40,6 +33,21 @@ export function Card({ title, accessory, onPress, style, children, ...props }: C
   );
 }
 
+export function CardTitle({
+  title,
+  accessory,
+  style,
+}: Pick<CardProps, 'title' | 'accessory' | 'style'>): ReactElement {
+  return (
+    <View style={[styles.titleLine, style]}>
+      <Text variant="label" role="heading" style={styles.title}>
+        {title}
+      </Text>
+      {accessory}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   card: {
     padding: spacing.lg,
@@ -48,6 +56,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleGap: { marginBottom: spacing.xs },
   title: { flex: 1 },
 });

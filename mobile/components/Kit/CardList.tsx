@@ -1,9 +1,9 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
 import { colors, radius, spacing } from '@/lib/theme';
+import { CardTitle } from './Card';
 import { HEADER_HEIGHT } from './Header';
 import { ROW_HEIGHT } from './Row';
-import { Text } from './Text';
 
 export interface RowDrawing<Item> {
   /** While this and the item stay the same, a row is not drawn again. */
@@ -71,14 +71,7 @@ function PlainSlice<Item>({
 }: SliceProps<Item>): ReactElement {
   return (
     <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
-      {title !== undefined && (
-        <View style={styles.titleLine}>
-          <Text variant="label" role="heading" style={styles.title}>
-            {title}
-          </Text>
-          {accessory}
-        </View>
-      )}
+      {title !== undefined && <CardTitle title={title} accessory={accessory} style={styles.title} />}
       {renderRow(item)}
     </View>
   );
@@ -107,6 +100,5 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  titleLine: { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  title: { minHeight: 26 },
 });

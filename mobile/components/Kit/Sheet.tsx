@@ -74,11 +74,7 @@ function OpenSheet({
   );
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-
-      style={[styles.layer, { paddingTop: insets.top + spacing.xl }]}
-    >
+    <KeyboardAvoidingView behavior="padding" style={[styles.layer, { paddingTop: insets.top + spacing.xl }]}>
       <Pressable role="button" accessibilityLabel="Dismiss" onPress={onClose} style={styles.scrim} />
       <Animated.View
         role="dialog"

@@ -13,10 +13,9 @@ export const toneColors = {
 } as const;
 
 export type TextTone = keyof typeof toneColors;
-export type TextVariant = keyof typeof variants;
 
 export interface TextProps extends NativeTextProps {
-  variant?: TextVariant;
+  variant?: keyof typeof variants;
   tone?: TextTone;
   medium?: boolean;
   /** For figures that line up. Not for words, since it widens hyphens too. */

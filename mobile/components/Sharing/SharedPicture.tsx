@@ -1,8 +1,7 @@
-import { formatCount, formatNumber } from '@family-office/core/format/amounts';
 import { formatDay } from '@family-office/core/format/dates';
 import type { Report } from '@family-office/core/schemas/reports';
 import type { View as SavedView } from '@family-office/core/schemas/views';
-import { describeFilters } from '@family-office/core/views/describe';
+import { describeCoverage, describeFilters } from '@family-office/core/views/describe';
 import { WIDGET_LABELS } from '@family-office/core/views/labels';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -38,7 +37,7 @@ export function SharedPicture({
   index,
 }: SharedPictureProps & { ref: Ref<View> }): ReactElement {
   const portfolio = usePortfolio();
-  const { matched, available, unit } = report.coverage;
+  const { coverage } = report;
   const filters = describeFilters(view.filters, useTargetNames(view.filters));
   const emptiness = emptinessOf(report);
 
@@ -65,7 +64,7 @@ export function SharedPicture({
       <FactLine>
         {`In ${report.currency}`}
         {filters.map(({ text }) => text)}
-        {matched < available && `${formatNumber(String(matched), 0)} of ${formatCount(available, unit)}`}
+        {coverage.matched < coverage.available && describeCoverage(coverage)}
         {report.widgetType === 'performance' && 'Simple Dietz returns'}
       </FactLine>
     </View>

@@ -1,6 +1,6 @@
 import type { View, ViewDraft } from '@family-office/core/schemas/views';
-import { groupBysOf, PERIODS, WIDGET_TYPES, type GroupBy } from '@family-office/core/schemas/widgets';
-import { DIMENSION_LABELS, PERIOD_LABELS, WIDGET_LABELS } from '@family-office/core/views/labels';
+import { groupBysOf, WIDGET_TYPES, type GroupBy } from '@family-office/core/schemas/widgets';
+import { DIMENSION_LABELS, PERIOD_OPTIONS, WIDGET_LABELS } from '@family-office/core/views/labels';
 import { takesBenchmark } from '@family-office/core/views/settings';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -21,7 +21,6 @@ import { FilterList } from './FilterList';
 import { Preview } from './Preview';
 
 const WIDGET_OPTIONS = WIDGET_TYPES.map((value) => ({ value, label: WIDGET_LABELS[value] }));
-const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
 
 /** On a shorter screen a pinned preview would leave no room between itself and the keyboard. */
 const PIN_FROM_HEIGHT = 780;

@@ -2,6 +2,7 @@ import { formatCount } from '@family-office/core/format/amounts';
 import { isNonZero } from '@family-office/core/format/digits';
 import type { Report } from '@family-office/core/schemas/reports';
 import type { WidgetType } from '@family-office/core/schemas/widgets';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Kit/Text';
@@ -27,6 +28,10 @@ interface SummaryProps {
   brief?: boolean;
 }
 
+/** Home's reports all arrive as new objects when a card is added or moved before them. */
+const haveSameFigures = (last: SummaryProps, next: SummaryProps): boolean =>
+  copyWithStructuralSharing(last, next) === last;
+
 /** The body of a card: the latest period's headline, its change and a small chart. */
 export const ReportSummary = memo(function ReportSummary(props: SummaryProps) {
   const emptiness = emptinessOf(props.report);
@@ -39,7 +44,7 @@ export const ReportSummary = memo(function ReportSummary(props: SummaryProps) {
   }
   const Summary = SUMMARIES[props.report.widgetType];
   return <Summary {...props} />;
-});
+}, haveSameFigures);
 
 function NetWorthSummary({ report, brief }: SummaryProps): ReactElement {
   const amountText = useAmountText();

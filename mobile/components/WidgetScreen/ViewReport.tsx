@@ -1,6 +1,5 @@
 import { PERIOD_COUNT } from '@family-office/core/calendar/periods';
-import { PERIODS } from '@family-office/core/schemas/widgets';
-import { PERIOD_LABELS } from '@family-office/core/views/labels';
+import { PERIOD_OPTIONS } from '@family-office/core/views/labels';
 import { router } from 'expo-router';
 import { memo, useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,7 +10,7 @@ import { ShareSheet } from '@/components/Sharing/ShareSheet';
 import { AssetsAndLiabilities } from '@/components/Widget/AssetsAndLiabilities';
 import { PeriodHeadline } from '@/components/Widget/PeriodHeadline';
 import { ReportChart } from '@/components/Widget/ReportChart';
-import { SummaryPlaceholder } from '@/components/Widget/ReportPreview';
+import { SummaryPlaceholder } from '@/components/Widget/SummaryPlaceholder';
 import { WarningNotices } from '@/components/Widget/WarningNotices';
 import { editorHref } from '@/lib/editorHref';
 import type { ExploredReport } from '@/lib/hooks/useExploredReport';
@@ -21,8 +20,6 @@ import { warningsAt } from '@/lib/reports/warnings';
 import { EmptyReport } from './EmptyReport';
 import { CHART_HEIGHT, LOW_CHART_HEIGHT, styles } from './style';
 import { Tables } from './Tables';
-
-const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
 
 interface ViewReportProps {
   explored: ExploredReport;

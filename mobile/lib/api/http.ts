@@ -31,6 +31,8 @@ export async function send<Answer>(serverUrl: string, request: ApiRequest, token
       responseType: 'text',
       timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
       signal: request.signal,
+      // The API has no cookies, and reading the browser's blocks each request.
+      withXSRFToken: false,
       transitional: { clarifyTimeoutError: true },
       headers: {
         Authorization: token && `Bearer ${token}`,

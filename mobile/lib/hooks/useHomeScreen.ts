@@ -1,11 +1,13 @@
 import type { HomeItem } from '@family-office/core/schemas/home';
 import type { View } from '@family-office/core/schemas/views';
 import { move } from '@family-office/core/views/ordering';
-import { useCallback, useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import type { MenuAction } from '@/components/Kit/useActionMenu';
 import { haveSameReport } from '@/lib/reports/request';
 import { showToast } from '@/lib/toast';
 import type { ListedView } from '@/lib/views/edits';
+import { movesFrom } from '@/lib/views/moves';
 import { useGetHomeQuery } from '@/store/endpoints/reports';
 import { useKnownViews } from './useKnownViews';
 import { useLatest } from './useLatest';
@@ -39,7 +41,7 @@ export function useHomeScreen(): HomeController {
   const { reorder, toggleBookmark } = useViewActions();
   const views = useKnownViews();
 
-  const entries = useMemo(
+  const latest = useMemo(
     () =>
       // Until Home has answered, each card would ask for a report of its own.
       (home ? views : [])
@@ -51,6 +53,9 @@ export function useHomeScreen(): HomeController {
     [home, views],
   );
 
+  // Under another screen, Home's cards follow an edit without holding that screen up.
+  const deferred = useDeferredValue(latest);
+  const entries = useNavigation().isFocused() ? latest : deferred;
   const shown = useLatest(entries);
 
   const moveCard = useCallback(
@@ -68,17 +73,11 @@ export function useHomeScreen(): HomeController {
           action: { label: 'Undo', onPress: () => toggleBookmark({ ...view, bookmarked: false }) },
         });
       };
-      const actions: (MenuAction | false)[] = [
-        at > 1 && { label: 'Move to top', icon: 'arrow-up-circle-outline', onPress: () => moveCard(at, 0) },
-        at > 0 && { label: 'Move up', icon: 'arrow-up', onPress: () => moveCard(at, at - 1) },
-        at < shown.current.length - 1 && {
-          label: 'Move down',
-          icon: 'arrow-down',
-          onPress: () => moveCard(at, at + 1),
-        },
+      const place = { isFirst: at === 0, isLast: at === shown.current.length - 1 };
+      return [
+        ...movesFrom(place, (destination) => moveCard(at, destination(at))),
         { label: 'Remove from Home', icon: 'bookmark-outline', onPress: unbookmark },
       ];
-      return actions.filter((action) => action !== false);
     },
     [shown, moveCard, toggleBookmark],
   );

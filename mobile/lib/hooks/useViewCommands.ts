@@ -6,14 +6,9 @@ import type { MenuAction } from '@/components/Kit/useActionMenu';
 import { feelImpact } from '@/lib/device/haptics';
 import { editorHref } from '@/lib/editorHref';
 import { showToast } from '@/lib/toast';
+import { movesFrom, type Place } from '@/lib/views/moves';
 import { useLatest } from './useLatest';
 import { useViewActions } from './useViewActions';
-
-/** A view's place in the user's order. */
-export interface Place {
-  isFirst: boolean;
-  isLast: boolean;
-}
 
 export interface ViewCommands {
   open(view: View): void;
@@ -50,14 +45,7 @@ export function useViewCommands(views: readonly View[]): ViewCommands {
       actions.toggleBookmark(view);
     }
 
-    function menuOf(view: View, { isFirst, isLast }: Place): MenuAction[] {
-      const upward: MenuAction[] = [
-        { label: 'Move to top', icon: 'arrow-up-circle-outline', onPress: () => moveTo(view, () => 0) },
-        { label: 'Move up', icon: 'arrow-up', onPress: () => moveTo(view, (from) => from - 1) },
-      ];
-      const downward: MenuAction[] = [
-        { label: 'Move down', icon: 'arrow-down', onPress: () => moveTo(view, (from) => from + 1) },
-      ];
+    function menuOf(view: View, place: Place): MenuAction[] {
       return [
         {
           label: 'Edit',
@@ -70,8 +58,7 @@ export function useViewCommands(views: readonly View[]): ViewCommands {
           onPress: () => toggleBookmark(view),
         },
         { label: 'Copy', icon: 'copy-outline', onPress: () => copy(view) },
-        ...(isFirst ? [] : upward),
-        ...(isLast ? [] : downward),
+        ...movesFrom(place, (destination) => moveTo(view, destination)),
         { label: 'Delete', icon: 'trash-outline', destructive: true, onPress: () => actions.remove(view) },
       ];
     }

@@ -22,7 +22,7 @@ import { useViewActions } from './useViewActions';
 // An empty name takes the suggestion.
 const formSchema = viewDraftSchema.required().extend({ name: textSchema(MAX_NAME_LENGTH) });
 
-export type ViewValues = ViewSettings & { bookmarked: boolean };
+type ViewValues = ViewSettings & { bookmarked: boolean };
 
 export interface ViewEditor {
   form: SchemaForm<ViewValues, ViewValues>;

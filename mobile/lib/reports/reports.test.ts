@@ -2,7 +2,8 @@ import { formatAmount } from '@family-office/core/format/amounts';
 import type { Figures, Report, ReportPeriod } from '@family-office/core/schemas/reports';
 import type { Warning } from '@family-office/core/schemas/warnings';
 import fc from 'fast-check';
-import { stacked, valueAxisOf } from '@/components/Charts/plot';
+import { barsOf, outlineOf } from '@/components/Charts/bars';
+import { stacked, valueAxisOf, type Plot } from '@/components/Charts/plot';
 import { fileNameOf } from './fileName';
 import { noteOnTotal } from './groups';
 import { badgesOf, dataRemedyOf, warningsAt } from './warnings';
@@ -140,6 +141,32 @@ describe('charts', () => {
       }),
       SEEDED,
     );
+  });
+
+  test('a bar runs from zero to its value, a zero is a sliver, and a blank has none', () => {
+    const plot: Plot = {
+      columnWidth: 20,
+      height: 200,
+      x: (index) => 10 + 20 * index,
+      y: (value) => 100 - value,
+    };
+    const [bars] = barsOf(plot, [{ color: '', values: [40, -25, 0, null] }]);
+    expect(bars).toMatchObject([
+      { left: 4, width: 12, top: 60, height: 40 },
+      { left: 24, width: 12, top: 100, height: 25 },
+      { left: 44, width: 12, top: 98.5, height: 1.5 },
+      null,
+    ]);
+    expect(outlineOf(bars![0]!)).toBe(
+      'M7 60h6a3 3 0 0 1 3 3v34a3 3 0 0 1 -3 3h-6a3 3 0 0 1 -3 -3v-34a3 3 0 0 1 3 -3z',
+    );
+
+    const pile = barsOf(plot, stacked([30, -10, 20].map((value) => ({ color: '', values: [value] }))));
+    expect(pile).toMatchObject([
+      [{ left: 4, top: 71.5, height: 28.5 }],
+      [{ left: 4, top: 100, height: 8.5 }],
+      [{ left: 4, top: 51.5, height: 18.5 }],
+    ]);
   });
 
   test('a stack piles debts below zero, and leaves blanks blank', () => {

@@ -1,7 +1,7 @@
 import type { CachedAnswer } from './actions';
 
 // Android's AsyncStorage holds 6 MB, and 2 MB an entry. Base64 adds a third, and the queue needs room too.
-export const MAX_CACHE_BYTES = 3_000_000;
+const MAX_CACHE_BYTES = 3_000_000;
 export const MAX_ANSWER_BYTES = 1_400_000;
 export const MAX_ANSWERS = 200;
 

@@ -6,8 +6,6 @@ import type {
 } from '@family-office/core/schemas/drillDowns';
 import type { Home } from '@family-office/core/schemas/home';
 import type { Report } from '@family-office/core/schemas/reports';
-import { original } from '@reduxjs/toolkit';
-import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { ApiRequest } from '@/lib/api/http';
 import type { ReportRequest } from '@/lib/reports/request';
 import { api } from '@/store/api';
@@ -55,14 +53,6 @@ export const reportsApi = api.injectEndpoints({
     getHome: build.query<Home, string>({
       query: (portfolioId) => ({ path: '/home', params: { portfolioId, compact: 1 } }),
       providesTags: ['views', 'reports'],
-      // RTK Query keeps unchanged items by their place, so one new card would redraw every card after it.
-      merge: (draft, { items, ...rest }) => {
-        const before = new Map(original(draft)?.items.map((item) => [item.view.id, item]));
-        return {
-          ...rest,
-          items: items.map((item) => copyWithStructuralSharing(before.get(item.view.id), item)),
-        };
-      },
     }),
     getReport: build.query<Report, ReportRequest>({
       query: ({ widgetType, ...params }) => ({ path: `/reports/${widgetType}`, params }),
