@@ -1,7 +1,7 @@
 import type { LinkStatus } from '../schemas/accounts';
 import type { AssetClass } from '../schemas/holdings';
 import type { TransactionKind } from '../schemas/transactions';
-import type { Series } from './series';
+import type { Series, Span } from './series';
 
 // A book is one portfolio as the engine reads it: days are day numbers and amounts are cents. Nothing in
 // it changes. An edit makes a new book that shares the untouched accounts, and what was derived from them.
@@ -55,11 +55,16 @@ export interface BookBenchmark {
   closes: Series;
 }
 
+/** The days whose rates an edit may have changed. */
+export interface RateEdit extends Span {
+  edition: number;
+}
+
 export interface BookRates {
   /** By `pairKey`, scaled by 10^12. */
   pairs: ReadonlyMap<string, Series>;
-  /** From which day each edit reached, by day. What ended before an edit need not be converted again. */
-  edits: readonly { from: number; edition: number }[];
+  /** Oldest first. What was converted on other days need not be converted again. */
+  edits: readonly RateEdit[];
 }
 
 /** Returns what `make` gave before under this key, if the host has kept it. `rows` says how large it gets. */

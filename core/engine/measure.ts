@@ -6,9 +6,10 @@ import type { Key } from './dimensions';
 import { returnRows, valueRows } from './holdingRows';
 import { firstValuedDay } from './legs';
 import { type Member, membersOf, streamRows, streamsFor } from './members';
-import { type RateOn, type RateUse, editionOn, ratesInto } from './rates';
+import { editionIn } from './rateEdits';
+import { type RateOn, type RateUse, ratesInto } from './rates';
 import { NOT_CHOSEN, type Selection } from './selection';
-import { NEVER, type Window } from './series';
+import { NEVER, type Span, type Window } from './series';
 import { Adder, type Table, tableOf } from './tables';
 import { type Row, type Rows, type Tally, addTo, emptyRow } from './tally';
 
@@ -64,17 +65,36 @@ export function rowsIn({ widgetType, rateOn }: Gauge, window: Window): (account:
   return (account) => (widgetType === 'performance' ? returnRows : valueRows)(account, measuring);
 }
 
+interface KeptTable {
+  table: Table;
+  /** The days that it took rates for, and the edition of the rates on those. */
+  converted: Span;
+  edition: number;
+}
+
 /** The same rows, packed and kept. They depend on no filter or grouping, so all views share them. */
 function tablesIn(gauge: Gauge, window: Window): (account: BookAccount) => Table {
   const { book, widgetType, currency, size } = gauge;
   const kind = sumsTransactions(widgetType) || widgetType === 'performance' ? widgetType : 'value';
-  const key = `${kind} ${currency} ${window.before} ${window.end} ${editionOn(book.rates, window.end)}`;
-  const known = book.remember(key, size, () => new WeakMap<BookAccount, Table>());
-  let rowsOf: ReturnType<typeof rowsIn> | undefined;
+  const key = `${kind} ${currency} ${window.before} ${window.end}`;
+  const known = book.remember(key, size, () => new WeakMap<BookAccount, KeptTable>());
+
+  function work(account: BookAccount): KeptTable {
+    const converted = { from: NEVER, to: -NEVER };
+    const rateOn: RateOn = (from, day) => {
+      if (from !== currency && day < converted.from) converted.from = day;
+      if (from !== currency && day > converted.to) converted.to = day;
+      return gauge.rateOn(from, day);
+    };
+    const table = tableOf(rowsIn({ ...gauge, rateOn }, window)(account));
+    return { table, converted, edition: editionIn(book.rates, converted) };
+  }
+
   return (account) => {
-    let table = known.get(account);
-    if (!table) known.set(account, (table = tableOf((rowsOf ??= rowsIn(gauge, window))(account))));
-    return table;
+    let kept = known.get(account);
+    if (!kept || kept.edition !== editionIn(book.rates, kept.converted))
+      known.set(account, (kept = work(account)));
+    return kept.table;
   };
 }
 

@@ -24,18 +24,6 @@ const SAME_CURRENCY: Rate = { top: CENT, bottom: 1n, day: NEVER, stale: false };
 
 export const pairKey = (base: string, quote: string): string => base + quote;
 
-export const NO_RATES: BookRates = { pairs: new Map(), edits: [] };
-
-/** The rates after an edit that changed none before `from`. */
-export function editedRates(rates: BookRates, pairs: ReadonlyMap<string, Series>, from: number): BookRates {
-  const edit = { from, edition: editionOn(rates, NEVER) + 1 };
-  return { pairs, edits: [...rates.edits.filter((earlier) => earlier.from < from), edit] };
-}
-
-/** Changes whenever a rate up to `day` does. */
-export const editionOn = (rates: BookRates, day: number): number =>
-  rates.edits.findLast(({ from }) => from <= day)?.edition ?? 0;
-
 /** For each currency, those that it has a rate with, in alphabetical order. */
 const partnersOf = derived((rates: BookRates) => {
   const partners = new Map<string, string[]>();

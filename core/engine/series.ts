@@ -34,3 +34,11 @@ export interface Window {
   before: number;
   end: number;
 }
+
+/** Both days included. */
+export interface Span {
+  from: number;
+  to: number;
+}
+
+export const ALL_DAYS: Span = { from: -NEVER, to: NEVER };

@@ -14,8 +14,11 @@ const SMALLEST = -LARGEST;
 const FULL_WIDTH = FIRST_PIECE + AMOUNTS.length * PIECES;
 /** In place of `firstValuedOn`, for a member with nothing to add. Most streams have nothing in a month. */
 const NO_ROW = NEVER + 1;
-/** A currency's code, read as a number in this base, stands for it. */
-const CODE_BASE = 36;
+/** Each currency met so far, whose index stands for it in a table. */
+const CURRENCIES: string[] = [];
+
+const codeOf = (currency: string): number =>
+  CURRENCIES.includes(currency) ? CURRENCIES.indexOf(currency) : CURRENCIES.push(currency) - 1;
 
 /** An account's rows in one window. */
 export interface Table {
@@ -64,8 +67,7 @@ export function tableOf(rows: Rows): Table {
     if (row && !isPlain(row)) special.push({ index, row });
     if (!row || special.at(-1)?.row === row) return null;
     fields = Math.max(fields, amountsOf(row).findLastIndex(Boolean) + 1);
-    for (const use of row.rates)
-      rates.push(index, parseInt(use.currency, CODE_BASE), use.earliest, use.latest);
+    for (const use of row.rates) rates.push(index, codeOf(use.currency), use.earliest, use.latest);
     return row;
   });
 
@@ -88,7 +90,7 @@ export function tableOf(rows: Rows): Table {
 /** Adds up the chosen rows of many tables, by cell. */
 export class Adder {
   readonly rates: RateUse[] = [];
-  private readonly ratesByCode = new Map<number, RateUse>();
+  private readonly ratesByCode: (RateUse | undefined)[] = [];
   private readonly sums: Float64Array;
   private readonly cells: Tally[];
 
@@ -100,16 +102,24 @@ export class Adder {
 
   /** `cellOf` has each member's cell, or -1 if it is not chosen. */
   add({ numbers, width, special }: Table, cellOf: Int32Array): void {
-    const { sums } = this;
+    const { sums, ratesByCode } = this;
     for (let index = 0, from = 0; index < cellOf.length; index += 1, from += width) {
       const to = cellOf[index]! * FULL_WIDTH;
       if (to < 0 || numbers[from] === NO_ROW) continue;
       if (numbers[from]! < sums[to]!) sums[to] = numbers[from]!;
-      for (let place = 1; place < width; place += 1) sums[to + place]! += numbers[from + place]!;
+      sums[to + 1]! += numbers[from + 1]!;
+      sums[to + 2]! += numbers[from + 2]!;
+      for (let place = FIRST_PIECE; place < width; place += PIECES) {
+        sums[to + place]! += numbers[from + place]!;
+        sums[to + place + 1]! += numbers[from + place + 1]!;
+        sums[to + place + 2]! += numbers[from + place + 2]!;
+        sums[to + place + 3]! += numbers[from + place + 3]!;
+      }
     }
     for (let at = cellOf.length * width; at < numbers.length; at += 4) {
       if (cellOf[numbers[at]!]! < 0) continue;
-      const use = this.ratesByCode.get(numbers[at + 1]!) ?? this.newUse(numbers[at + 1]!);
+      const code = numbers[at + 1]!;
+      const use = (ratesByCode[code] ??= useOf(this.rates, CURRENCIES[code]!));
       if (numbers[at + 2]! < use.earliest) use.earliest = numbers[at + 2]!;
       if (numbers[at + 3]! > use.latest) use.latest = numbers[at + 3]!;
     }
@@ -133,11 +143,5 @@ export class Adder {
       });
     });
     return this.cells;
-  }
-
-  private newUse(code: number): RateUse {
-    const use = useOf(this.rates, code.toString(CODE_BASE).toUpperCase());
-    this.ratesByCode.set(code, use);
-    return use;
   }
 }

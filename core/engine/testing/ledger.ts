@@ -5,9 +5,8 @@ import type { AssetClass } from '../../schemas/holdings';
 import type { Report } from '../../schemas/reports';
 import type { TransactionKind } from '../../schemas/transactions';
 import type { Book } from '../book';
-import { NO_RATES, editedRates } from '../rates';
 import { type ReportRequest, buildReport } from '../report';
-import { NEVER, type Series } from '../series';
+import type { Series } from '../series';
 
 export type Dated = Record<Day, string | number>;
 
@@ -62,7 +61,7 @@ export function bookOf({ accounts, rates = {}, groupings = {}, benchmarks = {} }
   return {
     remember: (key, _rows, make) =>
       (kept.get(key) ?? kept.set(key, make()).get(key)) as ReturnType<typeof make>,
-    rates: editedRates(NO_RATES, pairs, -NEVER),
+    rates: { pairs, edits: [] },
     groupings: Object.entries(groupings).map(([name, holdingIds]) => ({ id: name, name, holdingIds })),
     benchmarks: Object.entries(benchmarks).map(([symbol, { currency = null, closes }]) => {
       return { id: symbol, symbol, currency, closes: seriesOf(closes, RATE_SCALE) };

@@ -99,7 +99,7 @@ async function write(
 }
 
 async function respond(definition: AnyDefinition, request: Call, params: unknown): Promise<Reply> {
-  const { db, log, gates } = runtime();
+  const { db, log, gates, shelf } = runtime();
   const admission = await admit(definition, request, params);
   const { input } = admission;
   let { grant } = admission;
@@ -126,6 +126,11 @@ async function respond(definition: AnyDefinition, request: Call, params: unknown
   );
   // An upload is an import, which closes the gate itself and so must not be waited for.
   const answer = await (gated && !definition.rawBody ? gates.admit(gated, work) : work);
+  if (isWrite && gated) {
+    // If this fails, the next report tries again. The answer to an import or a sync does not wait for it.
+    const refreshed = shelf.refresh(gated).catch(() => {});
+    if (!definition.ownTransactions) await refreshed;
+  }
   for (const task of tasks) {
     // The write stands, so its answer must too.
     await Promise.resolve()

@@ -7,10 +7,10 @@ import type {
   BookRates,
   BookTransaction,
 } from '@family-office/core/engine/book';
-import { editedRates } from '@family-office/core/engine/rates';
-import { EMPTY_SERIES, indexOn, type Series } from '@family-office/core/engine/series';
+import { editedRates } from '@family-office/core/engine/rateEdits';
+import { ALL_DAYS, EMPTY_SERIES, indexOn, type Series, type Span } from '@family-office/core/engine/series';
 import type { Db } from '@/db/client';
-import { ALL_DAYS, spanOf, type Changes, type Span, type Touched } from './changes';
+import { spanOf, type Changes, type Touched } from './changes';
 import { readRates, readSeries, readTransactions, STORAGE } from './readHistory';
 import { readAccounts, readBenchmarks, readGroupings, readHoldings } from './readRecords';
 
@@ -155,7 +155,7 @@ async function changedRates(db: Db, portfolioId: string, rates: BookRates, span:
     );
     if (series.days.length > 0) pairs.set(key, series);
   }
-  return editedRates(rates, pairs, span.from);
+  return editedRates(rates, pairs, span);
 }
 
 async function changedBenchmarks(

@@ -1,4 +1,4 @@
-import { NEVER } from '@family-office/core/engine/series';
+import { ALL_DAYS, NEVER, type Span } from '@family-office/core/engine/series';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '@/db/client';
 import { notFound } from '@/lib/http/errors';
@@ -18,19 +18,12 @@ const KINDS = [
 ] as const;
 type Kind = (typeof KINDS)[number];
 
-/** Day numbers, both included. */
-export interface Span {
-  from: number;
-  to: number;
-}
-
 /** The days that changed, by the id of a holding, account or benchmark. The key null stands for them all. */
 export type Touched = Map<string | null, Span>;
 export type Changes = Partial<Record<Kind, Touched>>;
 
 type Note = [kind: Kind, targets: string[] | null, from: number | null, to: number | null];
 
-export const ALL_DAYS: Span = { from: -NEVER, to: NEVER };
 export const EVERYTHING: Changes = Object.fromEntries(
   KINDS.map((kind) => [kind, new Map([[null, ALL_DAYS]])]),
 );

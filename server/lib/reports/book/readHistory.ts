@@ -2,10 +2,10 @@ import { setImmediate } from 'node:timers/promises';
 import { dayFromNumber } from '@family-office/core/calendar/days';
 import type { BookTransaction } from '@family-office/core/engine/book';
 import { pairKey } from '@family-office/core/engine/rates';
-import { NEVER, type Series } from '@family-office/core/engine/series';
+import { NEVER, type Series, type Span } from '@family-office/core/engine/series';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '@/db/client';
-import { dayNumberOf, type Span } from './changes';
+import { dayNumberOf } from './changes';
 
 // The embedded database blocks the process while it works, so history is read in pieces.
 const SERIES_A_QUERY = 25;

@@ -1,5 +1,5 @@
 import { type Book, type BookAccount, type Remember, derived } from '@family-office/core/engine/book';
-import { NO_RATES } from '@family-office/core/engine/rates';
+import { NO_RATES } from '@family-office/core/engine/rateEdits';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '@/db/client';
 import { applyChanges } from './applyChanges';
@@ -28,6 +28,8 @@ interface Edition {
 export interface Shelf {
   /** The portfolio's book at `revision` or later. */
   open(portfolioId: string, revision: number): Promise<Book>;
+  /** Brings the book up to date after a write, if it is held, so that the next report need not. */
+  refresh(portfolioId: string): Promise<unknown>;
   /** Keeps the book as it is now until `work` is done, so that no report shows a part of that work. */
   whileFrozen<Result>(portfolioId: string, work: () => Promise<Result>): Promise<Result>;
 }
@@ -117,11 +119,15 @@ export function createShelf(db: Db, limits = { books: 256 * MEGABYTE, rows: 96 *
     return (await (frozen.get(portfolioId) ?? loadOnce(portfolioId))).book;
   }
 
+  async function refresh(portfolioId: string): Promise<unknown> {
+    return editions.has(portfolioId) && !frozen.has(portfolioId) && loadOnce(portfolioId);
+  }
+
   async function whileFrozen<Result>(portfolioId: string, work: () => Promise<Result>): Promise<Result> {
     const latest = Promise.allSettled([loading.get(portfolioId)]).then(() => loadOnce(portfolioId));
     frozen.set(portfolioId, latest);
     return latest.then(work).finally(() => frozen.delete(portfolioId));
   }
 
-  return { open, whileFrozen };
+  return { open, refresh, whileFrozen };
 }
