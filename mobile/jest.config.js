@@ -46,5 +46,7 @@ module.exports = {
   globalTeardown: '<rootDir>/testing/stopServer.ts',
   // A file's first test also loads the app, which on a cold cache means compiling it.
   testTimeout: 400_000,
+  // Each file leaves a copy of the app in its worker. One of several gigabytes is too slow to exit, and Jest reports a leak.
+  workerIdleMemoryLimit: '1GB',
   projects: ['ios', 'android'].map(project),
 };
