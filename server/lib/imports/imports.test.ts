@@ -273,17 +273,18 @@ test('Home, reports and views do not wait for an import, and show none of it unt
 });
 
 describe('exports', () => {
-  test('run on past their first page, with every digit of an amount', async () => {
-    const { load, stored } = await office();
+  test('like reports, run on past their first page, with every digit of an amount', async () => {
+    const { load, read, stored } = await office();
     const rows = Array.from(
-      { length: 4001 },
+      { length: 5001 },
       (_, index) => `Bank,${addDays('2020-01-01', index % 7)},expense,9999999999${100_000 + index}.99`,
     );
     await load('valuations', VALUATIONS);
     const file = ['account,date,kind,amount', ...rows].join('\n');
     await load('transactions', file);
     expect(await stored('transactions')).toEqual(rows.sort());
-    expect(await load('transactions', file)).toMatchObject({ created: 0, skipped: 4001 });
+    expect(await load('transactions', file)).toMatchObject({ created: 0, skipped: 5001 });
+    expect((await read('/reports/expenses')).coverage.available).toBe(5001);
   });
 
   async function copyOf(source) {

@@ -48,6 +48,11 @@ export async function forEachPolitely<Item>(
   }
 }
 
+/** Empties the list as it goes, so that a large file's text and what is read from it are not both held. */
+function* takeEach<Item>(items: Item[]): Generator<Item> {
+  for (items.reverse(); items.length > 0;) yield items.pop()!;
+}
+
 /** A table being checked: its columns by name, and what is found wrong with it or worth saying. */
 export class Sheet {
   readonly problems: ImportProblem[] = [];
@@ -79,11 +84,12 @@ export class Sheet {
     if (titles.length > 0) this.notices.add(`These columns are not imported: ${titles.join(', ')}.`);
   }
 
-  /** Visits each row, and records the RowProblem that a bad one throws. */
+  /** Visits each row once, and records the RowProblem that a bad one throws. */
   eachRow(visit: (row: Row) => void): Promise<void> {
     const { rows } = this.table;
-    return forEachPolitely(rows, (row, index) => {
-      this.onProgress(index, rows.length);
+    const count = rows.length;
+    return forEachPolitely(takeEach(rows), (row, index) => {
+      this.onProgress(index, count);
       try {
         this.refuseShifted(row);
         visit(row);

@@ -20,6 +20,7 @@ import {
 import { numberReaders } from './numberColumn';
 import type { ImportContext } from './plan';
 import { RowProblem, type Sheet, cellOf } from './sheet';
+import { fingerprintOf } from './storedEntries';
 
 /** What a file can say about a transaction. */
 export interface Entry extends Movement {
@@ -33,6 +34,7 @@ export interface FileEntry {
   entry: Entry;
   /** Rows with the same word here are sides of one movement of money. An export gives every trade one. */
   movement: string;
+  fileFingerprint: string;
 }
 
 function namedHolding(
@@ -118,6 +120,9 @@ export async function readEntries(
   }
 
   const entries: FileEntry[] = [];
-  await sheet.eachRow((row) => entries.push({ entry: entryIn(row), movement: cellOf(row, movement) }));
+  await sheet.eachRow((row) => {
+    const entry = entryIn(row);
+    entries.push({ entry, movement: cellOf(row, movement), fileFingerprint: fingerprintOf(entry) });
+  });
   return entries;
 }

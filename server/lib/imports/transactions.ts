@@ -9,8 +9,6 @@ import { Tally } from './tally';
 import { TradeMoney } from './tradeMoney';
 import { type FileEntry, readEntries } from './transactionRows';
 
-type NewEntry = FileEntry & { fileFingerprint: string };
-
 const layout = {
   account: ['account name'],
   date: ['transaction date', 'trade date'],
@@ -26,29 +24,26 @@ const layout = {
  * however it has been edited since, or else one that reads the same.
  */
 async function newAmong(
-  entries: FileEntry[],
+  rows: FileEntry[],
   context: ImportContext,
   tradeMoney: TradeMoney,
-): Promise<NewEntry[]> {
-  const rows: NewEntry[] = [];
+): Promise<FileEntry[]> {
   const inFile = new Tally();
-  await forEachPolitely(entries, ({ entry, movement }) => {
-    const fileFingerprint = fingerprintOf(entry);
-    rows.push({ entry, movement, fileFingerprint });
-    inFile.add(fileFingerprint);
-  });
+  await forEachPolitely(rows, ({ fileFingerprint }) => inFile.add(fileFingerprint));
 
   const stored = new Tally();
-  await eachStoredEntry(context, entries, (entry) => {
+  await eachStoredEntry(context, rows, (entry) => {
     const origin = entry.fileFingerprint;
     stored.add(origin && inFile.take(origin) ? origin : fingerprintOf(entry));
     if (!entry.transferId) tradeMoney.notice(entry);
   });
-  return rows.filter(({ fileFingerprint }) => !stored.take(fileFingerprint));
+  const fresh: FileEntry[] = [];
+  await forEachPolitely(rows, (row) => stored.take(row.fileFingerprint) || fresh.push(row));
+  return fresh;
 }
 
 /** An id for each word in the movement column that more than one row has. */
-function transferIds(rows: NewEntry[]): Map<string, string | null> {
+function transferIds(rows: FileEntry[]): Map<string, string | null> {
   const ids = new Map<string, string | null>();
   for (const { movement } of rows) if (movement) ids.set(movement, ids.has(movement) ? randomUUID() : null);
   return ids;
@@ -71,17 +66,8 @@ export const transactionImporter: Importer = {
       const sides = movement ? [] : tradeMoney.sidesOf(entry);
       const transferId = sides.length > 0 ? randomUUID() : (movementIds.get(movement) ?? null);
       const category = sides.length > 1 ? TRANSFER_CATEGORY : entry.category;
-      add.push({ portfolioId, transferId, fileFingerprint, ...entry });
-      add.push(
-        ...sides.map((side) => ({
-          ...entry,
-          ...side,
-          category,
-          portfolioId,
-          transferId,
-          fileFingerprint: null,
-        })),
-      );
+      add.push(Object.assign(entry, { portfolioId, transferId, fileFingerprint }));
+      for (const side of sides) add.push({ ...entry, ...side, category, fileFingerprint: null });
     });
 
     const expenses = entries.filter(({ entry }) => entry.kind === 'expense');

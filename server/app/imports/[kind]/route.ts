@@ -7,6 +7,7 @@ import { portfolioIn } from '@/lib/http/portfolioSource';
 import { route } from '@/lib/http/route';
 import { withProgress } from '@/lib/imports/progress';
 import { runImport } from '@/lib/imports/runImport';
+import { inTurn } from '@/lib/imports/turns';
 
 export const POST = route({
   summary: 'Import a CSV file, all or nothing, or preview it with dryRun=1',
@@ -20,6 +21,6 @@ export const POST = route({
   ownTransactions: true,
   handler: (context) =>
     withProgress(context.user.id, context.query.progressId, (progress) =>
-      runImport({ ...context, kind: context.params.kind, progress }),
+      inTurn(context.bytes.length, () => runImport({ ...context, kind: context.params.kind, progress })),
     ),
 });

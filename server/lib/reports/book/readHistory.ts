@@ -9,6 +9,7 @@ import { dayNumberOf } from './changes';
 
 // The embedded database blocks the process while it works, so history is read in pieces.
 const SERIES_A_QUERY = 25;
+const TRANSACTIONS_A_QUERY = 5000;
 
 type SeriesRow = { key: string; days: string | null; digits: string | null };
 
@@ -79,20 +80,13 @@ type TransactionColumns = { [Field in Exclude<keyof BookTransaction, 'cents'>]: 
   digits: string | null;
 };
 
-export async function readTransactions(
-  db: Db,
-  accountId: string,
-  { from, to }: Span,
-): Promise<BookTransaction[]> {
+async function readSomeTransactions(db: Db, chosen: SQL): Promise<BookTransaction[]> {
   const { rows } = await db.execute<TransactionColumns>(sql`
     select json_agg(id) as id, json_agg(${dayNumberOf('date')}) as day, json_agg(kind) as kind,
       string_agg(amount::text, ',') as digits, json_agg(currency) as currency, json_agg(holding_id) as "holdingId",
       json_agg(category) as category, json_agg(grouping_id) as "groupingId", json_agg(household) as household,
       json_agg(note) as note
-    from (
-      select * from transactions
-      where account_id = ${accountId} and date between ${dateOf(from)} and ${dateOf(to)} order by date, id
-    ) r`);
+    from (select * from transactions where ${chosen} order by date, id limit ${TRANSACTIONS_A_QUERY}) r`);
   const columns = rows[0]!;
   // One copy of each repeated text keeps a book small.
   const seen = new Map<string | null, string | null>();
@@ -110,4 +104,17 @@ export async function readTransactions(
     household: columns.household[index]!,
     note: columns.note[index]!,
   }));
+}
+
+/** Oldest first. */
+export async function readTransactions(db: Db, accountId: string, span: Span): Promise<BookTransaction[]> {
+  const found: BookTransaction[] = [];
+  for (let start = sql`date >= ${dateOf(span.from)}`; ; await setImmediate()) {
+    const chosen = sql`account_id = ${accountId} and ${start} and date <= ${dateOf(span.to)}`;
+    const some = await readSomeTransactions(db, chosen);
+    found.push(...some);
+    const last = some[TRANSACTIONS_A_QUERY - 1];
+    if (!last) return found;
+    start = sql`(date, id) > (${dateOf(last.day)}, ${last.id})`;
+  }
 }
