@@ -15,7 +15,7 @@ export type Identified = Fields & { id: string };
 
 /** One kind of change to one table. A row added to a table with ids gets one if it has none. */
 export type Change =
-  { table: PgTable; add: Fields[] } | { table: RecordTable; update: { from: Identified; to: Identified }[] };
+  { table: PgTable; add: object[] } | { table: RecordTable; update: { from: Identified; to: Identified }[] };
 
 export type Counts = Pick<ImportResult, 'created' | 'updated' | 'skipped'>;
 

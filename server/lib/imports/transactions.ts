@@ -2,7 +2,7 @@ import { TRANSFER_CATEGORY } from '@family-office/core/ledger/transactionRules';
 import { randomUUID } from 'node:crypto';
 import { groupings, transactions } from '@/db/schema/ledger';
 import { loadDirectory } from './directory';
-import type { Fields, ImportContext, Importer } from './plan';
+import type { ImportContext, Importer } from './plan';
 import { forEachPolitely, missingColumns } from './sheet';
 import { eachStoredEntry, fingerprintOf } from './storedEntries';
 import { Tally } from './tally';
@@ -61,13 +61,14 @@ export const transactionImporter: Importer = {
     for (const { entry, movement } of rows) if (!movement) tradeMoney.notice(entry);
 
     const movementIds = transferIds(rows);
-    const add: Fields[] = [];
+    const add: (typeof transactions.$inferInsert)[] = [];
     await forEachPolitely(rows, ({ entry, movement, fileFingerprint }) => {
       const sides = movement ? [] : tradeMoney.sidesOf(entry);
       const transferId = sides.length > 0 ? randomUUID() : (movementIds.get(movement) ?? null);
       const category = sides.length > 1 ? TRANSFER_CATEGORY : entry.category;
-      add.push(Object.assign(entry, { portfolioId, transferId, fileFingerprint }));
-      for (const side of sides) add.push({ ...entry, ...side, category, fileFingerprint: null });
+      const stored = Object.assign(entry, { portfolioId, transferId, fileFingerprint });
+      add.push(stored);
+      for (const side of sides) add.push({ ...stored, ...side, category, fileFingerprint: null });
     });
 
     const expenses = entries.filter(({ entry }) => entry.kind === 'expense');
