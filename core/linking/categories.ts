@@ -13,6 +13,7 @@ export interface Reading {
 }
 
 export const TRADE_CATEGORY = 'Trade';
+export const ADJUSTMENT_CATEGORY = 'Adjustment';
 export const LOAN_CATEGORY = 'Loan payments';
 export const SALARY_CATEGORY = 'Salary';
 const UNCATEGORISED = 'Uncategorised';

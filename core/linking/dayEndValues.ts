@@ -1,6 +1,6 @@
 import { type Day, addDays, dayOf } from '../calendar/days';
 import { groupBy, sumCents } from './collections';
-import type { Feed, Series } from './model';
+import type { Feed, HoleDays, Series } from './model';
 
 /** Without entries there is nothing to work back from, and the reported balances are all that is known. */
 export const followsEntries = ({ type, entries }: Feed): boolean =>
@@ -16,12 +16,14 @@ function monthEndsBetween(first: Day, last: Day): Day[] {
 
 /**
  * Works back from the latest balance, because an earlier one may have been read before its day's last entries
- * posted. Month ends are valued too, so that a quiet foreign account follows the exchange rate.
+ * posted. Month ends are valued too, so that a quiet foreign account follows the exchange rate, but not those
+ * inside a hole. The entries include each hole's adjustment.
  */
 export function dayEndValues(
   latest: { date: Day; cents: bigint },
   entries: { date: Day; cents: bigint }[],
   coveredFrom: Day | null,
+  holes: HoleDays[],
 ): Series {
   const opening = coveredFrom && coveredFrom <= latest.date ? addDays(coveredFrom, -1) : latest.date;
   const entriesByDay = groupBy(
@@ -32,7 +34,10 @@ export function dayEndValues(
     opening,
     latest.date,
     ...entriesByDay.keys(),
-    ...monthEndsBetween(opening, latest.date),
+    ...holes.map(({ after }) => after),
+    ...monthEndsBetween(opening, latest.date).filter(
+      (end) => !holes.some(({ after, by }) => end > after && end < by),
+    ),
   ]);
 
   let value = latest.cents - sumCents([...entriesByDay.values()].flat());

@@ -3,10 +3,12 @@ import { isDebt } from './accountSettings';
 import { guessAssetClass } from './assetClasses';
 import { dayEndValues, followsEntries } from './dayEndValues';
 import { alignFlowsWithBalances } from './flowDates';
+import { adjustmentFor, findHoles, precedesEntries } from './holes';
 import {
   BALANCE_KEY,
   type Feed,
   type HoldingRow,
+  type Hole,
   type IdMaker,
   type Position,
   type Series,
@@ -26,6 +28,7 @@ type KeyedHolding = Pick<HoldingRow, 'name' | 'symbol' | 'assetClass' | 'quantit
 export interface DerivedAccount extends WantedRows {
   /** What the balance holds beyond its positions, while that is up for review. */
   unexplainedRemainder: bigint | null;
+  holes: Hole[];
 }
 
 function positionHoldings(standings: Standing[]): KeyedHolding[] {
@@ -75,14 +78,28 @@ export function deriveAccount(feed: Feed, reported: Posting[], idOf: IdMaker): D
   const standings = standingsOf(feed);
   const [first, latest] = [standings[0], standings.at(-1)];
   if (!first || !latest)
-    return { holdings: [], valuations: new Map(), transactions: [], unexplainedRemainder: null };
+    return { holdings: [], valuations: new Map(), transactions: [], unexplainedRemainder: null, holes: [] };
 
   const unexplained = feed.type === 'brokerage' && !feed.remainderClass && isLargeRemainder(latest);
   const balanceClass = feed.remainderClass ?? (unexplained || isDebt(feed.type) ? 'other' : 'cash');
   let postings = reported;
   let balances: Series = new Map(standings.map(({ date, remainder }) => [date, remainder]));
+  let holes: Hole[] = [];
   if (followsEntries(feed)) {
-    balances = dayEndValues({ date: latest.date, cents: latest.balance }, reported, feed.coveredFrom);
+    holes = findHoles(feed);
+    postings = reported.concat(holes.map((hole) => adjustmentFor(feed, hole)));
+    const dayEnds = dayEndValues(
+      { date: latest.date, cents: latest.balance },
+      postings,
+      feed.coveredFrom,
+      holes,
+    );
+    // With no entries before a hole, the values there were the reported balances, and stay so.
+    const reportedUntil = holes.find((hole) => precedesEntries(feed, hole))?.after ?? '';
+    balances = new Map([
+      ...[...balances].filter(([day]) => day <= reportedUntil),
+      ...[...dayEnds].filter(([day]) => day > reportedUntil),
+    ]);
   } else {
     postings = reported.concat(explainPositionChanges(feed, standings, reported));
     alignFlowsWithBalances(standings, postings);
@@ -100,5 +117,6 @@ export function deriveAccount(feed: Feed, reported: Posting[], idOf: IdMaker): D
     valuations: new Map(keyed.map(({ key, values }) => [holdingIdOf(feed, key, idOf), values])),
     transactions: postings.map((posting) => transactionOf(posting, idOf)),
     unexplainedRemainder: unexplained ? latest.remainder : null,
+    holes,
   };
 }

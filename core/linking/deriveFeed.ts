@@ -2,6 +2,7 @@ import { absolute } from '../money/decimal';
 import { LOAN_CATEGORY, SALARY_CATEGORY } from './categories';
 import { type DerivedAccount, deriveAccount, transactionOf } from './deriveAccount';
 import { continueHandKept } from './handover';
+import { adjustmentKey } from './holes';
 import { BALANCE_KEY, type Feed, type IdMaker, type TransactionRow, holdingIdOf } from './model';
 import { type Posting, flowKind, isFlow } from './postings';
 import { type Transfers, linkedTargetOf } from './transfers';
@@ -75,6 +76,7 @@ export function deriveFeed(
     ...rows,
     transactions: rows.transactions.concat(otherSides),
     unexplainedRemainder: account.unexplainedRemainder,
+    holes: account.holes.filter((hole) => imported.has(idOf(feed.id, adjustmentKey(hole)))),
     reviewIds: postings.filter((each) => imported.has(each.key) && needsReview(each)).map(({ key }) => key),
   };
 }

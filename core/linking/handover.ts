@@ -1,5 +1,6 @@
 import type { Day } from '../calendar/days';
 import { absolute, formatCents, parseCents } from '../money/decimal';
+import { ADJUSTMENT_CATEGORY } from './categories';
 import { groupBy, sumCents } from './collections';
 import {
   BALANCE_KEY,
@@ -39,7 +40,7 @@ function adjustments(feed: Feed, day: Day, differences: Difference[], idOf: IdMa
       kind: flowKind(cents),
       amount: formatCents(absolute(cents)),
       currency: group[0].currency,
-      category: 'Adjustment',
+      category: ADJUSTMENT_CATEGORY,
       note: 'From the value kept by hand to the linked value',
       household: false,
       externalId: null,

@@ -42,7 +42,22 @@ export interface Snapshot {
   positions: Position[];
   /** False when the answer had errors or no list of positions: what it leaves out may still be there. */
   complete: boolean;
+  /**
+   * What the entries of its last days came to when it was read, which tells late ones apart. Null if the balance
+   * cannot be checked against the entries.
+   */
+  recentCents: bigint | null;
 }
+
+/** Days whose entries the provider never sent. Values are known up to `after`, and again from `by`. */
+export interface Hole {
+  after: Day;
+  by: Day;
+  /** What the missing entries come to. */
+  cents: bigint;
+}
+
+export type HoleDays = Pick<Hole, 'after' | 'by'>;
 
 /** How an account stood when it was last kept by hand. */
 export interface Handover {
@@ -67,7 +82,7 @@ export interface Feed extends AccountSettings {
   accountId: string;
   name: string;
   currency: string;
-  /** The entries are gapless from this day on. */
+  /** The entries have been asked for, without a gap, from this day on. */
   coveredFrom: Day | null;
   entries: Entry[];
   /** Oldest first. */

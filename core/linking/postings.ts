@@ -11,7 +11,7 @@ import { compareText, payeeKey, plainText } from './text';
 /** A transaction in the making. The steps of the derivation refine it in place. */
 export interface Posting extends Reading {
   feed: Feed;
-  /** Null for a trade that was inferred. */
+  /** Null for a trade or an adjustment that was inferred. */
   entry: Entry | null;
   key: string;
   date: Day;
@@ -25,6 +25,22 @@ export interface Posting extends Reading {
   /** Shared by the two sides of a transfer. */
   transferKey: string | null;
 }
+
+export type InferredFields = Pick<
+  Posting,
+  'key' | 'date' | 'cents' | 'kind' | 'category' | 'holdingKey' | 'note'
+>;
+
+export const inferredPosting = (feed: Feed, fields: InferredFields): Posting => ({
+  ...fields,
+  feed,
+  entry: null,
+  household: false,
+  wording: 'known',
+  target: null,
+  chosenCategory: null,
+  transferKey: null,
+});
 
 export const flowKind = (cents: bigint): TransactionKind => (cents > 0n ? 'contribution' : 'withdrawal');
 

@@ -5,27 +5,15 @@ import { TRADE_CATEGORY } from './categories';
 import { groupBy, lowest, sumCents } from './collections';
 import { BALANCE_KEY, type Feed } from './model';
 import { type PositionChange, type Standing, positionChanges } from './positions';
-import type { Posting } from './postings';
+import { type InferredFields, type Posting, inferredPosting } from './postings';
 
 /** How far from the day that a balance showed it a provider may date an entry. */
 export const POSTING_LAG_DAYS = 5;
 
-type TradeFields = Pick<Posting, 'key' | 'date' | 'cents' | 'holdingKey' | 'note'>;
-
 const tradeKind = (cents: bigint): 'buy' | 'sell' => (cents < 0n ? 'buy' : 'sell');
 
-const inferredTrade = (feed: Feed, fields: TradeFields): Posting => ({
-  ...fields,
-  feed,
-  entry: null,
-  kind: tradeKind(fields.cents),
-  category: TRADE_CATEGORY,
-  household: false,
-  wording: 'known',
-  target: null,
-  chosenCategory: null,
-  transferKey: null,
-});
+const inferredTrade = (feed: Feed, fields: Omit<InferredFields, 'kind' | 'category'>): Posting =>
+  inferredPosting(feed, { ...fields, kind: tradeKind(fields.cents), category: TRADE_CATEGORY });
 
 const isWithin = ({ date }: Posting, { after, by }: PositionChange): boolean => date > after && date <= by;
 

@@ -146,7 +146,7 @@ export const linkSchema = z.object({
   progress: progressSchema.nullable(),
   /** Null where there is no budget. */
   requestsLeft: z.int().nullable(),
-  /** What the last sync skipped, such as an account kept in air miles. */
+  /** What the last sync skipped, such as an account kept in air miles, and any holes in an account's entries. */
   notices: z.array(z.string()),
   institutions: z.array(z.object({ name: z.string(), ...healthFields })),
   accounts: z.array(linkedAccountSchema),

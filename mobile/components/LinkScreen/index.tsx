@@ -45,7 +45,7 @@ export function LinkScreen(): ReactElement {
         ))}
       <AccountsCards link={link} />
       {link.notices.map((notice) => (
-        <Banner key={notice} tone="info" title="Skipped" message={notice} />
+        <Banner key={notice} tone="info" title="Not imported" message={notice} />
       ))}
       <ReviewCard linkId={link.id} />
       <PayeeRulesCard />

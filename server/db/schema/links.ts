@@ -1,4 +1,4 @@
-import type { Handover, Position } from '@family-office/core/linking/model';
+import type { Handover, HoleDays, Position } from '@family-office/core/linking/model';
 import type { Span } from '@family-office/core/linking/windows';
 import type { TransferTarget } from '@family-office/core/schemas/importedRows';
 import {
@@ -172,6 +172,7 @@ export const snapshots = pgTable(
     cents: bigint('cents', { mode: 'bigint' }).notNull(),
     positions: jsonb('positions').$type<Position[]>().notNull(),
     complete: boolean('complete').notNull(),
+    recentCents: bigint('recent_cents', { mode: 'bigint' }),
   },
   (table) => [primaryKey({ columns: [table.feedId, table.sequence] })],
 );
@@ -191,6 +192,7 @@ export const feedImports = pgTable(
     reviewIds: uuid('review_ids').array().notNull(),
     unexplainedRemainder: text('unexplained_remainder'),
     awaitingTakeover: boolean('awaiting_takeover').notNull(),
+    holes: jsonb('holes').$type<HoleDays[]>().notNull().default([]),
   },
   (table) => [primaryKey({ columns: [table.feedId] })],
 );

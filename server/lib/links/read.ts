@@ -7,13 +7,14 @@ import { found } from '@/lib/http/errors';
 import { findAccounts } from '@/lib/ledger/accounts';
 import { equalsIfGiven } from '@/lib/ledger/conditions';
 import type { Scope } from '@/lib/ledger/scope';
+import { readHoleNotices } from './holeNotices';
 import { healthOf, ownProblem } from './problems';
 import { readLinkedAccounts } from './readAccounts';
 import type { StoredLink } from './records';
 import { requestsLeft } from './sync/budget';
 import { isSyncing } from './sync/lease';
 
-function describeLink(link: StoredLink, linked: LinkedAccount[]): Link {
+function describeLink(link: StoredLink, linked: LinkedAccount[], holeNotices: string[]): Link {
   const { id, portfolioId, sandbox, createdBy, notices, syncs } = link;
   const counted = linked.filter(({ state }) => state === 'included');
   // An institution that has nothing counted, because all its accounts were left out, troubles nobody.
@@ -31,7 +32,7 @@ function describeLink(link: StoredLink, linked: LinkedAccount[]): Link {
     portfolioId,
     sandbox,
     createdBy,
-    notices,
+    notices: [...new Set([...notices, ...holeNotices])],
     syncs,
     ...healthOf(ownProblem(link), ...troubles),
     name: names.sort().join(', ') || 'New link',
@@ -55,11 +56,14 @@ export async function listLinks(scope: Scope, id?: string): Promise<Link[]> {
     .from(links)
     .where(and(eq(links.portfolioId, scope.portfolioId), equalsIfGiven(links.id, id)))
     .orderBy(links.createdAt, links.id);
-  const linked = stored.length > 0 ? await readLinkedAccounts(scope, stored) : [];
+  if (stored.length === 0) return [];
+  const linked = await readLinkedAccounts(scope, stored);
+  const holeNotices = await readHoleNotices(scope);
   return stored.map((link) =>
     describeLink(
       link,
       linked.filter(({ linkId }) => linkId === link.id),
+      holeNotices.filter(({ linkId }) => linkId === link.id).map(({ text }) => text),
     ),
   );
 }

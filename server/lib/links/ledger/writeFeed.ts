@@ -27,6 +27,7 @@ export function planFeed(feed: Feed, rows: DerivedFeed): Plan {
     reviewIds: rows.reviewIds,
     unexplainedRemainder: rows.unexplainedRemainder === null ? null : formatCents(rows.unexplainedRemainder),
     awaitingTakeover: feed.handover !== null && rows.holdings.length === 0,
+    holes: rows.holes.map(({ after, by }) => ({ after, by })),
   };
   const fingerprint = digestOf([record, feed.accountId, feed.type, balanceDateOf(feed)]);
   return { feed, rows, record: { ...record, fingerprint } };

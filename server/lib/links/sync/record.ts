@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type Day, EARLIEST_DAY, addDays } from '@family-office/core/calendar/days';
+import { recentSpan } from '@family-office/core/linking/holes';
 import { matchEntries } from '@family-office/core/linking/matchEntries';
 import type { ReportedEntry, Snapshot } from '@family-office/core/linking/model';
 import {
@@ -9,7 +10,7 @@ import {
   extendCoverage,
   extendSpan,
 } from '@family-office/core/linking/windows';
-import { and, desc, eq, gte, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gte, sql, sum } from 'drizzle-orm';
 import { insertMany, isAnyOf, updateMany } from '@/db/bulk';
 import type { Db } from '@/db/client';
 import { entries, feeds, snapshots } from '@/db/schema/links';
@@ -87,6 +88,15 @@ async function latestSnapshot(db: Db, feedId: string): Promise<typeof snapshots.
   return latest;
 }
 
+async function recentCentsOf(db: Db, feedId: string, date: Day): Promise<bigint> {
+  const { from, through } = recentSpan(date);
+  const [recent] = await db
+    .select({ cents: sum(entries.cents) })
+    .from(entries)
+    .where(and(eq(entries.feedId, feedId), between(entries.date, from, through)));
+  return BigInt(recent?.cents ?? 0);
+}
+
 const sharesOf = ({ positions }: Snapshot): string =>
   positions.map(({ key, shares }) => `${key} ${shares}`).join();
 
@@ -98,7 +108,7 @@ export async function recordSnapshot(tx: Db, feedId: string, snapshot: Snapshot)
     last?.date === snapshot.date &&
     sharesOf(last) === sharesOf(snapshot) &&
     (snapshot.complete || !last.complete);
-  const { date, cents, positions, complete } = snapshot;
+  const { date, cents, positions, complete, recentCents } = snapshot;
   await tx
     .insert(snapshots)
     .values({
@@ -108,10 +118,11 @@ export async function recordSnapshot(tx: Db, feedId: string, snapshot: Snapshot)
       cents,
       positions,
       complete,
+      recentCents,
     })
     .onConflictDoUpdate({
       target: [snapshots.feedId, snapshots.sequence],
-      set: { cents, positions, complete },
+      set: { cents, positions, complete, recentCents: recentCents ?? undefined },
     });
   await tx
     .update(feeds)
@@ -137,11 +148,15 @@ export async function recordReport(
   // A new balance without all the entries that led to it would show them as a gain or a loss, so it waits.
   const isGapless = whole.length > 0 && extendSpan(feed.covered ?? latest, whole).through >= latest.through;
   if (isGapless || feed.balance === null) {
+    const date = earlier(balanceDate, today);
+    // A provider that is cut off from the institution may repeat the old balance under a new date.
+    const mayBeOld = inDoubt && report.cents === feed.balance;
     await recordSnapshot(tx, feed.id, {
-      date: earlier(balanceDate, today),
+      date,
       cents: report.cents,
       positions: report.positions ?? [],
       complete: report.positions !== null && !inDoubt,
+      recentCents: isGapless && !mayBeOld ? await recentCentsOf(tx, feed.id, date) : null,
     });
   }
 
