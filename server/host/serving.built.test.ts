@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { JSON_BODY_LIMIT } from '@/lib/http/input';
@@ -22,7 +24,8 @@ const settings = { DATA_DIR: scratchFolder() };
 const preload = join(scratchFolder(), 'failures.cjs');
 writeFileSync(preload, STRAY_FAILURES);
 const server = await startServer({ ...settings, NODE_OPTIONS: `--require "${preload}"` });
-const owner = server.withToken(await server.signIn(EMAIL));
+const token = await server.signIn(EMAIL);
+const owner = server.withToken(token);
 
 describe('over HTTP', () => {
   test('the app is served compressed, at any of its addresses, with security headers', async () => {
@@ -55,6 +58,19 @@ describe('over HTTP', () => {
       linking: 'sandbox',
     });
   });
+
+  test.each([0, 9, Infinity])(
+    'a caller who leaves after %d bytes of a write can send it again under the same key',
+    async (sent) => {
+      const change = { displayName: `Ada ${sent}` };
+      const body = JSON.stringify(change);
+      const socket = connect(Number(new URL(server.origin).port), '127.0.0.1');
+      const headers = `host: server\r\nauthorization: Bearer ${token}\r\nidempotency-key: ${sent}\r\ncontent-length: ${body.length}`;
+      socket.end(`PUT /me HTTP/1.1\r\n${headers}\r\n\r\n${body.slice(0, sent)}`).resume();
+      await once(socket, 'close');
+      expect((await owner.put('/me', change, { idempotencyKey: String(sent) })).body).toMatchObject(change);
+    },
+  );
 
   test.each([
     ['GET', '/nothing', 404],

@@ -29,6 +29,8 @@ export type Grant = Caller & Partial<Membership>;
 
 interface Credentials {
   token: string;
+  /** Known once a request is let in. Its token may then expire or be replaced while it works. */
+  sessionId?: string;
   target?: PortfolioTarget;
   /** Lets the repeat of a write find its portfolio, though the first request deleted the record that it names. */
   key?: string;
@@ -50,7 +52,11 @@ export function bearerToken(request: Call): string | undefined {
 }
 
 // Plain SQL, because this runs for every request and the query builder would cost more than the query.
-async function readGrant(db: Db, { token, target, key }: Credentials): Promise<GrantRow | undefined> {
+async function readGrant(db: Db, credentials: Credentials): Promise<GrantRow | undefined> {
+  const { token, sessionId, target, key } = credentials;
+  const isSession = sessionId
+    ? sql`s.id = ${sessionId}`
+    : sql`s.token_hash = ${hashToken(token)} and s.token_expires_at > ${new Date().toISOString()}`;
   const named = sql`(${target?.portfolioId ?? sql`null::uuid`})`;
   const portfolioId = key
     ? sql`coalesce(${named}, (select portfolio_id from idempotency_keys where user_id = u.id and key = ${key}))`
@@ -64,7 +70,7 @@ async function readGrant(db: Db, { token, target, key }: Credentials): Promise<G
     join users u on u.id = s.user_id
     left join memberships m on m.user_id = u.id and m.status = 'active' and m.portfolio_id = ${portfolioId}
     left join portfolios p on p.id = m.portfolio_id
-    where s.token_hash = ${hashToken(token)} and s.token_expires_at > ${new Date().toISOString()}`;
+    where ${isSession}`;
   const { database } = runtime();
   const isTransaction = db !== database.db;
   const [row] = isTransaction

@@ -40,18 +40,19 @@ async function admit(definition: AnyDefinition, request: Call, params: unknown):
   const input: Admission['input'] = { params, query, body: undefined };
   let key: string | undefined;
   let target: PortfolioTarget | undefined;
-  const recheck = (connection: Db): Promise<Grant> =>
-    authorise(connection, definition, { token, target, key });
+  const check = (connection: Db, sessionId?: string): Promise<Grant> =>
+    authorise(connection, definition, { token, sessionId, target, key });
 
   try {
     if (definition.body) input.body = await readJson(request);
     if (request.method !== 'GET') key = requestKey(request);
     if (definition.portfolio) target = findTarget([definition.portfolio].flat(), input);
   } catch (error) {
-    if (!isPublic) await recheck(db);
+    if (!isPublic) await check(db);
     throw error;
   }
-  return { input, key, recheck, grant: isPublic ? undefined : await recheck(db) };
+  const grant = isPublic ? undefined : await check(db);
+  return { input, key, grant, recheck: (connection) => check(connection, grant?.sessionId) };
 }
 
 function serialise(answer: unknown): string {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import { addDays } from '@family-office/core/calendar/days';
 import { FILE_KINDS } from '@family-office/core/schemas/imports';
 import { WIDGET_TYPES, groupBysOf } from '@family-office/core/schemas/widgets';
@@ -223,6 +223,15 @@ test("rates in the ECB's layout are per euro", async () => {
   expect(notices).toEqual([expect.stringContaining('CYP')]);
 });
 
+test('any text is stored as it was written', async () => {
+  const { load, list } = await office();
+  await load('valuations', VALUATIONS);
+  const notes = ['a\tb', 'a\r\nb\rc\nd', '\\N', '\\.', 'a\n\\.\nb', 'C:\\new\\', 'say "null"', '屋根 🏠'];
+  const rows = notes.map((note) => `Bank,2025-02-01,expense,1,"${note.replaceAll('"', '""')}"`);
+  await load('transactions', ['account,date,kind,amount,note', ...rows].join('\n'));
+  expect((await list('/transactions')).map(({ note }) => note).reverse()).toEqual(notes);
+});
+
 test('a failure part-way leaves nothing, and no request sees the part', async () => {
   const { send, load, stored, list, read } = await office();
   await load('valuations', VALUATIONS);
@@ -270,6 +279,20 @@ test('Home, reports and views do not wait for an import, and show none of it unt
     }),
   );
   expect(await netWorth()).toBe('2.00');
+});
+
+test('an import outlives the token that it began with, but not the session', async () => {
+  const rows = Array.from({ length: 2500 }, (_, index) => `Bank,Fund,${addDays('2015-01-01', index)},1`);
+  async function statusAfter(change) {
+    const { owner, send } = await office();
+    const progressId = randomUUID();
+    const importing = send('valuations', ['account,holding,date,value', ...rows].join('\n'), { progressId });
+    while (!runtime().importProgress.has(owner.user.id + progressId)) await setImmediate();
+    await api.db.execute(sql`${change} where user_id = ${owner.user.id}`);
+    return (await importing).status;
+  }
+  expect(await statusAfter(sql`update sessions set token_expires_at = now() - interval '1 day'`)).toBe(200);
+  expect(await statusAfter(sql`delete from sessions`)).toBe(401);
 });
 
 describe('exports', () => {

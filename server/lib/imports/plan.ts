@@ -33,7 +33,7 @@ export interface Importer {
 }
 
 /** Small enough that the embedded database, which does one thing at a time, keeps nobody waiting long. */
-export const BATCH_SIZE = 1000;
+export const BATCH_SIZE = 2000;
 
 export function* batchesOf<Item>(items: Item[]): Generator<Item[]> {
   for (let start = 0; start < items.length; start += BATCH_SIZE) yield items.slice(start, start + BATCH_SIZE);

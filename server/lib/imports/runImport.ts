@@ -1,6 +1,8 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import type { FileKind, ImportProgress, ImportResult } from '@family-office/core/schemas/imports';
+import { insertMany } from '@/db/bulk';
 import type { Db } from '@/db/client';
+import { copyMany } from '@/db/copyMany';
 import { readTable } from '@/lib/csv/read';
 import { ApiError } from '@/lib/http/errors';
 import { runtime } from '@/lib/runtime';
@@ -51,6 +53,7 @@ function refuseBadRows({ problems, problemCount }: ImportResult): void {
 /** Previews a file, or imports all of it or none. */
 export async function runImport<Answer>(request: ImportRequest<Answer>): Promise<Answer | ImportResult> {
   const { db, portfolioId, progress, finish } = request;
+  const { database, gates, shelf } = runtime();
   const importer = IMPORTERS[request.kind];
   const during = (stage: ImportProgress['stage']) => (done: number, total: number) =>
     void Object.assign(progress, { stage, done, total });
@@ -79,7 +82,7 @@ export async function runImport<Answer>(request: ImportRequest<Answer>): Promise
       0,
       changes.reduce((rows, change) => rows + rowCountOf(change), 0),
     );
-    for (const step of stepsOf(changes)) {
+    for (const step of stepsOf(changes, database.isEmbedded ? copyMany : insertMany)) {
       await run(step);
       progress.done += step.rowCount;
       await breathe();
@@ -97,7 +100,6 @@ export async function runImport<Answer>(request: ImportRequest<Answer>): Promise
   }
 
   if (request.query.dryRun) return (await check(db)).result;
-  const { database, gates, shelf } = runtime();
   if (!database.isEmbedded) return finish((tx) => save(tx, (step) => step.run(tx)));
   return gates.whileClosed(portfolioId, () => shelf.whileFrozen(portfolioId, saveInSteps));
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { getTableName } from 'drizzle-orm';
-import { insertMany, updateMany } from '@/db/bulk';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import { updateMany } from '@/db/bulk';
 import type { Db } from '@/db/client';
-import { type Change, type Identified, batchesOf } from './plan';
+import { type Change, type Fields, type Identified, batchesOf } from './plan';
 
 /** How to take one step back. */
 export interface Undo {
@@ -17,6 +18,8 @@ export interface Step {
   run(tx: Db): Promise<void>;
 }
 
+type Insert = (tx: Db, table: PgTable, rows: Fields[]) => Promise<void>;
+
 export const rowCountOf = (change: Change): number => ('add' in change ? change.add : change.update).length;
 
 /** Ids that rise: the index then grows at one place, and a day's rows keep the file's order. */
@@ -27,7 +30,7 @@ function risingIds(): () => string {
 }
 
 /** A plan's changes, a batch at a time. */
-export function* stepsOf(changes: Change[]): Generator<Step> {
+export function* stepsOf(changes: Change[], insert: Insert): Generator<Step> {
   const nextId = risingIds();
   for (const change of changes) {
     const { table } = change;
@@ -52,7 +55,7 @@ export function* stepsOf(changes: Change[]): Generator<Step> {
       const rows = batch.map((row) => ({ id: nextId(), ...row }));
       // A row with no id of its own goes when the new row that it refers to does.
       const undo = { ...nothing, addedIds: 'id' in table ? rows.map(({ id }) => id) : [] };
-      yield { rowCount: batch.length, undo, run: (tx) => insertMany(tx, table, rows) };
+      yield { rowCount: batch.length, undo, run: (tx) => insert(tx, table, rows) };
     }
   }
 }
