@@ -3,7 +3,7 @@ import { monthsBefore } from '../calendar/periods';
 import { RATE_SCALE, powerOfTen } from '../money/decimal';
 import { type Book, type BookRates, derived } from './book';
 import { CENT, type Fraction } from './precise';
-import { NEVER, type Series, indexOn } from './series';
+import { NEVER, indexOn } from './series';
 
 const RATE_ONE = powerOfTen(RATE_SCALE);
 const SHORTEST_MONTH = 28;
