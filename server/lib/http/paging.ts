@@ -1,6 +1,9 @@
 import type { Page } from '@family-office/core/schemas/common';
-import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import { type Column, type SQL, type SQLWrapper, and, sql } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { z } from 'zod';
+import type { Db } from '@/db/client';
+import { selectAsJson } from '@/db/selectAsJson';
 import { invalidField } from './errors';
 
 export interface PageRequest {
@@ -51,4 +54,17 @@ export function keyset(
       nextCursor: rows.length > limit ? Buffer.from(rows[limit - 1]!.position).toString('base64url') : null,
     }),
   };
+}
+
+/** The whole query for a page of plain columns, which for a long page is several times faster. */
+export async function readPage<Fields extends Record<string, Column | SQL>>(
+  db: Db,
+  { position, afterCursor, order, limit, page }: Keyset,
+  fields: Fields,
+  from: SQLWrapper,
+  chosen: SQL | undefined,
+): Promise<Page<SelectResultFields<Fields>>> {
+  const rest = sql`from ${from} where ${and(chosen, afterCursor)} order by ${commaSeparated(order)} limit ${limit}`;
+  const rows = await selectAsJson(db, { ...fields, position }, rest);
+  return page(rows as { position: string }[]) as Page<SelectResultFields<Fields>>;
 }

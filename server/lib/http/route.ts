@@ -2,6 +2,7 @@ import { MAX_IMPORT_BYTES } from '@family-office/core/schemas/imports';
 import type { z } from 'zod';
 import type { Db } from '@/db/client';
 import { writeToPortfolio, writeToUser } from '@/db/locks';
+import { followWrite } from '@/lib/reports/book/afterWrite';
 import { runtime } from '@/lib/runtime';
 import { authorise, bearerToken, type Grant } from './access';
 import {
@@ -100,7 +101,7 @@ async function write(
 }
 
 async function respond(definition: AnyDefinition, request: Call, params: unknown): Promise<Reply> {
-  const { db, log, gates, shelf } = runtime();
+  const { db, log, gates } = runtime();
   const admission = await admit(definition, request, params);
   const { input } = admission;
   let { grant } = admission;
@@ -128,9 +129,9 @@ async function respond(definition: AnyDefinition, request: Call, params: unknown
   // An upload is an import, which closes the gate itself and so must not be waited for.
   const answer = await (gated && !definition.rawBody ? gates.admit(gated, work) : work);
   if (isWrite && gated) {
-    // If this fails, the next report tries again. The answer to an import or a sync does not wait for it.
-    const refreshed = shelf.refresh(gated).catch(() => {});
-    if (!definition.ownTransactions) await refreshed;
+    const followed = followWrite(gated);
+    // An import or a sync may have written a great deal, so its answer does not wait.
+    if (!definition.ownTransactions) await followed;
   }
   for (const task of tasks) {
     // The write stands, so its answer must too.

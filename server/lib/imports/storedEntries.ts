@@ -1,9 +1,12 @@
 import { hash } from 'node:crypto';
-import { and, between, eq, getTableColumns } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, inArray, or } from 'drizzle-orm';
 import { allPages } from '@/db/allPages';
+import { isAnyOf } from '@/db/bulk';
 import { transactions } from '@/db/schema/ledger';
 import type { Scope } from '@/lib/ledger/scope';
 import type { Entry, FileEntry } from './transactionRows';
+
+const SHORT_FILE_ROWS = 2000;
 
 export type StoredEntry = Entry & { fileFingerprint: string | null; transferId: string | null };
 
@@ -31,7 +34,19 @@ export async function eachStoredEntry(
     `${Math.min(...years) - 1}-01-01`,
     `${Math.max(...years) + 1}-12-31`,
   );
-  const chosen = and(eq(transactions.portfolioId, portfolioId), span);
+  const accountIds = [...new Set(entries.map(({ entry }) => entry.accountId))];
+  // A short file need not read the other accounts, except for rows of its own that were moved there.
+  const concerned =
+    entries.length <= SHORT_FILE_ROWS
+      ? or(
+          isAnyOf(transactions.accountId, accountIds),
+          inArray(
+            transactions.fileFingerprint,
+            entries.map(({ fileFingerprint }) => fileFingerprint),
+          ),
+        )
+      : undefined;
+  const chosen = and(eq(transactions.portfolioId, portfolioId), span, concerned);
   for await (const page of allPages(db, getTableColumns(transactions), chosen, ['date', 'id']))
     page.forEach(visit);
 }

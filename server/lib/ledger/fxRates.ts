@@ -10,7 +10,7 @@ import { CURRENCIES } from '@family-office/core/money/currencies';
 import { type SQL, and, eq, getTableColumns, inArray, or } from 'drizzle-orm';
 import { fxRates } from '@/db/schema/marketData';
 import { found, invalidField } from '@/lib/http/errors';
-import { keyset } from '@/lib/http/paging';
+import { keyset, readPage } from '@/lib/http/paging';
 import { nextVersion, withConflict } from '@/lib/http/versioning';
 import { equalsIfGiven, searchWords } from './conditions';
 import { type Scope, refuseFuture } from './scope';
@@ -22,22 +22,14 @@ function involves(codeStart: string): SQL | undefined {
 
 export async function listFxRates({ db, portfolioId }: Scope, query: FxRatesQuery): Promise<Page<FxRate>> {
   const paging = keyset([fxRates.date, fxRates.base, fxRates.quote], 'desc', query);
-  const rows = await db
-    .select({ ...getTableColumns(fxRates), position: paging.position })
-    .from(fxRates)
-    .where(
-      and(
-        eq(fxRates.portfolioId, portfolioId),
-        equalsIfGiven(fxRates.base, query.base),
-        equalsIfGiven(fxRates.quote, query.quote),
-        equalsIfGiven(fxRates.date, query.date),
-        ...searchWords(query.search?.replace(/[/→>-]/g, ' ')).map(involves),
-        paging.afterCursor,
-      ),
-    )
-    .orderBy(...paging.order)
-    .limit(paging.limit);
-  return paging.page(rows);
+  const chosen = and(
+    eq(fxRates.portfolioId, portfolioId),
+    equalsIfGiven(fxRates.base, query.base),
+    equalsIfGiven(fxRates.quote, query.quote),
+    equalsIfGiven(fxRates.date, query.date),
+    ...searchWords(query.search?.replace(/[/→>-]/g, ' ')).map(involves),
+  );
+  return readPage(db, paging, getTableColumns(fxRates), fxRates, chosen);
 }
 
 export async function getFxRate({ db }: Scope, id: string): Promise<FxRate> {

@@ -3,7 +3,7 @@ import type { Holding, HoldingsQuery } from '@family-office/core/schemas/holding
 import { type SQL, and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { accounts, groupingHoldings, holdings, valuations } from '@/db/schema/ledger';
 import { found } from '@/lib/http/errors';
-import { type PageRequest, keyset } from '@/lib/http/paging';
+import { type PageRequest, keyset, readPage } from '@/lib/http/paging';
 import { equalsIfGiven, matchesSearch } from './conditions';
 import type { Scope } from './scope';
 
@@ -21,21 +21,15 @@ async function findHoldings(
     order: SQL,
   ): SQL<string | null> =>
     sql`(select ${column}::text from ${valuations} where ${eq(valuations.holdingId, holdings.id)} order by ${order} limit 1)`;
-  const rows = await db
-    .select({
-      ...columns,
-      accountName: accounts.name,
-      firstValuedOn: valued(valuations.asOf, sql`${valuations.asOf}`),
-      lastValuedOn: valued(valuations.asOf, desc(valuations.asOf)),
-      latestValue: valued(valuations.marketValue, desc(valuations.asOf)),
-      position: paging.position,
-    })
-    .from(holdings)
-    .innerJoin(accounts, eq(accounts.id, holdings.accountId))
-    .where(and(eq(holdings.portfolioId, portfolioId), condition, paging.afterCursor))
-    .orderBy(...paging.order)
-    .limit(paging.limit);
-  return paging.page(rows);
+  const fields = {
+    ...columns,
+    accountName: accounts.name,
+    firstValuedOn: valued(valuations.asOf, sql`${valuations.asOf}`),
+    lastValuedOn: valued(valuations.asOf, desc(valuations.asOf)),
+    latestValue: valued(valuations.marketValue, desc(valuations.asOf)),
+  };
+  const from = sql`${holdings} join ${accounts} on ${eq(accounts.id, holdings.accountId)}`;
+  return readPage(db, paging, fields, from, and(eq(holdings.portfolioId, portfolioId), condition));
 }
 
 export function listHoldings(scope: Scope, query: HoldingsQuery): Promise<Page<Holding>> {

@@ -4,7 +4,7 @@ import { type SQL, and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { isAnyOf } from '@/db/bulk';
 import { accounts, groupings, holdings, transactions } from '@/db/schema/ledger';
 import { found } from '@/lib/http/errors';
-import { type Keyset, type PageRequest, keyset } from '@/lib/http/paging';
+import { type Keyset, type PageRequest, keyset, readPage } from '@/lib/http/paging';
 import { type Reader, bookOf } from '@/lib/reports/requests';
 import { equalsIfGiven } from './conditions';
 import type { Scope } from './scope';
@@ -29,14 +29,8 @@ export async function findTransactions(
   condition: SQL | undefined,
   request: PageRequest,
 ): Promise<Page<Transaction>> {
-  const paging = newestFirst(request);
-  const rows = await db
-    .select({ ...columns, ...names, position: paging.position })
-    .from(transactions)
-    .where(and(eq(transactions.portfolioId, portfolioId), condition, paging.afterCursor))
-    .orderBy(...paging.order)
-    .limit(paging.limit);
-  return paging.page(rows);
+  const chosen = and(eq(transactions.portfolioId, portfolioId), condition);
+  return readPage(db, newestFirst(request), { ...columns, ...names }, transactions, chosen);
 }
 
 async function matchingSearch(scope: Scope & Reader, query: TransactionsQuery, text: string): Promise<SQL> {

@@ -8,26 +8,15 @@ import type {
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { valuations } from '@/db/schema/ledger';
 import { found } from '@/lib/http/errors';
-import { keyset } from '@/lib/http/paging';
+import { keyset, readPage } from '@/lib/http/paging';
 import { nextVersion, withConflict } from '@/lib/http/versioning';
 import { equalsIfGiven } from './conditions';
 import { type Scope, refuseFuture } from './scope';
 
 export async function listValuations({ db }: Scope, query: ValuationsQuery): Promise<Page<Valuation>> {
   const paging = keyset([valuations.asOf], 'desc', query);
-  const rows = await db
-    .select({ ...getTableColumns(valuations), position: paging.position })
-    .from(valuations)
-    .where(
-      and(
-        eq(valuations.holdingId, query.holdingId),
-        equalsIfGiven(valuations.asOf, query.asOf),
-        paging.afterCursor,
-      ),
-    )
-    .orderBy(...paging.order)
-    .limit(paging.limit);
-  return paging.page(rows);
+  const chosen = and(eq(valuations.holdingId, query.holdingId), equalsIfGiven(valuations.asOf, query.asOf));
+  return readPage(db, paging, getTableColumns(valuations), valuations, chosen);
 }
 
 export async function getValuation({ db }: Scope, id: string): Promise<Valuation> {

@@ -1,21 +1,14 @@
 import type { BookAccount, BookBenchmark, BookGrouping, BookHolding } from '@family-office/core/engine/book';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Db } from '@/db/client';
+import { jsonRows } from '@/db/selectAsJson';
 import { dayNumberOf } from './changes';
 
 export type AccountRecord = Omit<BookAccount, 'holdings' | 'transactions'>;
 export type HoldingRecord = Omit<BookHolding, 'valuations'> & { accountId: string };
 
-/** As one JSON value, which the embedded database hands over far faster than rows. */
-async function readAll<Row>(db: Db, query: SQL): Promise<Row[]> {
-  const { rows } = await db.execute<{ found: Row[] | null }>(
-    sql`select json_agg(r) as found from (${query}) r`,
-  );
-  return rows[0]?.found ?? [];
-}
-
 export const readAccounts = (db: Db, portfolioId: string): Promise<AccountRecord[]> =>
-  readAll(
+  jsonRows(
     db,
     sql`select id, name, institution, currency, advisor, link_status as "linkStatus",
           ${dayNumberOf('balance_date')} as "balanceDay"
@@ -23,7 +16,7 @@ export const readAccounts = (db: Db, portfolioId: string): Promise<AccountRecord
   );
 
 export const readHoldings = (db: Db, accountIds: string[]): Promise<HoldingRecord[]> =>
-  readAll(
+  jsonRows(
     db,
     sql`select id, account_id as "accountId", name, asset_class as "assetClass", strategy, currency,
           already_owned as "alreadyOwned"
@@ -31,11 +24,11 @@ export const readHoldings = (db: Db, accountIds: string[]): Promise<HoldingRecor
   );
 
 export const readGroupings = (db: Db, portfolioId: string): Promise<BookGrouping[]> =>
-  readAll(
+  jsonRows(
     db,
     sql`select id, name, array(select holding_id from grouping_holdings where grouping_id = g.id) as "holdingIds"
         from groupings g where portfolio_id = ${portfolioId} order by id`,
   );
 
 export const readBenchmarks = (db: Db, portfolioId: string): Promise<Omit<BookBenchmark, 'closes'>[]> =>
-  readAll(db, sql`select id, symbol, currency from benchmarks where portfolio_id = ${portfolioId}`);
+  jsonRows(db, sql`select id, symbol, currency from benchmarks where portfolio_id = ${portfolioId}`);

@@ -28,8 +28,8 @@ interface Edition {
 export interface Shelf {
   /** The portfolio's book at `revision` or later. */
   open(portfolioId: string, revision: number): Promise<Book>;
-  /** Brings the book up to date after a write, if it is held, so that the next report need not. */
-  refresh(portfolioId: string): Promise<unknown>;
+  /** The latest book, if the portfolio's is held at all. */
+  refresh(portfolioId: string): Promise<Book | undefined>;
   /** Keeps the book as it is now until `work` is done, so that no report shows a part of that work. */
   whileFrozen<Result>(portfolioId: string, work: () => Promise<Result>): Promise<Result>;
 }
@@ -119,8 +119,8 @@ export function createShelf(db: Db, limits = { books: 256 * MEGABYTE, rows: 96 *
     return (await (frozen.get(portfolioId) ?? loadOnce(portfolioId))).book;
   }
 
-  async function refresh(portfolioId: string): Promise<unknown> {
-    return editions.has(portfolioId) && !frozen.has(portfolioId) && loadOnce(portfolioId);
+  async function refresh(portfolioId: string): Promise<Book | undefined> {
+    if (editions.has(portfolioId) && !frozen.has(portfolioId)) return (await loadOnce(portfolioId)).book;
   }
 
   async function whileFrozen<Result>(portfolioId: string, work: () => Promise<Result>): Promise<Result> {
