@@ -17,6 +17,8 @@ interface PeriodChartProps {
   height: number;
   /** What a screen reader says of each period that can be selected. */
   descriptions?: string[];
+  /** False while the descriptions are still those of other figures. */
+  isDescribed: boolean;
   /** Grid lines come with them. */
   labels?: AxisWords;
   selected?: number;
@@ -28,7 +30,8 @@ interface PeriodChartProps {
  * each touch, and bring its axes, containers and labels into the bundle.
  */
 export function PeriodChart(props: PeriodChartProps): ReactElement {
-  const { shape, series, smallestStep, height, descriptions, labels, selected, onSelect } = props;
+  const { shape, series, smallestStep, height, descriptions, isDescribed, labels, selected, onSelect } =
+    props;
   const [measuredWidth, setMeasuredWidth] = useState(useCardWidth());
 
   const axis = useMemo(
@@ -102,6 +105,7 @@ export function PeriodChart(props: PeriodChartProps): ReactElement {
         {onSelect && descriptions && (
           <PeriodColumns
             descriptions={descriptions}
+            isDescribed={isDescribed}
             columnWidth={plot.columnWidth}
             selected={selected}
             onSelect={onSelect}

@@ -9,6 +9,7 @@ const SCROLL_START = 12;
 interface PeriodColumnsProps {
   /** What a screen reader says of each period. */
   descriptions: string[];
+  isDescribed: boolean;
   columnWidth: number;
   selected: number | undefined;
   onSelect: (index: number) => void;
@@ -16,7 +17,7 @@ interface PeriodColumnsProps {
 
 /** Lies over a chart: a tap or a sliding finger selects the period under it. */
 export function PeriodColumns(props: PeriodColumnsProps): ReactElement {
-  const { descriptions, columnWidth, selected, onSelect } = props;
+  const { descriptions, isDescribed, columnWidth, selected, onSelect } = props;
   const last = descriptions.length - 1;
   const slide = useMemo(
     () =>
@@ -30,7 +31,13 @@ export function PeriodColumns(props: PeriodColumnsProps): ReactElement {
 
   return (
     <GestureDetector gesture={slide} touchAction="pan-y">
-      <View role="radiogroup" accessibilityLabel="Chart" collapsable={false} style={styles.columns}>
+      <View
+        role="radiogroup"
+        accessibilityLabel="Chart"
+        aria-hidden={!isDescribed}
+        collapsable={false}
+        style={styles.columns}
+      >
         {descriptions.map((description, index) => (
           <Column
             key={index}

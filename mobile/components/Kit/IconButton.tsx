@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, TOUCH_TARGET } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
@@ -17,18 +17,28 @@ export function IconButton({
   icon,
   label,
   onPress,
-  variant = 'outline',
+  variant,
   color,
   disabled,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable accessibilityLabel={label} onPress={onPress} disabled={disabled} style={styles.target}>
-      <View style={[styles.disc, discs[variant]]}>
-        <Icon name={icon} size={19} color={color} />
-      </View>
+      <Disc icon={icon} variant={variant} color={color} />
     </Touchable>
   );
 }
+
+const Disc = memo(function Disc({
+  icon,
+  variant = 'outline',
+  color,
+}: Pick<IconButtonProps, 'icon' | 'variant' | 'color'>) {
+  return (
+    <View style={[styles.disc, discs[variant]]}>
+      <Icon name={icon} size={19} color={color} />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   target: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },

@@ -30,16 +30,20 @@ export function Row(props: RowProps): ReactElement {
   const content = (
     <>
       {leading ?? (icon && <RoundIcon name={icon} color={color} />)}
-      <View style={styles.words}>
-        <Text variant="heading" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
+      {subtitle ? (
+        <View style={styles.words}>
+          <Text variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
           <Text variant="caption" numberOfLines={2}>
             {subtitle}
           </Text>
-        ) : null}
-      </View>
+        </View>
+      ) : (
+        <Text variant="heading" numberOfLines={2} style={styles.filling}>
+          {title}
+        </Text>
+      )}
       {pending && (
         <View accessible role="img" accessibilityLabel="Waiting to sync">
           <Icon name="cloud-upload-outline" size={16} />
@@ -49,7 +53,7 @@ export function Row(props: RowProps): ReactElement {
       {chevron && <Icon name="chevron-forward" size={16} color={colors.textSecondary} />}
     </>
   );
-  const style = [styles.main, accessory ? styles.beforeAccessory : pending && styles.pending];
+  const style = [styles.main, accessory ? styles.filling : pending && styles.pending];
   const main = pressable.onPress ? (
     <Touchable {...pressable} style={style}>
       {content}
@@ -78,6 +82,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 6,
   },
-  beforeAccessory: { flex: 1 },
+  filling: { flex: 1 },
   words: { flex: 1, gap: 1 },
 });

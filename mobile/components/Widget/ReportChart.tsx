@@ -1,5 +1,5 @@
 import type { Report } from '@family-office/core/schemas/reports';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PeriodChart } from '@/components/Charts/PeriodChart';
 import { useAmountText } from '@/lib/hooks/useAmountText';
@@ -28,9 +28,11 @@ export function ReportChart({ report, detailed, ...chart }: ReportChartProps): R
     () => (hasAxes ? axisLabelsOf(report, amountText) : undefined),
     [hasAxes, report, amountText],
   );
+  // Only a screen reader needs these, so they follow a new report and are hidden until then. Stealth never lags.
+  const described = useDeferredValue(report);
   const descriptions = useMemo(
-    () => (isSelectable ? describePeriods(report, amountText) : undefined),
-    [isSelectable, report, amountText],
+    () => (isSelectable ? describePeriods(described, amountText) : undefined),
+    [isSelectable, described, amountText],
   );
 
   const drawing = (
@@ -40,6 +42,7 @@ export function ReportChart({ report, detailed, ...chart }: ReportChartProps): R
       series={series}
       smallestStep={widgetType === 'performance' ? 0.001 : 1}
       descriptions={descriptions}
+      isDescribed={described === report}
       labels={labels}
     />
   );

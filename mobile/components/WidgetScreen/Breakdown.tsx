@@ -44,10 +44,11 @@ export function Breakdown({ settings, report, index, mostRows }: BreakdownProps)
   const groups = groupsInOrder(report, period);
   const open = (group?: ReportGroup): void =>
     router.push(drillHref(rowTargetOf(settings, report, index, group)));
-  const note = noteOnTotal(report, period);
+  const isWhole = Math.min(groups.length, limit) < mostRows;
+  const note = isWhole && noteOnTotal(report, period);
   const periodName = formatPeriod(period.start, report.period);
 
-  const ending = (
+  const ending = isWhole && (
     <>
       {groups.length > limit && (
         <Button
@@ -108,7 +109,7 @@ export function Breakdown({ settings, report, index, mostRows }: BreakdownProps)
             onPress={() => open(group)}
           />
         ))}
-      {Math.min(groups.length, limit) < mostRows && ending}
+      {ending}
     </Card>
   );
 }

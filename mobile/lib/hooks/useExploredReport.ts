@@ -1,6 +1,6 @@
 import type { View } from '@family-office/core/schemas/views';
 import type { Period } from '@family-office/core/schemas/widgets';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useReport, type ReportState } from './useReport';
 import { useStateFor } from './useStateFor';
 
@@ -14,7 +14,7 @@ export interface ExploredReport extends ReportState {
 export function useExploredReport(view: View): ExploredReport {
   const [period, selectPeriod] = useStateFor(`${view.id} ${view.period}`, view.period);
   const settings = useMemo(() => ({ ...view, period }), [view, period]);
-  const { report, error, refetch } = useReport(settings);
+  const { report, error, refetch } = useReport(settings, useDeferredValue(settings));
 
   return useMemo(
     () => ({ report, error, refetch, settings, selectPeriod }),

@@ -4,7 +4,7 @@ import type { Report, ReportGroup, ReportPeriod } from '@family-office/core/sche
 import type { GroupBy } from '@family-office/core/schemas/widgets';
 import type { IconName } from '@/components/Kit/Icon';
 import { assetClassAppearance } from '@/lib/appearance';
-import { palette, seriesColors } from '@/lib/theme';
+import { colors, palette, seriesColors } from '@/lib/theme';
 
 const ICONS: Record<GroupBy, IconName> = {
   asset_class: 'shapes',
@@ -31,6 +31,21 @@ export function groupsInOrder({ widgetType }: Report, { groups }: ReportPeriod):
 
 /** A holding may be in several groupings, so those are not parts of one whole. */
 export const groupsOverlap = ({ groupBy }: Report): boolean => groupBy === 'custom';
+
+/** A smaller share would be thinner than the gaps between the parts. */
+const SMALLEST_SHARE = 0.005;
+const MOST_PARTS = 10;
+
+/** The parts of the whole, for a bar: the largest groups, then all the rest as one. */
+export function sharesOf(report: Report, { groups }: ReportPeriod): { share: number; color: string }[] {
+  const { widgetType, groupBy } = report;
+  if (!groupBy || widgetType === 'performance' || groupsOverlap(report)) return [];
+  const largest = groups
+    .slice(0, MOST_PARTS)
+    .map((group) => ({ share: Number(group.share), color: groupAppearance(group, groupBy).color }));
+  const rest = groups.slice(MOST_PARTS).reduce((sum, { share }) => sum + Math.max(0, Number(share)), 0);
+  return [...largest, { share: rest, color: colors.border }].filter(({ share }) => share >= SMALLEST_SHARE);
+}
 
 /** Why the groups' amounts do not add up to the total, if they do not. */
 export function noteOnTotal(report: Report, { groups, total }: ReportPeriod): string | undefined {

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { barsOf, outlineOf } from '@/components/Charts/bars';
 import { stacked, valueAxisOf, type Plot } from '@/components/Charts/plot';
 import { fileNameOf } from './fileName';
-import { noteOnTotal } from './groups';
+import { noteOnTotal, sharesOf } from './groups';
 import { badgesOf, dataRemedyOf, warningsAt } from './warnings';
 import { sumsOf } from './workings';
 
@@ -167,6 +167,13 @@ describe('charts', () => {
       [{ left: 4, top: 100, height: 8.5 }],
       [{ left: 4, top: 51.5, height: 18.5 }],
     ]);
+  });
+
+  test('a share bar gives the groups past the tenth one part, and debts none', () => {
+    const shares = [...Array<string>(16).fill('0.0625'), '-0.25', null];
+    const period = { groups: shares.map((share) => ({ share, colour: 0 })) } as ReportPeriod;
+    const parts = sharesOf({ widgetType: 'net_worth', groupBy: 'account' } as Report, period);
+    expect(parts.map(({ share }) => share)).toEqual([...Array<number>(10).fill(0.0625), 0.375]);
   });
 
   test('a stack piles debts below zero, and leaves blanks blank', () => {

@@ -82,7 +82,6 @@ export const reportsApi = api.injectEndpoints({
 
 export const {
   useGetHomeQuery,
-  useGetReportQuery,
   useGetRowHoldingsInfiniteQuery,
   useGetRowTransactionsInfiniteQuery,
   useGetHoldingValuationsInfiniteQuery,
