@@ -7,6 +7,7 @@ import { weighColumn } from './columnFormat';
 import type { ImportContext } from './plan';
 import { RowProblem, type Sheet, cellOf } from './sheet';
 
+const DAY_NUMBER = /^\d{5}([.,]\d+)?$/;
 const ORDER_NAMES: Record<DateOrder, string> = { dmy: 'day first', mdy: 'month first' };
 
 /** Reads the sheet's date column in the one order that the whole column supports. */
@@ -28,6 +29,10 @@ export async function dateReader(sheet: Sheet, { query, today }: ImportContext):
     const day = readings[order ?? 'dmy'];
     if (day && day > today) throw new RowProblem(`${title}: ${FUTURE_DAY_MESSAGE}.`);
     if (day) return checked(daySchema, day, title);
+    if (DAY_NUMBER.test(text))
+      throw new RowProblem(
+        `${title}: Is a spreadsheet's day number. Format the column as dates, and save the file again.`,
+      );
     throw new RowProblem(
       order && (readings.dmy || readings.mdy)
         ? `${title}: ${text} does not fit the rest of the column, which is ${ORDER_NAMES[order]}.`

@@ -113,7 +113,7 @@ test('the preview names each bad row by line and cause, and a file with one impo
     'A,F,26/01/2025,1.2E+11,USD',
     'A,G,25/01/2025,1,USD',
     'A,G,25/01/2025,2,USD',
-    'Total,,,3,',
+    'Bank,Total,,12,equity',
   ].join('\n');
   const { problems } = await load('valuations', csv, { dryRun: '1' });
   expect(problems).toEqual(
@@ -160,7 +160,7 @@ test('a preview changes nothing, a repeat adds nothing, and a new value replaces
 });
 
 test('identical rows stay two, and stay imported after they are edited', async () => {
-  const { owner, load, list } = await office();
+  const { owner, portfolioId, load, list } = await office();
   await load('valuations', VALUATIONS);
   const coffees = (count) =>
     `account,date,kind,amount,category\n${'Bank,2025-02-10,expense,4.50,Coffee\n'.repeat(count)}`;
@@ -173,6 +173,9 @@ test('identical rows stay two, and stay imported after they are edited', async (
     'Coffee',
     'Treats',
   ]);
+  const { id: accountId } = await owner.create('/accounts', { portfolioId, name: 'Card', currency: 'USD' });
+  await owner.put(`/transactions/${(await list('/transactions'))[0].id}`, { accountId });
+  expect(await load('transactions', coffees(3))).toMatchObject({ created: 0, skipped: 3 });
 });
 
 describe('a house sold at its value, in an account with no cash', () => {
@@ -221,6 +224,21 @@ test("rates in the ECB's layout are per euro", async () => {
   const { notices } = await load('fx-rates', 'Date, USD, CYP, GBP, \n31 January 2025, 1.0400, 0.58, N/A, \n');
   expect(await stored('fx-rates')).toEqual(['2025-01-31,EUR,USD,1.04']);
   expect(notices).toEqual([expect.stringContaining('CYP')]);
+});
+
+test('a row of totals is passed over and said to be, but no dated row is taken for one', async () => {
+  const { load, stored } = await office();
+  const file = `${VALUATIONS}Bank,Total,2025-01-31,7\nBank,Subtotal,,-1758.50\nGrand total:,,,-1758.50`;
+  const { created, notices } = await load('valuations', file);
+  expect([created, notices.filter((notice) => notice.includes('totals')).length]).toEqual([3, 1]);
+  expect(await stored('valuations')).toContain('Bank,Total,2025-01-31,7.00');
+
+  const bad = 'account,holding,date,value\nBank,Total,2025-02-28,seven\nBank,Bond,45688,1\nBank,Bond,,1';
+  expect((await load('valuations', bad, { dryRun: 1 })).problems.map(({ message }) => message)).toEqual([
+    expect.stringContaining('Must be a number'),
+    expect.stringContaining("spreadsheet's day number"),
+    'The date is missing.',
+  ]);
 });
 
 test('any text is stored as it was written', async () => {

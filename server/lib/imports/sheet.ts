@@ -17,6 +17,8 @@ export class RowProblem {
 }
 
 const ROWS_BETWEEN_BREATHS = 2000;
+const TOTAL = /^(grand |sub-? ?)?totals?:?$/i;
+const CELLS_IN_A_TOTAL = 3;
 const WHOLE_NUMBER = /^\D*\d+$/;
 const REST_OF_A_NUMBER = /^\d{1,3}(\.\d+)?\)?$/;
 
@@ -95,10 +97,18 @@ export class Sheet {
         visit(row);
       } catch (problem) {
         if (!(problem instanceof RowProblem)) throw problem;
-        if (++this.problemCount <= MAX_LISTED_PROBLEMS)
+        if (this.isTotal(row)) this.notices.add('Rows of totals are not imported.');
+        else if (++this.problemCount <= MAX_LISTED_PROBLEMS)
           this.problems.push({ line: row.line, message: problem.message });
       }
     });
+  }
+
+  /** A label and a figure, with no date. Fuller rows are data: Total is also a payee. */
+  private isTotal(row: Row): boolean {
+    const filled = row.cells.filter(Boolean);
+    const isDated = /\d/.test(cellOf(row, this.column('date')));
+    return !isDated && filled.length <= CELLS_IN_A_TOTAL && filled.some((cell) => TOTAL.test(cell));
   }
 
   /** An unquoted 1,200.00 splits in two, and pushes the rest of its row along. */

@@ -62,7 +62,10 @@ export function searchTransactions(
       const { day, id } = transaction;
       if (day < oldestWanted) break;
       if (day > lastDay || (day === lastDay && id >= lastId)) continue;
-      if (tests.every((test) => test(transaction)) && lists(transaction)) page.push(transaction);
+      const failed = tests.findIndex((test) => !test(transaction));
+      if (failed < 0 && lists(transaction)) page.push(transaction);
+      // The rarest word comes to be tried first.
+      if (failed > 0) tests.unshift(...tests.splice(failed, 1));
     }
     page = page.sort(newestFirst).slice(0, limit);
   }
