@@ -83,4 +83,3 @@ export const errorSchema = z.object({
     fields: z.record(z.string(), z.string()).optional(),
   }),
 });
-export type ErrorBody = z.infer<typeof errorSchema>;

@@ -108,7 +108,6 @@ export const drillValuationSchema = z.object({
 export const valuationsDrillSchema = z.object({ ...pageFields, items: z.array(drillValuationSchema) });
 
 export type DrillQuery = z.infer<typeof drillQuerySchema>;
-export type ValuationsDrillQuery = z.infer<typeof valuationsDrillQuerySchema>;
 export type DrillHolding = z.infer<typeof drillHoldingSchema>;
 export type HoldingsDrill = z.infer<typeof holdingsDrillSchema>;
 export type DrillTransaction = z.infer<typeof drillTransactionSchema>;

@@ -226,6 +226,12 @@ test("rates in the ECB's layout are per euro", async () => {
   expect(notices).toEqual([expect.stringContaining('CYP')]);
 });
 
+test("the limit on rows counts each rate of the ECB's layout", async () => {
+  const file = `Date${',USD'.repeat(100)}\n${'2025-01-31,1\n'.repeat(10_001)}`;
+  const { status, body } = await (await office()).send('fx-rates', file);
+  expect([status, body.error.message]).toEqual([413, expect.stringContaining('1,000,000 rates')]);
+});
+
 test('a row of totals is passed over and said to be, but no dated row is taken for one', async () => {
   const { load, stored } = await office();
   const file = `${VALUATIONS}Bank,Total,2025-01-31,7\nBank,Subtotal,,-1758.50\nGrand total:,,,-1758.50`;

@@ -1,9 +1,11 @@
 import { isCurrency } from '@family-office/core/money/currencies';
 import { currencySchema } from '@family-office/core/schemas/common';
 import { rateSchema } from '@family-office/core/schemas/decimals';
+import { MAX_IMPORT_ROWS } from '@family-office/core/schemas/imports';
 import { SAME_CURRENCY_MESSAGE } from '@family-office/core/schemas/marketData';
 import { fxRates } from '@/db/schema/marketData';
 import type { Row } from '@/lib/csv/read';
+import { tooLarge } from '@/lib/http/errors';
 import { needed, schemaReader } from './cells';
 import { DailySeries } from './dailySeries';
 import { dateReader } from './dateColumn';
@@ -39,6 +41,8 @@ async function ecbRates(sheet: Sheet, context: ImportContext): Promise<RatesIn> 
   const withdrawn = columns.filter(({ quote }) => !isCurrency(quote)).map(({ quote }) => quote);
   if (withdrawn.length > 0)
     sheet.notices.add(`These currencies no longer exist, and are left out: ${withdrawn.join(', ')}.`);
+  if (sheet.table.rows.length * current.length > MAX_IMPORT_ROWS)
+    throw tooLarge(`The file has more than ${MAX_IMPORT_ROWS.toLocaleString('en-US')} rates. Split it.`);
   const readers = await numberReaders(sheet, context, current);
   return (row) =>
     current.flatMap(({ quote }, index) => {
