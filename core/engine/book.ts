@@ -82,7 +82,8 @@ export interface Book {
 export function derived<Part extends object, Value>(derive: (part: Part) => Value): (part: Part) => Value {
   const results = new WeakMap<Part, Value>();
   return (part) => {
-    if (!results.has(part)) results.set(part, derive(part));
-    return results.get(part) as Value;
+    let result = results.get(part);
+    if (result === undefined) results.set(part, (result = derive(part)));
+    return result;
   };
 }

@@ -48,14 +48,14 @@ const groupingsByHolding = derived((groupings: Book['groupings']) => {
 });
 
 /** A transaction's own grouping, else those of its holding. */
-export function groupingKeys(book: Book): (member: Member) => readonly Key[] {
-  const { lists, alone } = groupingsByHolding(book.groupings);
+export function groupingKeys(groupings: Book['groupings']): (member: Member) => readonly Key[] {
+  const { lists, alone } = groupingsByHolding(groupings);
   return ({ groupingId, holding }) =>
     (groupingId ? alone.get(groupingId) : holding && lists.get(holding.id)) ?? UNASSIGNED;
 }
 
 export const keysIn = (book: Book, dimension: FilterDimension): ((member: Member) => readonly Key[]) =>
-  dimension === 'custom' ? groupingKeys(book) : (member) => [KEY_OF[dimension](member)];
+  dimension === 'custom' ? groupingKeys(book.groupings) : (member) => [KEY_OF[dimension](member)];
 
 const distinct = (values: Key[]): string[] => [...new Set(values)].filter((value) => value !== null);
 const strategiesOf = derived(({ holdings }: BookAccount) => distinct(holdings.map((each) => each.strategy)));

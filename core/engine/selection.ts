@@ -1,8 +1,9 @@
-import { FILTER_DIMENSIONS, type FilterDimension, type Filters, ruleValues } from '../schemas/filters';
+import { FILTER_DIMENSIONS, type Filters, ruleValues } from '../schemas/filters';
 import type { Coverage } from '../schemas/reports';
 import { type GroupBy, type WidgetType, sumsTransactions } from '../schemas/widgets';
 import type { Book, BookAccount } from './book';
-import { KEY_OF, type Key, groupingKeys } from './dimensions';
+import { type ColumnOf, type Signature, columnsIn, keysOf } from './columns';
+import type { Key } from './dimensions';
 import { type Member, countsUpTo, membersOf, streamsFor } from './members';
 
 /** What a report is about. */
@@ -22,58 +23,64 @@ export interface Selection {
   cells: (readonly Key[])[];
 }
 
-type Test = (member: Member) => boolean;
-
-function testOf(book: Book, dimension: FilterDimension, filters: Filters): Test[] {
-  const rule = filters[dimension];
-  if (!rule) return [];
-  const listed = new Set(ruleValues(rule));
-  const wanted = 'in' in rule;
-  if (dimension === 'custom') {
-    const keysOf = groupingKeys(book);
-    return [(member) => keysOf(member).some((key) => listed.has(key)) === wanted];
-  }
-  const keyOf = KEY_OF[dimension];
-  return [(member) => listed.has(keyOf(member)) === wanted];
+interface Test {
+  columnOf: ColumnOf;
+  passes(signature: Signature): boolean;
 }
 
-const suits = (widgetType: WidgetType, { holding }: Member): boolean =>
-  widgetType !== 'cash' || holding?.assetClass === 'cash';
+/** What a widget shows before any filter. */
+const testsOfWidget = (book: Book, widgetType: WidgetType): Test[] =>
+  widgetType === 'cash'
+    ? [{ columnOf: columnsIn(book, 'asset_class'), passes: (key) => key === 'cash' }]
+    : [];
 
-/** Gives the same value for members with the same groups. */
-function signatureOf(book: Book, groupBy: GroupBy | null): (member: Member) => Key | readonly Key[] {
-  const none: Key[] = [];
-  if (groupBy === null) return () => none;
-  return groupBy === 'custom' ? groupingKeys(book) : KEY_OF[groupBy];
+const testsOfFilters = (book: Book, filters: Filters): Test[] =>
+  FILTER_DIMENSIONS.flatMap((dimension): Test[] => {
+    const rule = filters[dimension];
+    if (!rule) return [];
+    const listed = new Set(ruleValues(rule));
+    const wanted = 'in' in rule;
+    const passes = (signature: Signature): boolean =>
+      keysOf(signature).some((key) => listed.has(key)) === wanted;
+    return [{ columnOf: columnsIn(book, dimension), passes }];
+  });
+
+/** NOT_CHOSEN for each member that fails a test. */
+function sift(members: Member[], tests: Test[]): Int32Array {
+  const marks = new Int32Array(members.length);
+  for (const { columnOf, passes } of tests) {
+    const { distinct, places } = columnOf(members);
+    const passed = distinct.map(passes);
+    for (let index = 0; index < places.length; index += 1)
+      if (!passed[places[index]!]) marks[index] = NOT_CHOSEN;
+  }
+  return marks;
 }
 
 const anyChosen = (cellOf: Int32Array): boolean => cellOf.some((cell) => cell !== NOT_CHOSEN);
 
 export function select(book: Book, { widgetType, groupBy, filters }: Subject): Selection {
-  const tests = FILTER_DIMENSIONS.flatMap((dimension) => testOf(book, dimension, filters));
-  const signature = signatureOf(book, groupBy);
-  const cells = new Map<Key | readonly Key[], number>();
+  const tests = [...testsOfWidget(book, widgetType), ...testsOfFilters(book, filters)];
+  const groupsOf = columnsIn(book, groupBy);
+  const cells = new Map<Signature, number>();
+  const cellFor = (groups: Signature): number => cells.get(groups) ?? cells.set(groups, cells.size).size - 1;
   const accounts: Selection['accounts'] = [];
   for (const account of book.accounts) {
     const members = membersOf(account, widgetType);
-    const cellOf = new Int32Array(members.length).fill(NOT_CHOSEN);
-    members.forEach((member, index) => {
-      if (!suits(widgetType, member)) return;
-      for (const test of tests) if (!test(member)) return;
-      const groups = signature(member);
-      cellOf[index] = cells.get(groups) ?? cells.set(groups, cells.size).size - 1;
-    });
-    if (anyChosen(cellOf)) accounts.push({ account, members, cellOf });
+    const cellOf = sift(members, tests);
+    const { distinct, places } = groupsOf(members);
+    const cellsHere: number[] = [];
+    for (let index = 0; index < places.length; index += 1) {
+      const place = places[index]!;
+      if (cellOf[index] !== NOT_CHOSEN) cellOf[index] = cellsHere[place] ??= cellFor(distinct[place]!);
+    }
+    if (cellsHere.length > 0) accounts.push({ account, members, cellOf });
   }
   // A view of chosen groupings shows those alone, since any that overlap them would show only in part.
   const shown = groupBy === 'custom' && filters.custom && 'in' in filters.custom ? filters.custom.in : null;
   return {
     accounts,
-    cells: [...cells.keys()].map((groups) =>
-      typeof groups === 'string' || groups === null
-        ? [groups]
-        : groups.filter((key) => shown?.includes(key) ?? true),
-    ),
+    cells: [...cells.keys()].map((groups) => keysOf(groups).filter((key) => shown?.includes(key) ?? true)),
   };
 }
 
@@ -104,24 +111,27 @@ export function weightsOf(
 }
 
 export function coverageOf(book: Book, widgetType: WidgetType, selection: Selection, day: number): Coverage {
+  const suited = testsOfWidget(book, widgetType);
+  const currenciesOf = columnsIn(book, 'currency');
   let available = 0;
   for (const account of book.accounts) {
     const weightOf = weightsOf(account, widgetType, day);
-    membersOf(account, widgetType).forEach((member, index) => {
-      if (suits(widgetType, member)) available += weightOf(index);
-    });
+    const marks = sift(membersOf(account, widgetType), suited);
+    for (let index = 0; index < marks.length; index += 1)
+      if (marks[index] !== NOT_CHOSEN) available += weightOf(index);
   }
   let matched = 0;
   let accounts = 0;
   const currencies = new Set<string>();
   for (const { account, members, cellOf } of selection.accounts) {
     const weightOf = weightsOf(account, widgetType, day);
+    const { distinct, places } = currenciesOf(members);
     const before = matched;
-    members.forEach(({ currency }, index) => {
-      if (cellOf[index] === NOT_CHOSEN || weightOf(index) === 0) return;
+    for (let index = 0; index < places.length; index += 1) {
+      if (cellOf[index] === NOT_CHOSEN || weightOf(index) === 0) continue;
       matched += weightOf(index);
-      currencies.add(currency);
-    });
+      currencies.add(distinct[places[index]!] as string);
+    }
     if (matched > before) accounts += 1;
   }
   const unit = sumsTransactions(widgetType) ? 'transaction' : 'holding';
