@@ -1,5 +1,4 @@
 import { stringify } from 'csv-stringify/sync';
-import { runtime } from '@/lib/runtime';
 import { Download } from '@/lib/http/definition';
 import { guardFormula } from './formulaGuard';
 
