@@ -51,6 +51,8 @@ export const portfolios = pgTable(
       .references(() => users.id),
     /** Rises with every change to the portfolio's figures. */
     revision: bigint('revision', { mode: 'number' }).notNull().default(0),
+    /** Deleted, and waiting for its rows to be erased. */
+    closed: boolean('closed').notNull().default(false),
     ...createdAtColumn,
   },
   (table) => [

@@ -43,7 +43,8 @@ export async function storeAnswer(
   }: { userId: string; key: string; portfolioId: string | undefined; answer: string },
 ): Promise<void> {
   // Looked up, because the write may have deleted the portfolio.
-  const survivingPortfolio = portfolioId && sql`(select id from ${portfolios} where id = ${portfolioId})`;
+  const survivingPortfolio =
+    portfolioId && sql`(select id from ${portfolios} where id = ${portfolioId} and not closed)`;
   await db
     .insert(idempotencyKeys)
     .values({ ...record, portfolioId: survivingPortfolio || null })

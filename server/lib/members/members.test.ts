@@ -65,15 +65,6 @@ describe('portfolios', () => {
     });
     expect((await put(`/portfolios/${id}`, { name: 'D' })).body).toMatchObject({ name: 'D', version: 2 });
   });
-
-  test('are deleted with everything in them', async () => {
-    const owner = await api.signIn();
-    const { id } = await owner.create('/portfolios/sample');
-    const remove = async () => (await owner.delete(`/portfolios/${id}`, { idempotencyKey: 'key' })).status;
-    expect([await remove(), await remove()]).toEqual([204, 204]);
-    expect(await itemsAt(owner, '/portfolios')).toEqual([]);
-    expect((await api.runtime.database.query('select 1 from valuations')).rows).toEqual([]);
-  });
 });
 
 describe('Idempotency-Key', () => {

@@ -58,7 +58,3 @@ export async function renamePortfolio(
     .returning();
   return withConflict(row && toPortfolio(row, 'owner'), baseVersion);
 }
-
-export async function deletePortfolio(db: Db, id: string): Promise<void> {
-  await db.delete(portfolios).where(eq(portfolios.id, id));
-}

@@ -1,7 +1,8 @@
 import { portfolioSchema, updatePortfolioSchema } from '@family-office/core/schemas/portfolios';
 import { portfolioIn } from '@/lib/http/portfolioSource';
 import { route } from '@/lib/http/route';
-import { deletePortfolio, readPortfolio, renamePortfolio } from '@/lib/portfolios/portfolios';
+import { closePortfolio, eraseClosedPortfolio } from '@/lib/portfolios/deletion';
+import { readPortfolio, renamePortfolio } from '@/lib/portfolios/portfolios';
 
 const portfolio = portfolioIn('params', 'id');
 
@@ -26,5 +27,8 @@ export const DELETE = route({
   summary: 'Delete a portfolio and everything in it',
   role: 'owner',
   portfolio,
-  handler: ({ db, portfolioId }) => deletePortfolio(db, portfolioId),
+  async handler({ db, portfolioId, afterCommit }) {
+    await closePortfolio(db, portfolioId);
+    afterCommit(() => eraseClosedPortfolio(portfolioId));
+  },
 });

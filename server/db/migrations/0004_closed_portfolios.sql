@@ -1,0 +1,1 @@
+ALTER TABLE "portfolios" ADD COLUMN "closed" boolean DEFAULT false NOT NULL;
