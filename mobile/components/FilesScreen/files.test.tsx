@@ -1,6 +1,7 @@
 import { MAX_IMPORT_BYTES } from '@family-office/core/schemas/imports';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
+import { router } from 'expo-router';
 import { forgetSharedFiles } from '@/lib/device/files';
 import {
   createFamily,
@@ -185,4 +186,43 @@ test('an import outlasts the lock, its screen and a lost answer, and edits made 
   await waitFor(async () => expect(await list(family, '/accounts')).toHaveLength(2));
   expect(await list(family, '/holdings')).toMatchObject([{ latestValue: '110.00' }]);
   expect([currentPath(), copiesKept()]).toEqual(['/data/files', []]);
+});
+
+test('a slow export is shared neither over the lock screen nor after signing out', async () => {
+  const family = await createFamily();
+  await family.api.put('/me', { biometricEnabled: true });
+  device.security = 'biometrics';
+  device.promptAnswers = ['match'];
+  await renderApp('/data/files', family);
+  const answers: (() => void)[] = [];
+  const slowExports = jest.spyOn(axios, 'request').mockImplementation(async (config) => {
+    const answer = await request(config);
+    if (config.url?.startsWith('/exports')) await new Promise<void>((arrive) => answers.push(arrive));
+    return answer;
+  });
+
+  async function exportAcross(interruption: () => Promise<unknown>): Promise<void> {
+    await press('Export valuations');
+    await waitFor(() => expect(answers).toHaveLength(1));
+    await interruption();
+    await act(async () => answers.pop()!());
+  }
+
+  await exportAcross(async () => {});
+  expect(device.shared.splice(0)).toHaveLength(1);
+
+  await exportAcross(() => stayAway(LONG_AWAY_MS).then(() => screen.findByText('Locked')));
+  expect(device.shared).toEqual([]);
+
+  device.promptAnswers = ['match'];
+  await press('Unlock');
+  await screen.findByLabelText('Data');
+  await act(async () => router.push('/data/files'));
+  await exportAcross(async () => {
+    await act(async () => router.push('/settings'));
+    await press('Sign out');
+    await screen.findByLabelText('E-mail');
+  });
+  expect(device.shared).toEqual([]);
+  slowExports.mockRestore();
 });
