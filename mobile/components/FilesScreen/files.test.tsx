@@ -41,6 +41,15 @@ async function share(button: string): Promise<{ name: string; text: string }> {
   return device.shared.pop()!;
 }
 
+async function openWithLock(): Promise<Family> {
+  const family = await createFamily();
+  await family.api.put('/me', { biometricEnabled: true });
+  device.security = 'biometrics';
+  device.promptAnswers = ['match'];
+  await renderApp('/data/files', family);
+  return family;
+}
+
 test('each question is asked once and decides the figures, and each kind exports what came in', async () => {
   const family = await createFamily();
   await ledgerOf(family.api, family.portfolio.id).account('Harbor');
@@ -138,11 +147,7 @@ test('a bad file is refused with its cause, and Stealth masks its cells and asks
 });
 
 test('an import outlasts the lock, its screen and a lost answer, and edits made meanwhile are kept', async () => {
-  const family = await createFamily();
-  await family.api.put('/me', { biometricEnabled: true });
-  device.security = 'biometrics';
-  device.promptAnswers = ['match'];
-  await renderApp('/data/files', family);
+  const family = await openWithLock();
 
   // The picker is another app on Android, so choosing can take long enough to lock this one.
   let finishPicking = (_file: FileToPick): void => {};
@@ -189,11 +194,7 @@ test('an import outlasts the lock, its screen and a lost answer, and edits made 
 });
 
 test('a slow export is shared neither over the lock screen nor after signing out', async () => {
-  const family = await createFamily();
-  await family.api.put('/me', { biometricEnabled: true });
-  device.security = 'biometrics';
-  device.promptAnswers = ['match'];
-  await renderApp('/data/files', family);
+  await openWithLock();
   const answers: (() => void)[] = [];
   const slowExports = jest.spyOn(axios, 'request').mockImplementation(async (config) => {
     const answer = await request(config);

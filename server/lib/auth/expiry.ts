@@ -1,6 +1,6 @@
 import { lt } from 'drizzle-orm';
 import { idempotencyKeys, rateLimits, sessions, signInCodes } from '@/db/schema/sessions';
-import type { Job } from '@/lib/jobs/queue';
+import type { Job } from '@/lib/jobs/job';
 import { runtime } from '@/lib/runtime';
 import { REFRESH_LIFE_MS } from './sessions';
 

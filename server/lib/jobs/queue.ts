@@ -1,15 +1,7 @@
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Database } from '@/db/client';
-
-export interface Job<Data extends object = object> {
-  name: string;
-  /** A cron expression in UTC, for a job that runs by the clock. It runs once, however many instances there are. */
-  cron?: string;
-  /** pg-boss's queue options: policy, retries and expiry. */
-  queue?: Omit<PgBoss.Queue, 'name'>;
-  run(data: Data): Promise<unknown>;
-}
+import type { Job } from './job';
 
 export interface Jobs {
   start(jobs: Job[]): Promise<void>;

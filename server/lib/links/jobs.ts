@@ -1,13 +1,10 @@
 import { type SQL, and, gt, lte, notInArray } from 'drizzle-orm';
 import type { Db } from '@/db/client';
 import { derivations, links } from '@/db/schema/links';
-import type { Job } from '@/lib/jobs/queue';
+import { type Job, FREQUENT_SWEEP, ONE_WAITING_PER_KEY } from '@/lib/jobs/job';
 import { runtime } from '@/lib/runtime';
 import { reconcile } from './ledger/reconcile';
 import { syncLink } from './sync/syncLink';
-
-// Neither is retried by the queue: what is still due is simply queued again.
-const ONE_WAITING_PER_KEY = { policy: 'short', retryLimit: 0 } as const;
 
 /** Like a request, a job must not see or write into a file import that may yet be undone. */
 async function betweenFileImports(portfolioId: string, work: (db: Db) => Promise<unknown>): Promise<void> {
@@ -49,7 +46,7 @@ export async function finishInterruptedSyncs(): Promise<void> {
 export const queueDueLinksJob: Job = {
   name: 'queue-due-links',
   cron: '* * * * *',
-  queue: { ...ONE_WAITING_PER_KEY, retentionMinutes: 60 },
+  queue: FREQUENT_SWEEP,
   async run() {
     const { db, jobs } = runtime();
     const due = await db

@@ -34,6 +34,7 @@ test('a portfolio is deleted with everything in it, and nothing of any other', a
 });
 
 test('others are served while a large one is erased, and its own members see no part of it', async () => {
+  const before = await rowCounts();
   const owner = await api.signIn();
   const { id: portfolioId } = await owner.create('/portfolios/sample');
   const remove = () => owner.delete(`/portfolios/${portfolioId}`, { idempotencyKey: 'key' });
@@ -49,6 +50,7 @@ test('others are served while a large one is erased, and its own members see no 
 
   expect((await deletion).status).toBe(204);
   expect(await holdingsLeft()).toBe(0);
+  expect(await rowCounts()).toEqual(before);
 });
 
 test('a deletion that a crash cut short stays out of reach, and is finished by the job', async () => {

@@ -7,7 +7,7 @@ import { memberships, portfolios } from '@/db/schema/identity';
 import { holdings, transactions } from '@/db/schema/ledger';
 import { links } from '@/db/schema/links';
 import { benchmarks, fxRates } from '@/db/schema/marketData';
-import type { Job } from '@/lib/jobs/queue';
+import { type Job, FREQUENT_SWEEP } from '@/lib/jobs/job';
 import { runtime } from '@/lib/runtime';
 
 // Years of rows take seconds to delete, and the embedded database would serve nobody meanwhile. So a portfolio is
@@ -52,7 +52,7 @@ export async function eraseClosedPortfolio(id: string): Promise<void> {
 export const eraseClosedJob: Job = {
   name: 'erase-closed-portfolios',
   cron: '*/5 * * * *',
-  queue: { policy: 'short', retryLimit: 0, retentionMinutes: 60 },
+  queue: FREQUENT_SWEEP,
   async run() {
     const { db } = runtime();
     const closed = await db.select({ id: portfolios.id }).from(portfolios).where(eq(portfolios.closed, true));
